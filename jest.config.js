@@ -1,0 +1,50 @@
+// Libraries that ship only ES modules or untranspiled source.
+const transformed = names => [`node_modules/(?!(${names.join('|')})/)`];
+const ES_MODULES = ['@exodus/bytes', 'encoding-sniffer', 'nanoevents'];
+const REACT_NATIVE = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@dr.pogodin',
+  '@sayem314',
+  'gifted-charts-core',
+  'immer',
+  'react-redux',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    // Everything below the screens, without React Native's slow preset.
+    {
+      displayName: 'unit',
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/support/seedProperties.js'],
+      transform: {
+        '\\.m?[jt]s$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [
+              ['@babel/preset-env', {targets: {node: 'current'}}],
+              '@babel/preset-typescript',
+            ],
+          },
+        ],
+      },
+      transformIgnorePatterns: transformed(ES_MODULES),
+    },
+    // The phone's own wiring, with only the native modules faked.
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      moduleNameMapper: {
+        '^@gorhom/bottom-sheet$':
+          '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+      },
+      transformIgnorePatterns: transformed([...ES_MODULES, ...REACT_NATIVE]),
+    },
+  ],
+};

@@ -1,0 +1,5 @@
+/** An external Bluetooth receiver. */
+export interface ReceiverIdentity {
+  id: string;
+  name: string;
+}

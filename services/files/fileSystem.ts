@@ -1,0 +1,27 @@
+export interface FileEntry {
+  name: string;
+  sizeBytes: number;
+  modifiedMs: number;
+}
+
+/** The app's private files. Paths are absolute and joined with "/". */
+export interface FileSystem {
+  /** The system may empty this folder, and only files in it can be shared. */
+  temporaryFolder: string;
+  /** Kept until the app removes it, and left out of cloud backup. */
+  dataFolder: string;
+  /** Makes its parents too; an existing folder is fine. */
+  makeFolder(path: string): Promise<void>;
+  /** The files directly in a folder; none if it does not exist. */
+  list(folder: string): Promise<FileEntry[]>;
+  /** The range must be inside the file and not empty. */
+  readBytes(path: string, offset: number, length: number): Promise<Uint8Array>;
+  readBase64(path: string): Promise<string>;
+  writeBase64(path: string, content: string): Promise<void>;
+  /** As UTF-8. Makes the file if need be. */
+  appendText(path: string, text: string): Promise<void>;
+  /** The target must not exist. */
+  move(fromPath: string, toPath: string): Promise<void>;
+  /** A file or a whole folder; a missing one is fine. */
+  remove(path: string): Promise<void>;
+}

@@ -1,0 +1,37 @@
+import type {AddressLookup} from './address/addressLookup';
+import type {Exchange} from './files/exchange';
+import type {FileSystem} from './files/fileSystem';
+import type {TileSource} from './map/tileSource';
+import type {PhoneSensors} from './position/phoneSensors';
+import type {Bluetooth} from './receiver/bluetooth';
+import type {BackgroundRecording} from './recording/backgroundRecording';
+import type {KeyValueStore} from './storage/keyValueStore';
+import type {Clock} from './system/clock';
+import type {
+  AppVisibility,
+  Clipboard,
+  DeviceLocale,
+  KeepAwake,
+  Vibration,
+} from './system/host';
+import type {Permissions} from './system/permissions';
+
+/** Everything outside the app. An entry point builds it and hands it in. */
+export interface Services {
+  sensors: PhoneSensors;
+  bluetooth: Bluetooth;
+  permissions: Permissions;
+  backgroundRecording: BackgroundRecording;
+  visibility: AppVisibility;
+  keyValueStore: KeyValueStore;
+  fileSystem: FileSystem;
+  exchange: Exchange;
+  /** Both are null when the app was built without a map key. */
+  tileSource: TileSource | null;
+  addressLookup: AddressLookup | null;
+  clipboard: Clipboard;
+  keepAwake: KeepAwake;
+  vibration: Vibration;
+  deviceLocale: DeviceLocale;
+  clock: Clock;
+}

@@ -1,0 +1,4 @@
+export interface Clock {
+  /** Wall-clock time, which keeps running while the phone sleeps. */
+  nowMs(): number;
+}

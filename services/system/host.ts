@@ -1,0 +1,24 @@
+import type {Unsubscribe} from 'nanoevents';
+
+export interface AppVisibility {
+  isVisible(): boolean;
+  onChange(listener: (visible: boolean) => void): Unsubscribe;
+}
+
+export interface Clipboard {
+  copy(text: string): void;
+}
+
+export interface KeepAwake {
+  setAwake(awake: boolean): void;
+}
+
+export interface Vibration {
+  vibrate(): void;
+}
+
+export interface DeviceLocale {
+  /** BCP 47 tags, the most preferred first. */
+  languageTags(): string[];
+  uses24HourClock(): boolean;
+}
