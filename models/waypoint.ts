@@ -58,3 +58,7 @@ export interface Waypoint extends LatLon {
 
 /** A waypoint before the library has given it an id and its times. */
 export type WaypointDraft = Omit<Waypoint, 'id' | 'createdAt' | 'updatedAt'>;
+
+/** Another app's symbol is kept as it came, and drawn as a pin. */
+export const drawnSymbol = (symbol: string): WaypointSymbol =>
+  WAYPOINT_SYMBOLS.find(known => known === symbol) ?? DEFAULT_SYMBOL;

@@ -9,6 +9,7 @@ import type {KeyValueStore} from './storage/keyValueStore';
 import type {Clock} from './system/clock';
 import type {
   AppVisibility,
+  BackButton,
   Clipboard,
   DeviceLocale,
   KeepAwake,
@@ -29,6 +30,7 @@ export interface Services {
   /** Both are null when the app was built without a map key. */
   tileSource: TileSource | null;
   addressLookup: AddressLookup | null;
+  backButton: BackButton;
   clipboard: Clipboard;
   keepAwake: KeepAwake;
   vibration: Vibration;

@@ -22,3 +22,8 @@ export interface DeviceLocale {
   languageTags(): string[];
   uses24HourClock(): boolean;
 }
+
+export interface BackButton {
+  /** Takes Android's back button from navigation until unsubscribed. */
+  intercept(onBack: () => void): Unsubscribe;
+}

@@ -1,0 +1,36 @@
+import React from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {FormatProvider} from './context/FormatContext';
+import {RuntimeContext} from './context/RuntimeContext';
+import {ThemeProvider} from './context/ThemeContext';
+import AppShell from './navigation/AppShell';
+import type {AppStore} from './redux/store/store';
+import type {Runtime} from './services/runtime';
+
+interface AppProps {
+  runtime: Runtime;
+  store: AppStore;
+}
+
+const App = ({runtime, store}: AppProps) => (
+  <RuntimeContext value={runtime}>
+    <Provider store={store}>
+      <I18nextProvider i18n={runtime.i18n}>
+        <ThemeProvider>
+          <FormatProvider>
+            <GestureHandlerRootView>
+              <SafeAreaProvider>
+                <AppShell />
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </FormatProvider>
+        </ThemeProvider>
+      </I18nextProvider>
+    </Provider>
+  </RuntimeContext>
+);
+
+export default App;

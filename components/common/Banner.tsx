@@ -1,0 +1,66 @@
+import React from 'react';
+import {View} from 'react-native';
+import type {IconName} from '../../assets/svgs';
+import {SIZES, themedStyles} from '../../context/ThemeContext';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+interface BannerProps {
+  title: string;
+  hint?: string;
+  icon?: IconName;
+  tone?: 'accent' | 'warning' | 'danger';
+  action?: {label: string; onPress(): void};
+}
+
+/** A state that lasts, with its remedy if there is one. */
+const Banner = ({
+  title,
+  hint,
+  icon = 'triangle-alert',
+  tone = 'warning',
+  action,
+}: BannerProps) => {
+  const styles = useStyles();
+
+  return (
+    <View aria-live="polite" style={[styles.banner, styles[tone]]}>
+      <Icon name={icon} color={tone} />
+      <View style={styles.texts}>
+        <AppText weight="medium">{title}</AppText>
+        {hint !== undefined && <AppText variant="label">{hint}</AppText>}
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <AppText weight="medium" color={tone} centered>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  banner: {
+    flexDirection: 'row',
+    gap: SIZES.gap,
+    padding: 14,
+    borderRadius: SIZES.radius,
+  },
+  accent: {backgroundColor: colors.tint},
+  warning: {backgroundColor: colors.warningTint},
+  danger: {backgroundColor: colors.dangerTint},
+  texts: {flex: 1, gap: 4, justifyContent: 'center'},
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    marginTop: 4,
+    paddingHorizontal: SIZES.padding,
+    borderRadius: SIZES.target / 2,
+    backgroundColor: colors.card,
+  },
+}));
+
+export default Banner;

@@ -1,0 +1,40 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SIZES, type ColorName} from '../../context/ThemeContext';
+import AppText from './AppText';
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+  color?: ColorName;
+  ltr?: boolean;
+}
+
+/** A label and its value. A long value moves to its own line and is never cut. */
+const DetailRow = ({label, value, color, ltr}: DetailRowProps) => (
+  <View
+    accessible
+    role="group"
+    aria-label={`${label}: ${value}`}
+    style={styles.row}>
+    <AppText color="muted" style={styles.text}>
+      {label}
+    </AppText>
+    <AppText weight="medium" color={color} ltr={ltr} style={styles.text}>
+      {value}
+    </AppText>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SIZES.gap,
+    rowGap: 2,
+  },
+  text: {maxWidth: '100%', fontSize: 15},
+});
+
+export default DetailRow;

@@ -1,0 +1,13 @@
+import React from 'react';
+import {View, type ViewProps} from 'react-native';
+
+interface DirectedViewProps extends ViewProps {
+  dir: 'ltr' | 'rtl';
+}
+
+/** Sets the layout direction below it at once, where I18nManager needs a restart. */
+const DirectedView = ({style, ...props}: DirectedViewProps) => (
+  <View {...props} style={[{direction: props.dir}, style]} />
+);
+
+export default DirectedView;

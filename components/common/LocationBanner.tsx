@@ -1,0 +1,49 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {mendLocationAccess} from '../../redux/actions/accessActions';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
+import {selectLocationAccess} from '../../redux/slices/positionSlice';
+import Banner from './Banner';
+
+const REFUSED = [
+  'locationAccess.off',
+  'locationAccess.deniedHint',
+  'common.openSettings',
+] as const;
+
+const WORDING = {
+  denied: REFUSED,
+  blocked: REFUSED,
+  servicesOff: [
+    'locationAccess.off',
+    'locationAccess.servicesOffHint',
+    'locationAccess.turnOn',
+  ],
+  approximate: [
+    'locationAccess.approximate',
+    'locationAccess.approximateHint',
+    'locationAccess.allowPrecise',
+  ],
+} as const;
+
+const LocationBanner = () => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const access = useAppSelector(selectLocationAccess);
+
+  if (access === null || access === 'granted') {
+    return null;
+  }
+  const [title, hint, remedy] = WORDING[access];
+
+  return (
+    <Banner
+      icon="map-pin-off"
+      title={t(title)}
+      hint={t(hint)}
+      action={{label: t(remedy), onPress: () => dispatch(mendLocationAccess())}}
+    />
+  );
+};
+
+export default LocationBanner;

@@ -1,0 +1,82 @@
+import React, {useContext, type PropsWithChildren, type ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SIZES, themedStyles} from '../../context/ThemeContext';
+import ContentColumn from './ContentColumn';
+import type {HeaderBarProps} from './HeaderBar';
+import HeaderCurve, {CURVE_DEPTH} from './HeaderCurve';
+import ScreenFrame from './ScreenFrame';
+
+interface ScreenProps extends HeaderBarProps {
+  /** How far the header reaches down behind the first cards. */
+  curveHeight?: number;
+  /** Drawn on the header, which grows to hold it. */
+  hero?: ReactNode;
+  /** Stays in view under the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** A scrolling column of cards that overlap the curved header. */
+const Screen = ({
+  curveHeight,
+  hero,
+  footer,
+  children,
+  ...header
+}: PropsWithChildren<ScreenProps>) => {
+  const styles = useStyles();
+  const {bottom} = useSafeAreaInsets();
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const clearOfHomeBar = {
+    paddingBottom: SIZES.gap + (aboveTabBar ? 0 : bottom),
+  };
+
+  return (
+    <ScreenFrame {...header}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={footer ? styles.aboveFooter : clearOfHomeBar}>
+        <View style={styles.overscroll} />
+        {hero ? (
+          <View style={styles.hero}>
+            <HeaderCurve height="100%" />
+            <ContentColumn style={styles.heroContent}>{hero}</ContentColumn>
+          </View>
+        ) : (
+          <HeaderCurve height={curveHeight} />
+        )}
+        <ContentColumn>{children}</ContentColumn>
+      </ScrollView>
+      {footer && (
+        <View style={[styles.footer, clearOfHomeBar]}>
+          <ContentColumn>{footer}</ContentColumn>
+        </View>
+      )}
+    </ScreenFrame>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  // Fills the gap that opens under the bar when an iPhone is pulled down.
+  overscroll: {
+    position: 'absolute',
+    top: -1000,
+    height: 1000,
+    start: 0,
+    end: 0,
+    backgroundColor: colors.headerTop,
+  },
+  hero: {marginBottom: SIZES.gap},
+  heroContent: {paddingBottom: CURVE_DEPTH},
+  aboveFooter: {paddingBottom: SIZES.gap},
+  footer: {
+    paddingTop: SIZES.gap,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
+  },
+}));
+
+export default Screen;

@@ -1,0 +1,31 @@
+import React from 'react';
+import {View} from 'react-native';
+import type {BottomSheetBackgroundProps} from '@gorhom/bottom-sheet';
+import {themedStyles} from '../../context/ThemeContext';
+
+// These replace the library's own, which announce themselves in English.
+
+export const SheetBackground = ({style}: BottomSheetBackgroundProps) => (
+  <View style={[style, useStyles().background]} />
+);
+
+export const SheetHandle = () => <View style={useStyles().handle} />;
+
+const useStyles = themedStyles(colors => ({
+  background: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    boxShadow: `0 -2px 12px ${colors.shadow}`,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: 10,
+    marginBottom: 4,
+    borderRadius: 2,
+    backgroundColor: colors.outline,
+  },
+}));

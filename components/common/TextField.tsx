@@ -1,0 +1,92 @@
+import React, {useState, type ComponentType} from 'react';
+import {TextInput, View, type TextInputProps} from 'react-native';
+import {FONTS, SIZES, themedStyles, useTheme} from '../../context/ThemeContext';
+import AppText from './AppText';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** For coordinates and numbers, which never run right to left. */
+  ltr?: boolean;
+  /** A sheet passes its own input, which keeps the field above the keyboard. */
+  Input?: ComponentType<TextInputProps>;
+}
+
+const TextField = ({
+  label,
+  error,
+  hint,
+  ltr,
+  Input = TextInput,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}: TextFieldProps) => {
+  const styles = useStyles();
+  const {name, colors, direction} = useTheme();
+  const [focused, setFocused] = useState(false);
+  const writingDirection = ltr ? 'ltr' : direction;
+  const note = error ?? hint;
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="label" color="muted" aria-hidden>
+        {label}
+      </AppText>
+      <Input
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        keyboardAppearance={name === 'light' ? 'light' : 'dark'}
+        {...props}
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          {writingDirection},
+          props.multiline && styles.multiline,
+          focused && styles.focused,
+          error !== undefined && styles.invalid,
+          style,
+        ]}
+      />
+      {note !== undefined && (
+        <AppText
+          variant="caption"
+          color={error ? 'danger' : 'muted'}
+          role={error ? 'alert' : undefined}
+          aria-live="polite">
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  field: {gap: 6},
+  input: {
+    minHeight: SIZES.target,
+    padding: SIZES.gap,
+    borderRadius: 12,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    outlineWidth: 0,
+    color: colors.text,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+  },
+  multiline: {textAlignVertical: 'top'},
+  focused: {borderColor: colors.accent, backgroundColor: colors.page},
+  invalid: {borderColor: colors.danger},
+}));
+
+export default TextField;

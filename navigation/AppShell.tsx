@@ -1,0 +1,57 @@
+import React, {useMemo} from 'react';
+import {StatusBar} from 'react-native';
+import {PortalProvider} from '@gorhom/portal';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import DirectedView from '../components/common/DirectedView';
+import MessageSheet from '../components/common/MessageSheet';
+import ToastHost from '../components/common/ToastHost';
+import {themedStyles, useTheme} from '../context/ThemeContext';
+import {useAppSelector} from '../redux/hooks/hooks';
+import {selectAppReady} from '../redux/slices/appSlice';
+import RootNavigator from './RootNavigator';
+
+/** The navigator, and what lies over every screen. */
+const AppShell = () => {
+  const styles = useStyles();
+  const {name, colors, direction} = useTheme();
+  const ready = useAppSelector(selectAppReady);
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: name !== 'light',
+      colors: {
+        ...DefaultTheme.colors,
+        background: colors.page,
+        card: colors.card,
+      },
+    }),
+    [name, colors],
+  );
+
+  // Until the settings are read, neither the theme nor the language is known.
+  if (!ready) {
+    return null;
+  }
+
+  return (
+    <DirectedView dir={direction} style={styles.app}>
+      <StatusBar barStyle="light-content" />
+      <NavigationContainer
+        theme={navigationTheme}
+        direction={direction}
+        documentTitle={{enabled: false}}>
+        <PortalProvider>
+          <RootNavigator />
+          <MessageSheet />
+        </PortalProvider>
+      </NavigationContainer>
+      <ToastHost />
+    </DirectedView>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  app: {flex: 1, backgroundColor: colors.page},
+}));
+
+export default AppShell;

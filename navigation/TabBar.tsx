@@ -1,0 +1,80 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {IconName} from '../assets/svgs';
+import AppText from '../components/common/AppText';
+import Icon from '../components/common/Icon';
+import Touchable from '../components/common/Touchable';
+import {SIZES, themedStyles} from '../context/ThemeContext';
+import type {TabRoutes} from './routes';
+
+const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
+  Dashboard: 'gauge',
+  Map: 'map',
+  Waypoints: 'map-pin',
+  Compass: 'compass',
+  Settings: 'settings',
+};
+
+/** Each tab is as wide as its label needs, so that no language is cut short. */
+const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const selected = index === state.index;
+          const color = selected ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}>
+              <View style={[styles.icon, selected && styles.selectedIcon]}>
+                <Icon name={TAB_ICONS[name]} color={color} />
+              </View>
+              <AppText
+                variant="tiny"
+                color={color}
+                maxFontSizeMultiplier={1.15}
+                centered>
+                {t(`tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  bar: {
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  tabs: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+    alignSelf: 'center',
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+  },
+  icon: {paddingHorizontal: 12, paddingVertical: 3, borderRadius: 14},
+  selectedIcon: {backgroundColor: colors.tint},
+}));
+
+export default TabBar;

@@ -1,0 +1,47 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {LatLon} from '../models/position';
+import type {WaypointDraft} from '../models/waypoint';
+
+export type TabRoutes = {
+  Dashboard: undefined;
+  /** `show` is brought into view: one point, or the corners of an area. */
+  Map: {show: LatLon[]} | undefined;
+  Waypoints: undefined;
+  Compass: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Sky: undefined;
+  Radio: undefined;
+  Average: undefined;
+  Receiver: undefined;
+  WaypointEdit: {id: string} | {draft: Partial<WaypointDraft>};
+  Navigate: undefined;
+  StakeOut: undefined;
+  TrackSummary: {id: string};
+  OfflineMaps: undefined;
+  About: undefined;
+  Licences: undefined;
+};
+
+export type StackScreen<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabScreen<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  StackScreen<'Tabs'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

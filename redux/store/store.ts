@@ -1,0 +1,41 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type {Runtime} from '../../services/runtime';
+import {appSlice} from '../slices/appSlice';
+import {messageSlice} from '../slices/messageSlice';
+import {positionSlice} from '../slices/positionSlice';
+import {settingsSlice} from '../slices/settingsSlice';
+
+const reducer = combineSlices(
+  appSlice,
+  messageSlice,
+  positionSlice,
+  settingsSlice,
+);
+
+export const createStore = (runtime: Runtime) =>
+  configureStore({
+    reducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: runtime},
+        // Both walk the whole waypoint library on every fix.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(createListenerMiddleware().middleware),
+  });
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppStore = ReturnType<typeof createStore>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  Runtime,
+  UnknownAction
+>;

@@ -1,0 +1,16 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import LocationBanner from '../components/common/LocationBanner';
+import Screen from '../components/common/Screen';
+
+const WaypointsScreen = () => {
+  const {t} = useTranslation();
+
+  return (
+    <Screen title={t('tabs.Waypoints')}>
+      <LocationBanner />
+    </Screen>
+  );
+};
+
+export default WaypointsScreen;

@@ -1,0 +1,12 @@
+import type {Services} from './services';
+import {createTranslator} from './system/translator';
+
+/** The services, and the long-lived portable logic that runs on them. */
+export function createRuntime(services: Services) {
+  return {
+    ...services,
+    i18n: createTranslator(),
+  };
+}
+
+export type Runtime = ReturnType<typeof createRuntime>;

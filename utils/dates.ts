@@ -1,0 +1,75 @@
+import type {Settings} from '../models/settings';
+import {withLatinDigits} from './numbers';
+
+export type DateHabits = Pick<
+  Settings,
+  'timeMode' | 'dateFormat' | 'hour24'
+> & {languageTag: string};
+
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** "24:10" or "3:05:09". */
+export function formatStopwatch(totalS: number): string {
+  const wholeS = Math.floor(totalS);
+  const hours = Math.floor(wholeS / 3600);
+  const rest = `${twoDigits(Math.floor(wholeS / 60) % 60)}:${twoDigits(wholeS % 60)}`;
+  return hours > 0 ? `${hours}:${rest}` : rest;
+}
+
+export function createDateFormatter({
+  timeMode,
+  dateFormat,
+  hour24,
+  languageTag,
+}: DateHabits) {
+  // An Intl formatter keeps the zone it was made in. Shifting each time to the
+  // wall clock instead stays right when the phone crosses into another zone.
+  const onWallClock = (epochMs: number) =>
+    new Date(
+      timeMode === 'utc'
+        ? epochMs
+        : epochMs - new Date(epochMs).getTimezoneOffset() * 60_000,
+    );
+  const intlFormat = (options: Intl.DateTimeFormatOptions) => {
+    let format: Intl.DateTimeFormat | undefined;
+    return (epochMs: number) => {
+      format ??= new Intl.DateTimeFormat(withLatinDigits(languageTag), {
+        ...options,
+        timeZone: 'UTC',
+      });
+      return format.format(onWallClock(epochMs));
+    };
+  };
+  const hoursAndMinutes: Intl.DateTimeFormatOptions = {
+    hour: hour24 ? '2-digit' : 'numeric',
+    minute: '2-digit',
+    hourCycle: hour24 ? 'h23' : 'h12',
+  };
+  const toMinute = intlFormat(hoursAndMinutes);
+  const toSecond = intlFormat({...hoursAndMinutes, second: '2-digit'});
+  const localeDate = intlFormat({
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+  });
+  const zone = timeMode === 'utc' ? ' UTC' : '';
+
+  const date = (epochMs: number) => {
+    if (dateFormat === 'locale') {
+      return localeDate(epochMs);
+    }
+    const day = onWallClock(epochMs);
+    return dateFormat
+      .replace('YYYY', String(day.getUTCFullYear()))
+      .replace('MM', twoDigits(day.getUTCMonth() + 1))
+      .replace('DD', twoDigits(day.getUTCDate()));
+  };
+
+  return {
+    date,
+    time: (epochMs: number) => toSecond(epochMs) + zone,
+    timeToMinute: (epochMs: number) => toMinute(epochMs) + zone,
+    dateTime: (epochMs: number) =>
+      `${date(epochMs)} ${toMinute(epochMs)}${zone}`,
+  };
+}

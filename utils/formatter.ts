@@ -1,0 +1,111 @@
+import type {TFunction} from 'i18next';
+import {wrap360} from '../geo/angles';
+import type {NorthReference, Settings} from '../models/settings';
+import {createDateFormatter, type DateHabits} from './dates';
+import {formatNumber, roundTo} from './numbers';
+import {
+  AREA_LADDER,
+  distanceLadder,
+  DURATION_LADDER,
+  FILE_SIZE_LADDER,
+  SHORT_UNIT,
+  SPEED_UNIT,
+  stepFor,
+  type Ladder,
+  type Unit,
+} from './units';
+
+/** A figure and its unit, apart so that a screen can size them differently. */
+export interface Quantity {
+  value: string;
+  unit: string;
+  /** Both together. */
+  text: string;
+}
+
+export const quantity = (value: string, unit = ''): Quantity => ({
+  value,
+  unit,
+  text: unit ? `${value}\u00a0${unit}` : value,
+});
+
+export const UNKNOWN = quantity('—');
+
+type Amount = number | null | undefined;
+
+export type Habits = DateHabits & Pick<Settings, 'units' | 'northRef'>;
+
+/** Turns SI values into the user's units and language. Unknown shows as "—". */
+export function createFormatter(habits: Habits, t: TFunction) {
+  const {units, northRef, languageTag} = habits;
+
+  const ifKnown = (amount: Amount, show: (known: number) => Quantity) =>
+    typeof amount === 'number' && Number.isFinite(amount)
+      ? show(amount)
+      : UNKNOWN;
+  const inUnit = (amount: number, unit: Unit, decimals: number, sign = '') =>
+    quantity(
+      sign + formatNumber(amount / unit.size, decimals, languageTag),
+      t(`units.${unit.name}`),
+    );
+  const onLadder = (amount: Amount, ladder: Ladder) =>
+    ifKnown(amount, known => {
+      const step = stepFor(known, ladder);
+      return inUnit(known, step, step.decimals);
+    });
+  const angleFrom = (north: NorthReference, angleDeg: Amount, decimals = 0) =>
+    ifKnown(angleDeg, known =>
+      quantity(
+        `${formatNumber(wrap360(roundTo(known, decimals)), decimals, languageTag)}°`,
+        t(`units.${north}`),
+      ),
+    );
+
+  return {
+    ...createDateFormatter(habits),
+    languageTag,
+    number: (amount: Amount, decimals = 0) =>
+      ifKnown(amount, known =>
+        quantity(formatNumber(known, decimals, languageTag)),
+      ),
+    distance: (metres: Amount, extraDecimals = 0) =>
+      onLadder(metres, distanceLadder(units, extraDecimals)),
+    /** Always in metres or feet, as heights and offsets are. */
+    length: (metres: Amount, decimals = 1) =>
+      ifKnown(metres, known => inUnit(known, SHORT_UNIT[units], decimals)),
+    signedLength: (metres: Amount, decimals = 0) =>
+      ifKnown(metres, known => {
+        const unit = SHORT_UNIT[units];
+        return inUnit(
+          known,
+          unit,
+          decimals,
+          roundTo(known / unit.size, decimals) > 0 ? '+' : '',
+        );
+      }),
+    accuracy: (metres: Amount) =>
+      ifKnown(metres, known => {
+        const unit = SHORT_UNIT[units];
+        const decimals = [0.01, 1, 10].filter(
+          limit => known / unit.size < limit,
+        ).length;
+        return inUnit(known, unit, decimals, '±');
+      }),
+    speed: (metresPerSecond: Amount) =>
+      ifKnown(metresPerSecond, known => inUnit(known, SPEED_UNIT[units], 1)),
+    area: (squareMetres: Amount) => onLadder(squareMetres, AREA_LADDER[units]),
+    duration: (seconds: Amount) => onLadder(seconds, DURATION_LADDER),
+    fileSize: (bytes: Amount) => onLadder(bytes, FILE_SIZE_LADDER),
+    /** An angle that is already measured from the given north. */
+    angleFrom,
+    /** A true direction, shown from the chosen north where declination is known. */
+    direction: (trueDeg: Amount, declinationDeg: number | null, decimals = 0) =>
+      ifKnown(trueDeg, known =>
+        northRef === 'magnetic' && declinationDeg !== null
+          ? angleFrom('magnetic', known - declinationDeg, decimals)
+          : angleFrom('true', known, decimals),
+      ),
+  };
+}
+
+export type Formatter = ReturnType<typeof createFormatter>;
