@@ -12,28 +12,32 @@ const REACT_NATIVE = [
   'react-redux',
 ];
 
+// Everything below the screens runs without React Native's slow preset.
+const withoutReactNative = folder => ({
+  displayName: folder,
+  testMatch: [`<rootDir>/test/${folder}/**/*.test.ts`],
+  setupFiles: ['<rootDir>/test/support/seedProperties.js'],
+  transform: {
+    '\\.m?[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', {targets: {node: 'current'}}],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: transformed(ES_MODULES),
+});
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    // Everything below the screens, without React Native's slow preset.
-    {
-      displayName: 'unit',
-      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
-      setupFiles: ['<rootDir>/test/support/seedProperties.js'],
-      transform: {
-        '\\.m?[jt]s$': [
-          'babel-jest',
-          {
-            configFile: false,
-            presets: [
-              ['@babel/preset-env', {targets: {node: 'current'}}],
-              '@babel/preset-typescript',
-            ],
-          },
-        ],
-      },
-      transformIgnorePatterns: transformed(ES_MODULES),
-    },
+    withoutReactNative('unit'),
+    // Public GPX files and receiver logs, which are kept outside the project.
+    withoutReactNative('samples'),
     // The phone's own wiring, with only the native modules faked.
     {
       displayName: 'phone',

@@ -1,0 +1,38 @@
+import {parseArgs} from 'node:util';
+
+/** Gives the value to print, or rejects with the message that a user would see. */
+export type Inspector = (
+  path: string,
+  options: {near?: string},
+) => Promise<unknown>;
+
+const INSPECTORS: Record<string, () => Promise<{inspect: Inspector}>> = {};
+
+async function main() {
+  const {values, positionals} = parseArgs({
+    allowPositionals: true,
+    // Strict parsing would take a southern latitude for another option.
+    strict: false,
+    options: {near: {type: 'string'}},
+  });
+  const [kind = '', path] = positionals;
+  const load = INSPECTORS[kind];
+  if (!load || !path) {
+    throw new Error(
+      `Usage: npm run -s inspect -- ${Object.keys(INSPECTORS).join('|')} FILE [--near LAT,LON]`,
+    );
+  }
+  const {inspect} = await load();
+  console.log(
+    JSON.stringify(
+      await inspect(path, {near: values.near?.toString()}),
+      null,
+      2,
+    ),
+  );
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
