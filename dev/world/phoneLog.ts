@@ -1,0 +1,25 @@
+import {observable} from './observable';
+
+const KEPT_OF_EACH_KIND = 100;
+
+export interface PhoneRequest {
+  serial: number;
+  timeMs: number;
+  kind: string;
+  detail?: string;
+}
+
+/** What the app has asked of the phone, newest first. */
+export const phoneLog = observable({requests: [] as PhoneRequest[]});
+
+/** Shows as "kind: detail". A flood of one kind, such as tiles, pushes out no other. */
+export function logRequest(kind: string, detail?: string) {
+  const {requests} = phoneLog.get();
+  const serial = (requests[0]?.serial ?? 0) + 1;
+  let count = 0;
+  phoneLog.set({
+    requests: [{serial, timeMs: Date.now(), kind, detail}, ...requests].filter(
+      request => request.kind !== kind || ++count <= KEPT_OF_EACH_KIND,
+    ),
+  });
+}

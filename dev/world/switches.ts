@@ -1,0 +1,48 @@
+import type {BluetoothState} from '../../services/receiver/bluetooth';
+import type {LocationPermission} from '../../services/system/permissions';
+import {remembered} from './observable';
+
+export interface Switches {
+  phone: 'android' | 'iphone';
+  noise: boolean;
+  /** Simulated seconds to a real one. */
+  replaySpeed: number;
+  compass: 'high' | 'medium' | 'low' | 'unreliable' | 'none';
+  permission: LocationPermission;
+  permissionAnswer: LocationPermission;
+  locationServices: boolean;
+  backgroundPermission: boolean;
+  backgroundAnswer: boolean;
+  appVisible: boolean;
+  bluetooth: BluetoothState;
+  receiverInRange: boolean;
+  receiverFix: 'rtkFixed' | 'rtkFloat' | 'dgps' | 'gps' | 'none';
+  network: 'on' | 'slow' | 'off';
+  /** Read once, at launch, as is `mapPage`. */
+  mapKey: boolean;
+  mapPage: 'full' | 'grid';
+  failReads: boolean;
+  failWrites: boolean;
+}
+
+/** What the control panel sets and the stand-ins read. */
+export const switches = remembered<Switches>('switches', {
+  phone: 'android',
+  noise: true,
+  replaySpeed: 1,
+  compass: 'high',
+  permission: 'denied',
+  permissionAnswer: 'granted',
+  locationServices: true,
+  backgroundPermission: false,
+  backgroundAnswer: true,
+  appVisible: true,
+  bluetooth: 'ready',
+  receiverInRange: true,
+  receiverFix: 'rtkFixed',
+  network: 'on',
+  mapKey: true,
+  mapPage: 'full',
+  failReads: false,
+  failWrites: false,
+});
