@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {FormatProvider} from './context/FormatContext';
+import {MapHostContext, type MapHost} from './context/MapHostContext';
 import {RuntimeContext} from './context/RuntimeContext';
 import {ThemeProvider} from './context/ThemeContext';
 import AppShell from './navigation/AppShell';
@@ -13,9 +14,10 @@ import type {Runtime} from './services/runtime';
 interface AppProps {
   runtime: Runtime;
   store: AppStore;
+  MapHost: MapHost;
 }
 
-const App = ({runtime, store}: AppProps) => (
+const App = ({runtime, store, MapHost}: AppProps) => (
   <RuntimeContext value={runtime}>
     <Provider store={store}>
       <I18nextProvider i18n={runtime.i18n}>
@@ -23,7 +25,9 @@ const App = ({runtime, store}: AppProps) => (
           <FormatProvider>
             <GestureHandlerRootView>
               <SafeAreaProvider>
-                <AppShell />
+                <MapHostContext value={MapHost}>
+                  <AppShell />
+                </MapHostContext>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </FormatProvider>

@@ -6,6 +6,7 @@ import {launch} from '../redux/store/launch';
 import type {Services} from '../services/services';
 import {DATABASE_NAME} from '../services/storage/keyValueStore';
 import {host} from './standIns/host';
+import IframeMapHost from './standIns/map/IframeMapHost';
 import './page.css';
 
 const services: Partial<Services> = {
@@ -15,5 +16,5 @@ const services: Partial<Services> = {
 const {runtime, store} = launch(services as Services);
 
 createRoot(document.getElementById('phone')!).render(
-  <App runtime={runtime} store={store} />,
+  <App runtime={runtime} store={store} MapHost={IframeMapHost} />,
 );

@@ -1,0 +1,19 @@
+import type {ComponentType, Ref} from 'react';
+import {createRequiredContext} from './requiredContext';
+
+export interface MapHostHandle {
+  postMessage(message: string): void;
+}
+
+export interface MapHostProps {
+  ref: Ref<MapHostHandle>;
+  /** For screen readers. */
+  label: string;
+  onMessage(message: string): void;
+}
+
+/** Shows the map page, fills its parent, and carries messages both ways. */
+export type MapHost = ComponentType<MapHostProps>;
+
+export const [MapHostContext, useMapHost] =
+  createRequiredContext<MapHost>('The map host');

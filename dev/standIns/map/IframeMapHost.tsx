@@ -1,0 +1,44 @@
+import React, {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import type {MapHostProps} from '../../../context/MapHostContext';
+
+const FILL = {flex: 1, width: '100%', border: 0};
+
+const IframeMapHost = ({ref, label, onMessage}: MapHostProps) => {
+  const frame = useRef<HTMLIFrameElement>(null);
+  const [html, setHtml] = useState<string>();
+  const receive = useEffectEvent(({source, data}: MessageEvent<string>) => {
+    if (source === frame.current?.contentWindow) {
+      onMessage(data);
+    }
+  });
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      postMessage: message =>
+        frame.current?.contentWindow?.postMessage(message, '*'),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    import('../../../generated/mapPage.json').then(page =>
+      setHtml(page.default),
+    );
+    const listener = (event: MessageEvent<string>) => receive(event);
+    addEventListener('message', listener);
+    return () => removeEventListener('message', listener);
+  }, []);
+
+  return (
+    html && <iframe ref={frame} title={label} srcDoc={html} style={FILL} />
+  );
+};
+
+export default IframeMapHost;

@@ -1,0 +1,62 @@
+import React, {useImperativeHandle, useReducer, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {WebView} from 'react-native-webview';
+import type {MapHostProps} from '../context/MapHostContext';
+
+// The page's worker needs an origin. This one can never be a real host.
+const PAGE_URL = 'https://map.invalid/';
+
+// Whatever this list leaves out is opened in the browser instead of being refused.
+const EVERY_ORIGIN = ['*'];
+
+const loadPage = () => ({
+  html: require('../generated/mapPage.json') as string,
+  baseUrl: PAGE_URL,
+});
+
+const isThePage = ({url}: {url: string}) =>
+  url === PAGE_URL || url === 'about:blank';
+
+const WebViewMapHost = ({ref, label, onMessage}: MapHostProps) => {
+  const webView = useRef<WebView>(null);
+  const [source] = useState(loadPage);
+  // A view whose renderer died cannot be used again. The new page asks for its state.
+  const [generation, replaceView] = useReducer(count => count + 1, 0);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      postMessage: message => webView.current?.postMessage(message),
+    }),
+    [],
+  );
+
+  return (
+    <WebView
+      key={generation}
+      ref={webView}
+      aria-label={label}
+      source={source}
+      originWhitelist={EVERY_ORIGIN}
+      onShouldStartLoadWithRequest={isThePage}
+      onMessage={({nativeEvent}) => onMessage(nativeEvent.data)}
+      onRenderProcessGone={replaceView}
+      onContentProcessDidTerminate={replaceView}
+      setBuiltInZoomControls={false}
+      scrollEnabled={false}
+      bounces={false}
+      overScrollMode="never"
+      allowsLinkPreview={false}
+      textInteractionEnabled={false}
+      dataDetectorTypes={['none']}
+      style={styles.view}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  // The default white would flash in the dark themes.
+  view: {backgroundColor: 'transparent'},
+});
+
+export default WebViewMapHost;

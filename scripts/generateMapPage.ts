@@ -1,0 +1,3 @@
+import {buildMapPage} from './mapPage';
+
+buildMapPage();
