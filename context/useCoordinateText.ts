@@ -1,0 +1,27 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  formatCoordinate,
+  type CoordinateOptions,
+} from '../geo/coordinates/format';
+import type {LatLon} from '../models/position';
+import type {CoordinateFormat} from '../models/settings';
+import {useSetting} from '../redux/hooks/hooks';
+
+interface TextOptions extends CoordinateOptions {
+  /** In place of the one chosen in Settings. */
+  format?: CoordinateFormat;
+}
+
+/** Gives a function that writes a position, or "Out of range" beyond the grid. */
+export function useCoordinateText() {
+  const {t} = useTranslation();
+  const chosen = useSetting('coordFormat');
+
+  return useCallback(
+    (position: LatLon, {format = chosen, precise}: TextOptions = {}) =>
+      formatCoordinate(position, format, {precise}) ??
+      t('coordinates.outOfRange'),
+    [chosen, t],
+  );
+}

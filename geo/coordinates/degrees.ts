@@ -1,0 +1,33 @@
+import type {LatLon} from '../../models/position';
+
+const SIGNS = {DD: ['°'], DDM: ['°', '′'], DMS: ['°', '′', '″']};
+
+export type DegreeFormat = keyof typeof SIGNS;
+
+function formatAngle(
+  angleDeg: number,
+  [positive, negative]: 'NS' | 'EW',
+  signs: string[],
+  decimals: number,
+): string {
+  // Rounding once, to whole steps of the last digit, carries 59.999″ upward.
+  const stepsPerUnit = 10 ** decimals;
+  const last = signs.length - 1;
+  const steps = Math.round(Math.abs(angleDeg) * 60 ** last * stepsPerUnit);
+  const parts = signs.map((sign, place) => {
+    const whole = Math.floor(steps / (60 ** (last - place) * stepsPerUnit));
+    const digits = place ? String(whole % 60).padStart(2, '0') : whole;
+    return place < last
+      ? digits + sign
+      : `${digits}.${String(steps % stepsPerUnit).padStart(decimals, '0')}${sign}`;
+  });
+  return `${parts.join('')} ${angleDeg < 0 && steps > 0 ? negative : positive}`;
+}
+
+/** "48.249479° N 16.414501° E", "48°14.9687′ N …" or "48°14′58.12″ N …". */
+export const formatDegrees = (
+  {lat, lon}: LatLon,
+  format: DegreeFormat,
+  decimals: number,
+) =>
+  `${formatAngle(lat, 'NS', SIGNS[format], decimals)} ${formatAngle(lon, 'EW', SIGNS[format], decimals)}`;
