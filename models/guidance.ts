@@ -1,3 +1,5 @@
+import type {LatLon} from './position';
+
 export interface FollowedTrack {
   trackId: string;
   reversed: boolean;
@@ -5,4 +7,15 @@ export interface FollowedTrack {
   pointCount: number;
   /** How far along the user has come, so that a restart resumes on the same pass. */
   progressM: number | null;
+}
+
+export interface FollowProgress {
+  /** `approaching` until the line is first reached. */
+  state: 'approaching' | 'onTrack' | 'offTrack';
+  /** Where the arrow points. */
+  aim: LatLon;
+  offM: number;
+  reachedM: number | null;
+  /** Along the line, with the way to it. */
+  remainingM: number;
 }
