@@ -5,3 +5,13 @@ declare module '*.svg' {
   const Drawing: FC<SvgProps>;
   export default Drawing;
 }
+
+declare module 'magvar' {
+  export const MODEL_EPOCH: number;
+  export function magvar(
+    lat: number,
+    lon: number,
+    altitudeKm: number,
+    decimalYear: number,
+  ): number;
+}

@@ -9,8 +9,30 @@ export type FixType =
 
 export type SignalState = 'noFix' | 'searching' | '2D' | '3D';
 
+/** What only a receiver's status feed can say about a fix. */
+export interface FixStatus {
+  fixType: FixType;
+  hdop: number | null;
+  vdop: number | null;
+  pdop: number | null;
+  /** The status feed's own verdict, for feeds with no accuracy in metres. */
+  dimension: '2D' | '3D' | null;
+  satellitesUsed: number | null;
+  correctionAgeS: number | null;
+}
+
+export const NO_STATUS: FixStatus = {
+  fixType: 'unknown',
+  hdop: null,
+  vdop: null,
+  pdop: null,
+  dimension: null,
+  satellitesUsed: null,
+  correctionAgeS: null,
+};
+
 /** One position solution. What the source does not report is null, never 0. */
-export interface Fix extends LatLon {
+export interface Fix extends LatLon, FixStatus {
   /** Above sea level (EGM96). */
   altitudeM: number | null;
   ellipsoidalHeightM: number | null;
@@ -23,14 +45,6 @@ export interface Fix extends LatLon {
   courseDeg: number | null;
   /** The receiver's ISO time. It stamps and spaces points, but never ages a fix. */
   time: string;
-  fixType: FixType;
-  hdop: number | null;
-  vdop: number | null;
-  pdop: number | null;
-  /** The status feed's own verdict, for feeds with no accuracy in metres. */
-  dimension: '2D' | '3D' | null;
-  satellitesUsed: number | null;
-  correctionAgeS: number | null;
 }
 
 export const CONSTELLATIONS = [

@@ -67,6 +67,8 @@ export interface Settings {
   workOffline: boolean;
   keepScreenOn: boolean;
   welcomed: boolean;
+  /** The last answer to this phone's own location question was no. */
+  locationRefused: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -90,4 +92,5 @@ export const DEFAULT_SETTINGS: Settings = {
   workOffline: false,
   keepScreenOn: false,
   welcomed: false,
+  locationRefused: false,
 };

@@ -1,3 +1,5 @@
+import {createPhoneReceiver} from './position/phoneReceiver';
+import {createSwitchedSource} from './position/switchedSource';
 import type {Services} from './services';
 import {createTranslator} from './system/translator';
 
@@ -6,6 +8,8 @@ export function createRuntime(services: Services) {
   return {
     ...services,
     i18n: createTranslator(),
+    position: createSwitchedSource(services.sensors, services.clock),
+    phoneReceiver: createPhoneReceiver(services.sensors, services.clock),
   };
 }
 

@@ -5,15 +5,13 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {selectLocationAccess} from '../../redux/slices/positionSlice';
 import Banner from './Banner';
 
-const REFUSED = [
-  'locationAccess.off',
-  'locationAccess.deniedHint',
-  'common.openSettings',
-] as const;
-
 const WORDING = {
-  denied: REFUSED,
-  blocked: REFUSED,
+  denied: ['locationAccess.off', 'locationAccess.deniedHint', 'access.allow'],
+  blocked: [
+    'locationAccess.off',
+    'locationAccess.deniedHint',
+    'common.openSettings',
+  ],
   servicesOff: [
     'locationAccess.off',
     'locationAccess.servicesOffHint',

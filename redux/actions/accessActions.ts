@@ -1,10 +1,100 @@
-import {selectLocationAccess} from '../slices/positionSlice';
+import type {LocationPermission} from '../../services/system/permissions';
+import {
+  accessChanged,
+  backgroundAccessChanged,
+  selectLocationAccess,
+} from '../slices/positionSlice';
+import {settingsChanged} from '../slices/settingsSlice';
 import type {AppThunk} from '../store/store';
+import {askToChoose} from './messageActions';
+import {watchState} from './watchState';
+
+const isRefusal = (permission: LocationPermission) =>
+  permission === 'denied' || permission === 'blocked';
+
+const checkAccess =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {permissions, sensors, phoneReceiver}) => {
+    const [permission, switchedOn, inBackground] = await Promise.all([
+      permissions.checkLocation(),
+      sensors.isLocationEnabled(),
+      permissions.checkBackgroundLocation(),
+    ]);
+    const {locationRefused} = getState().settings;
+    if (locationRefused && !isRefusal(permission)) {
+      dispatch(settingsChanged({locationRefused: false}));
+    }
+    // Android's check cannot tell a refusal from a question not yet asked.
+    const access =
+      locationRefused && isRefusal(permission) ? 'blocked' : permission;
+    dispatch(accessChanged(switchedOn ? access : 'servicesOff'));
+    dispatch(backgroundAccessChanged(inBackground));
+    phoneReceiver.setPermission(permission);
+  };
+
+/** Keeps the access state true from the Welcome screen on, without ever asking. */
+export const watchAccess =
+  (): AppThunk =>
+  (dispatch, getState, {sensors, visibility}) => {
+    const check = () => getState().settings.welcomed && dispatch(checkAccess());
+    sensors.on('accessChange', check);
+    visibility.onChange(visible => visible && check());
+    dispatch(watchState(state => state.settings.welcomed, check));
+  };
+
+/** Puts the system's question. */
+export const requestLocationAccess =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {permissions}) => {
+    const answer = await permissions.requestLocation();
+    dispatch(settingsChanged({locationRefused: isRefusal(answer)}));
+    await dispatch(checkAccess());
+  };
+
+export const requestBackgroundAccess =
+  (): AppThunk<Promise<boolean>> =>
+  async (dispatch, _getState, {permissions}) => {
+    const granted = await permissions.requestBackgroundLocation();
+    dispatch(backgroundAccessChanged(granted));
+    return granted;
+  };
+
+const requestPreciseAccess =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {permissions, i18n}) => {
+    await dispatch(requestLocationAccess());
+    if (selectLocationAccess(getState()) !== 'approximate') {
+      return;
+    }
+    // The system may have stopped showing its question.
+    const answer = await dispatch(
+      askToChoose({
+        title: i18n.t('locationAccess.approximate'),
+        body: i18n.t('locationAccess.approximateHint'),
+        choices: [
+          {id: 'open', label: i18n.t('common.openSettings')},
+          {id: 'cancel', label: i18n.t('common.cancel'), kind: 'secondary'},
+        ],
+      }),
+    );
+    if (answer === 'open') {
+      await permissions.openAppSettings();
+    }
+  };
 
 /** Takes the user to wherever the present lack of access is put right. */
 export const mendLocationAccess =
   (): AppThunk<Promise<void>> =>
-  (_dispatch, getState, {permissions}) =>
-    selectLocationAccess(getState()) === 'servicesOff'
-      ? permissions.openLocationSettings()
-      : permissions.openAppSettings();
+  (dispatch, getState, {permissions}) => {
+    switch (selectLocationAccess(getState())) {
+      case 'servicesOff':
+        return permissions.openLocationSettings();
+      case 'approximate':
+        return dispatch(requestPreciseAccess());
+      // iOS lists no Location entry in Settings until the app has asked once.
+      case 'denied':
+        return dispatch(requestLocationAccess());
+      default:
+        return permissions.openAppSettings();
+    }
+  };

@@ -9,15 +9,16 @@ import type {
   SatelliteStatus,
   SignalState,
 } from '../../models/position';
+import {LOST_AFTER_S, STALE_AFTER_S} from '../../services/position/freshness';
 
-export const STALE_AFTER_S = 5;
-export const LOST_AFTER_S = 30;
 const SEARCHING_ABOVE_M = 100;
 const COURSE_ABOVE_MPS = 0.5;
 
 interface PositionState {
   /** Null until it has been checked. */
   access: LocationAccess | null;
+  backgroundAccess: boolean;
+  hasCompass: boolean;
   fix: Fix | null;
   /** Null while the fix is fresh. */
   staleAgeS: number | null;
@@ -29,6 +30,8 @@ interface PositionState {
 
 const initialState: PositionState = {
   access: null,
+  backgroundAccess: false,
+  hasCompass: true,
   fix: null,
   staleAgeS: null,
   declinationDeg: null,
@@ -73,6 +76,17 @@ export const positionSlice = createSlice({
     accessChanged: (state, {payload}: PayloadAction<LocationAccess>) => {
       state.access = payload;
     },
+    backgroundAccessChanged: (state, {payload}: PayloadAction<boolean>) => {
+      state.backgroundAccess = payload;
+    },
+    compassChecked: (state, {payload}: PayloadAction<boolean>) => {
+      state.hasCompass = payload;
+    },
+    sourceSwitched: state => {
+      state.fix = null;
+      state.staleAgeS = null;
+      state.satellites = null;
+    },
     fixReceived: (
       state,
       {payload}: PayloadAction<{fix: Fix; declinationDeg: number | null}>,
@@ -93,6 +107,8 @@ export const positionSlice = createSlice({
   },
   selectors: {
     selectLocationAccess: state => state.access,
+    selectBackgroundAccess: state => state.backgroundAccess,
+    selectHasCompass: state => state.hasCompass,
     /** The only fix to save or steer by. */
     selectCurrentFix: currentFix,
     /** However old, for showing greyed and labelled. */
@@ -105,10 +121,19 @@ export const positionSlice = createSlice({
   },
 });
 
-export const {accessChanged, fixReceived, fixAged, satellitesChanged} =
-  positionSlice.actions;
+export const {
+  accessChanged,
+  backgroundAccessChanged,
+  compassChecked,
+  sourceSwitched,
+  fixReceived,
+  fixAged,
+  satellitesChanged,
+} = positionSlice.actions;
 export const {
   selectLocationAccess,
+  selectBackgroundAccess,
+  selectHasCompass,
   selectCurrentFix,
   selectLastFix,
   selectStaleAgeS,

@@ -1,0 +1,28 @@
+import type {Fix, FixType} from '../models/position';
+
+type Graded = Pick<Fix, 'hAccM' | 'fixType'>;
+
+const GEOID_ALLOWANCE_M = 1;
+const SURVEY_GRADE_UNDER_M = 0.5;
+
+const TYPICAL_ACCURACY_M: Record<FixType, number> = {
+  rtkFixed: 0.03,
+  rtkFloat: 0.5,
+  dgps: 2,
+  gps: 5,
+  unknown: 10,
+  none: 100,
+};
+
+/** For filters and weights. Never display it: without GST it is only typical. */
+export const workingAccuracyM = ({hAccM, fixType}: Graded): number =>
+  hAccM ?? TYPICAL_ACCURACY_M[fixType];
+
+/** Of the height above sea level, which carries the geoid model's error too. */
+export const altitudeAccuracyM = ({vAccM}: Pick<Fix, 'vAccM'>) =>
+  vAccM === null ? null : Math.hypot(vAccM, GEOID_ALLOWANCE_M);
+
+/** Whether the position merits centimetre digits. */
+export const isSurveyGrade = (quality: Graded | null | undefined): boolean =>
+  quality?.fixType === 'rtkFixed' ||
+  (quality?.hAccM ?? Infinity) < SURVEY_GRADE_UNDER_M;

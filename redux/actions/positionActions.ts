@@ -1,0 +1,89 @@
+import type {Fix, SatelliteStatus} from '../../models/position';
+import {
+  createLatest,
+  LOST_AFTER_S,
+  STALE_AFTER_S,
+} from '../../services/position/freshness';
+import {
+  compassChecked,
+  fixAged,
+  fixReceived,
+  satellitesChanged,
+  selectLastFix,
+  selectSatellites,
+  sourceSwitched,
+} from '../slices/positionSlice';
+import type {AppThunk} from '../store/store';
+import {watchAccess} from './accessActions';
+import {watchState} from './watchState';
+
+/** Many receivers list their satellites only every five seconds. */
+const SKY_LIFETIME_S = 12;
+const AGEING_INTERVAL_MS = 1000;
+
+const feedStore =
+  (): AppThunk =>
+  (dispatch, getState, {position, clock, visibility}) => {
+    const lastFix = createLatest<Fix>(clock, LOST_AFTER_S);
+    const lastSky = createLatest<SatelliteStatus[]>(clock, SKY_LIFETIME_S);
+    let rest: (() => void) | null = null;
+
+    function age() {
+      if (selectLastFix(getState()) && lastFix.ageS() >= STALE_AFTER_S) {
+        dispatch(fixAged(lastFix.ageS()));
+      }
+      if (selectSatellites(getState()) && !lastSky.get()) {
+        dispatch(satellitesChanged(null));
+      }
+    }
+
+    function wake() {
+      age();
+      const timer = setInterval(age, AGEING_INTERVAL_MS);
+      const release = position.hold();
+      return () => {
+        clearInterval(timer);
+        release();
+      };
+    }
+
+    function follow(visible: boolean) {
+      if (visible) {
+        rest ??= wake();
+      } else {
+        rest?.();
+        rest = null;
+      }
+    }
+
+    position.on('fix', fix => {
+      lastFix.set(fix);
+      dispatch(fixReceived({fix, declinationDeg: position.declinationDeg()}));
+      age();
+    });
+    position.on('satellites', sky => {
+      lastSky.set(sky);
+      dispatch(satellitesChanged(sky));
+      age();
+    });
+    visibility.onChange(follow);
+    follow(visibility.isVisible());
+  };
+
+/** Call once the settings are loaded. */
+export const startPosition =
+  (): AppThunk =>
+  (dispatch, _getState, {position, phoneReceiver, sensors}) => {
+    dispatch(feedStore());
+    dispatch(
+      watchState(
+        state => state.settings.receiver?.id,
+        () => {
+          dispatch(sourceSwitched());
+          position.switchTo(phoneReceiver);
+        },
+      ),
+    );
+    dispatch(watchAccess());
+    sensors.hasCompass().then(has => dispatch(compassChecked(has)));
+  };

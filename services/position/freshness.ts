@@ -1,0 +1,30 @@
+import type {Clock} from '../system/clock';
+
+export const STALE_AFTER_S = 5;
+export const LOST_AFTER_S = 30;
+
+/** The last value of a feed, aged from its arrival on the phone's own clock. */
+export function createLatest<Value>(clock: Clock, lifetimeS: number) {
+  let value: Value | null = null;
+  let ageMs = 0;
+  let readAtMs = 0;
+
+  function ageS() {
+    const nowMs = clock.nowMs();
+    // A clock that is set back must not make anything younger.
+    ageMs += Math.abs(nowMs - readAtMs);
+    readAtMs = nowMs;
+    return ageMs / 1000;
+  }
+
+  return {
+    ageS,
+    set(arrived: Value | null) {
+      value = arrived;
+      ageMs = 0;
+      readAtMs = clock.nowMs();
+    },
+    /** Null once it has outlived its feed. */
+    get: () => (ageS() < lifetimeS ? value : null),
+  };
+}

@@ -1,0 +1,43 @@
+import type {Fix, FixStatus} from '../../models/position';
+import type {RawLocation} from './phoneSensors';
+import {withoutWeekRollover} from './weekRollover';
+
+const finite = (value: number | null) =>
+  Number.isFinite(value) ? value : null;
+
+const notNegative = (value: number | null) =>
+  (value ?? -1) >= 0 ? finite(value) : null;
+
+/** No receiver is exact, so an accuracy of 0 means that none was given. */
+const accuracy = (value: number | null) => notNegative(value) || null;
+
+/** Null where the platform's location is no position. The altitude is added later. */
+export function toFix(
+  raw: RawLocation,
+  status: FixStatus,
+  nowMs: number,
+): Fix | null {
+  const {lat, lon} = raw;
+  const hAccM = accuracy(raw.hAccM);
+  const onEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  if (!onEarth || (lat === 0 && lon === 0 && hAccM === null)) {
+    return null;
+  }
+  const ellipsoidalHeightM = finite(raw.ellipsoidalHeightM);
+  const courseDeg = notNegative(raw.courseDeg);
+  return {
+    lat,
+    lon,
+    altitudeM: null,
+    ellipsoidalHeightM,
+    hAccM,
+    vAccM: ellipsoidalHeightM === null ? null : accuracy(raw.vAccM),
+    speedMps: notNegative(raw.speedMps),
+    speedAccMps: accuracy(raw.speedAccMps),
+    courseDeg: courseDeg === null ? null : courseDeg % 360,
+    time: new Date(
+      withoutWeekRollover(finite(raw.timeMs) || nowMs, nowMs),
+    ).toISOString(),
+    ...status,
+  };
+}

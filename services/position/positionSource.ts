@@ -1,0 +1,31 @@
+import type {Unsubscribe} from 'nanoevents';
+import type {Fix, Heading, SatelliteStatus} from '../../models/position';
+
+/** Gives a hold back. Calling it twice does no harm. */
+export type Release = () => void;
+
+export interface ReceiverEvents {
+  fix(fix: Fix): void;
+  satellites(satellites: SatelliteStatus[]): void;
+}
+
+export interface PositionEvents extends ReceiverEvents {
+  heading(heading: Heading): void;
+}
+
+interface Feed<Events> {
+  on<Name extends keyof Events>(
+    name: Name,
+    listener: Events[Name],
+  ): Unsubscribe;
+  /** The receiver runs only while someone holds it. */
+  hold(): Release;
+}
+
+/** The phone's own chip, or a receiver linked to it. */
+export type Receiver = Feed<ReceiverEvents>;
+
+export interface PositionSource extends Feed<PositionEvents> {
+  /** The compass runs only while someone holds it. */
+  holdHeading(): Release;
+}

@@ -1,0 +1,13 @@
+const WEEK_MS = 7 * 86_400_000;
+const ROLLOVER_MS = 1024 * WEEK_MS;
+
+/**
+ * GPS counts weeks in ten bits, so old firmware gives a date 1,024 weeks back.
+ * Only a time that then lands near the phone's own is moved: any other old
+ * date is a replayed log's, and stands.
+ */
+export function withoutWeekRollover(timeMs: number, nowMs: number): number {
+  const rollovers = Math.round((nowMs - timeMs) / ROLLOVER_MS);
+  const movedMs = timeMs + Math.max(0, rollovers) * ROLLOVER_MS;
+  return Math.abs(nowMs - movedMs) < WEEK_MS ? movedMs : timeMs;
+}
