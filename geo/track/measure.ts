@@ -1,0 +1,94 @@
+import type {TrackPoint, TrackTotals} from '../../models/track';
+import {distanceM} from '../sphere';
+import {createJumpFilter} from './jumpFilter';
+import {createOdometer} from './odometer';
+import {addTotals, NO_TOTALS} from './totals';
+
+/** Files seldom state an accuracy, and most loggers have smoothed their points. */
+const ASSUMED_ACCURACY_M = 3;
+/** Route planners make times up. With fewer believable points than this, they have. */
+const MIN_BELIEVABLE_SHARE = 0.75;
+
+/** Measures points in a row that all have times. */
+function createTimedRun() {
+  const odometer = createOdometer();
+  let count = 0;
+  let believedCount = 0;
+  let plainM = 0;
+  const filter = createJumpFilter((sample, leapt) => {
+    if (leapt) {
+      odometer.endSegment();
+    }
+    odometer.add(sample);
+    believedCount++;
+  });
+
+  return {
+    add(point: TrackPoint, timeMs: number, legM: number) {
+      count++;
+      plainM += legM;
+      filter.add({
+        lat: point.lat,
+        lon: point.lon,
+        timeMs,
+        accuracyM: point.accuracyM ?? ASSUMED_ACCURACY_M,
+        speedMps: point.speedMps,
+        courseDeg: point.courseDeg,
+      });
+    },
+    end: filter.end,
+    totals: (): TrackTotals =>
+      believedCount >= MIN_BELIEVABLE_SHARE * count
+        ? odometer.totals()
+        : {...NO_TOTALS, distanceM: plainM},
+  };
+}
+
+/**
+ * Measures a track point by point, in constant memory. Points with times have
+ * the position noise kept out; those without are a route, and every leg counts.
+ */
+export function createTrackMeasurer() {
+  let closed = NO_TOTALS;
+  let routeM = 0;
+  let run: ReturnType<typeof createTimedRun> | null = null;
+  let last: TrackPoint | null = null;
+
+  function endRun() {
+    if (run) {
+      run.end();
+      closed = addTotals(closed, run.totals());
+      run = null;
+    }
+  }
+
+  function soFar(): TrackTotals {
+    const totals = addTotals(closed, run?.totals() ?? NO_TOTALS);
+    totals.distanceM += routeM;
+    return totals;
+  }
+
+  return {
+    add(point: TrackPoint) {
+      const from = last?.segment === point.segment ? last : null;
+      const legM = from ? distanceM(from, point) : 0;
+      last = point;
+      if (from && run && point.timeMs !== null) {
+        run.add(point, point.timeMs, legM);
+        return;
+      }
+      endRun();
+      routeM += legM;
+      if (point.timeMs !== null) {
+        run = createTimedRun();
+        run.add(point, point.timeMs, 0);
+      }
+    },
+    soFar,
+    /** Call after the last point. */
+    finish(): TrackTotals {
+      endRun();
+      return soFar();
+    },
+  };
+}

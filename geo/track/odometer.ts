@@ -1,0 +1,104 @@
+import type {TrackTotals} from '../../models/track';
+import {createPathLength, type Step} from './pathLength';
+import {
+  MOVING_ABOVE_MPS,
+  secondsBetween,
+  SIGNAL_GAP_S,
+  type Sample,
+} from './sample';
+import {createSteadier} from './steadying';
+import {addTotals, averageSpeedMps, NO_TOTALS} from './totals';
+
+/** A speed worked out from positions needs a stretch this long to be steady. */
+const SPEED_STRETCH_ACCURACIES = 8;
+
+const median = (a: number, b: number, c: number) =>
+  Math.max(Math.min(a, b), Math.min(Math.max(a, b), c));
+
+function createSegmentMeter(first: Sample) {
+  const steady = createSteadier();
+  const path = createPathLength(steady(first));
+  let last = first;
+  let earlierSpeedMps = 0;
+  let maxSpeedMps = 0;
+  let movingTimeS = 0;
+  /** Time without a reported speed, which the next step will judge. */
+  let unjudgedS = 0;
+  let stretchM = 0;
+  let stretchS = 0;
+
+  function judgeByPositions({lengthM, spanS}: Step, accuracyM: number) {
+    if (lengthM / spanS > MOVING_ABOVE_MPS) {
+      movingTimeS += unjudgedS;
+    }
+    unjudgedS = 0;
+    stretchM += lengthM;
+    stretchS += spanS;
+    if (stretchM > SPEED_STRETCH_ACCURACIES * accuracyM) {
+      maxSpeedMps = Math.max(maxSpeedMps, stretchM / stretchS);
+      stretchM = stretchS = 0;
+    }
+  }
+
+  return {
+    add(sample: Sample) {
+      const {speedMps} = sample;
+      const spanS = secondsBetween(last, sample);
+      if (speedMps === null || spanS > SIGNAL_GAP_S) {
+        unjudgedS += spanS;
+      } else if (speedMps > MOVING_ABOVE_MPS) {
+        movingTimeS += spanS;
+      }
+      if (speedMps !== null) {
+        const lastSpeedMps = last.speedMps ?? 0;
+        maxSpeedMps = Math.max(
+          maxSpeedMps,
+          median(earlierSpeedMps, lastSpeedMps, speedMps),
+        );
+        earlierSpeedMps = lastSpeedMps;
+      }
+      const step = path.add(steady(sample));
+      if (step && unjudgedS > 0) {
+        judgeByPositions(step, sample.accuracyM);
+      }
+      last = sample;
+    },
+
+    totals(): TrackTotals {
+      const distanceM = path.lengthM();
+      const elapsedS = secondsBetween(first, last);
+      return {
+        distanceM,
+        movingTimeS,
+        elapsedS,
+        maxSpeedMps: Math.max(
+          maxSpeedMps,
+          averageSpeedMps({distanceM, elapsedS}) ?? 0,
+        ),
+      };
+    },
+  };
+}
+
+/** Running totals, in constant time and memory, of samples that come in time order. */
+export function createOdometer(before: TrackTotals = NO_TOTALS) {
+  let closed = before;
+  let segment: ReturnType<typeof createSegmentMeter> | null = null;
+  const totals = () => addTotals(closed, segment?.totals() ?? NO_TOTALS);
+
+  return {
+    totals,
+    add(sample: Sample) {
+      if (segment) {
+        segment.add(sample);
+      } else {
+        segment = createSegmentMeter(sample);
+      }
+    },
+    /** Nothing is counted from the last sample to the next. */
+    endSegment() {
+      closed = totals();
+      segment = null;
+    },
+  };
+}
