@@ -3,6 +3,7 @@ import {StatusBar} from 'react-native';
 import {PortalProvider} from '@gorhom/portal';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import DirectedView from '../components/common/DirectedView';
+import JobSheet from '../components/common/JobSheet';
 import MessageSheet from '../components/common/MessageSheet';
 import ToastHost from '../components/common/ToastHost';
 import {themedStyles, useTheme} from '../context/ThemeContext';
@@ -42,6 +43,7 @@ const AppShell = () => {
         documentTitle={{enabled: false}}>
         <PortalProvider>
           <RootNavigator />
+          <JobSheet />
           <MessageSheet />
         </PortalProvider>
       </NavigationContainer>

@@ -7,12 +7,14 @@ import {
 } from '@reduxjs/toolkit';
 import type {Runtime} from '../../services/runtime';
 import {appSlice} from '../slices/appSlice';
+import {jobSlice} from '../slices/jobSlice';
 import {messageSlice} from '../slices/messageSlice';
 import {positionSlice} from '../slices/positionSlice';
 import {settingsSlice} from '../slices/settingsSlice';
 
 const reducer = combineSlices(
   appSlice,
+  jobSlice,
   messageSlice,
   positionSlice,
   settingsSlice,

@@ -1,0 +1,56 @@
+import React, {useRef, type PropsWithChildren} from 'react';
+import {View} from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {SIZES, themedStyles, useTheme} from '../../context/ThemeContext';
+import DirectedView from './DirectedView';
+import Icon from './Icon';
+
+interface SwipeToDeleteProps {
+  /** Should ask first. The card slides back meanwhile. */
+  onDelete(): void;
+}
+
+/** A card that is swiped toward the start of the line to delete it. */
+const SwipeToDelete = ({
+  onDelete,
+  children,
+}: PropsWithChildren<SwipeToDeleteProps>) => {
+  const styles = useStyles();
+  const {direction} = useTheme();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const renderBin = () => (
+    <View aria-hidden style={styles.bin}>
+      <Icon name="trash-2" color="onAction" />
+    </View>
+  );
+
+  return (
+    // The library lays its two sides out by I18nManager, not by the app's direction.
+    <DirectedView dir="ltr">
+      <Swipeable
+        ref={swipeable}
+        renderLeftActions={direction === 'rtl' ? renderBin : undefined}
+        renderRightActions={direction === 'ltr' ? renderBin : undefined}
+        onSwipeableWillOpen={onDelete}
+        onSwipeableOpen={() => swipeable.current?.close()}
+        containerStyle={styles.unclipped}>
+        <DirectedView dir={direction}>{children}</DirectedView>
+      </Swipeable>
+    </DirectedView>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  unclipped: {overflow: 'visible'},
+  bin: {
+    width: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: SIZES.radius,
+    backgroundColor: colors.danger,
+  },
+}));
+
+export default SwipeToDelete;

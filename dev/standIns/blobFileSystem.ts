@@ -1,0 +1,109 @@
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
+import type {PickedFile} from '../../services/files/exchange';
+import type {FileSystem} from '../../services/files/fileSystem';
+
+/** Where files are kept, by path. Folders exist only as prefixes. */
+export interface Shelf {
+  get(path: string): Promise<File | undefined>;
+  set(path: string, content: Blob): Promise<void>;
+  append(path: string, part: Blob): Promise<void>;
+  delete(path: string): Promise<void>;
+  pathsUnder(folder: string): Promise<string[]>;
+}
+
+export interface BlobFileSystem extends FileSystem {
+  /** Offers a file from outside as the picker does, without copying or reading it. */
+  lend(name: string, content: Blob): PickedFile;
+}
+
+function createMemoryShelf(): Shelf {
+  const files = new Map<string, File>();
+  return {
+    get: async path => files.get(path),
+    async set(path, content) {
+      files.set(path, new File([content], path));
+    },
+    async append(path, part) {
+      files.set(path, new File([files.get(path) ?? '', part], path));
+    },
+    async delete(path) {
+      files.delete(path);
+    },
+    pathsUnder: async folder =>
+      [...files.keys()].filter(path => path.startsWith(`${folder}/`)),
+  };
+}
+
+/** Runs in the browser and in Node, and refuses the reads and moves that a phone does. */
+export function createBlobFileSystem(
+  shelf = createMemoryShelf(),
+): BlobFileSystem {
+  const lent = new Map<string, Blob>();
+  let lentCount = 0;
+
+  async function open(path: string) {
+    const content = lent.get(path) ?? (await shelf.get(path));
+    if (!content) {
+      throw new Error(`No such file: ${path}`);
+    }
+    return content;
+  }
+
+  async function remove(path: string) {
+    lent.delete(path);
+    await Promise.all(
+      [path, ...(await shelf.pathsUnder(path))].map(inside =>
+        shelf.delete(inside),
+      ),
+    );
+  }
+
+  return {
+    temporaryFolder: '/temporary',
+    dataFolder: '/data',
+    makeFolder: async () => {},
+    async list(folder) {
+      const names = (await shelf.pathsUnder(folder))
+        .map(path => path.slice(folder.length + 1))
+        .filter(name => !name.includes('/'));
+      const entries = await Promise.all(
+        names.map(async name => {
+          const file = await shelf.get(`${folder}/${name}`);
+          return file
+            ? [{name, sizeBytes: file.size, modifiedMs: file.lastModified}]
+            : [];
+        }),
+      );
+      return entries.flat();
+    },
+    async readBytes(path, offset, length) {
+      const content = await open(path);
+      if (offset < 0 || length <= 0 || offset + length > content.size) {
+        throw new RangeError(
+          `${length} bytes at ${offset} are outside ${path}`,
+        );
+      }
+      return new Uint8Array(
+        await content.slice(offset, offset + length).arrayBuffer(),
+      );
+    },
+    readBase64: async path =>
+      toBase64(new Uint8Array(await (await open(path)).arrayBuffer())),
+    writeBase64: (path, content) =>
+      shelf.set(path, new Blob([fromBase64(content)])),
+    appendText: (path, text) => shelf.append(path, new Blob([text])),
+    async move(fromPath, toPath) {
+      if (await shelf.get(toPath)) {
+        throw new Error(`Already exists: ${toPath}`);
+      }
+      await shelf.set(toPath, await open(fromPath));
+      await remove(fromPath);
+    },
+    remove,
+    lend(name, content) {
+      const path = `/temporary/picked/${++lentCount}`;
+      lent.set(path, content);
+      return {name, path, sizeBytes: content.size, discard: () => remove(path)};
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import {openDB, type DBSchema} from 'idb';
+import {createBlobFileSystem} from './blobFileSystem';
+
+/** A file is kept in numbered parts, so that appending copies nothing. */
+interface Files extends DBSchema {
+  parts: {
+    key: [path: string, index: number];
+    value: {content: Blob; modifiedMs: number};
+  };
+}
+
+const database = openDB<Files>('northing-files', 1, {
+  upgrade: created => created.createObjectStore('parts'),
+});
+
+const partsOf = (path: string) =>
+  IDBKeyRange.bound([path, 0], [path, Infinity]);
+
+async function addPart(path: string, content: Blob, replacing: boolean) {
+  const {store, done} = (await database).transaction('parts', 'readwrite');
+  if (replacing) {
+    await store.delete(partsOf(path));
+  }
+  const index = await store.count(partsOf(path));
+  await Promise.all([
+    store.add({content, modifiedMs: Date.now()}, [path, index]),
+    done,
+  ]);
+}
+
+/** In IndexedDB, where files outlive a reload and stay on disk until a range is read. */
+export const fileSystem = createBlobFileSystem({
+  async get(path) {
+    const parts = await (await database).getAll('parts', partsOf(path));
+    const last = parts.at(-1);
+    return (
+      last &&
+      new File(
+        parts.map(({content}) => content),
+        path,
+        {lastModified: last.modifiedMs},
+      )
+    );
+  },
+  set: (path, content) => addPart(path, content, true),
+  append: (path, part) => addPart(path, part, false),
+  delete: async path => (await database).delete('parts', partsOf(path)),
+  async pathsUnder(folder) {
+    const keys = await (
+      await database
+    ).getAllKeys(
+      'parts',
+      IDBKeyRange.bound([`${folder}/`], [`${folder}/\uffff`]),
+    );
+    return [...new Set(keys.map(([path]) => path))];
+  },
+});

@@ -1,0 +1,16 @@
+// With one more step of work on top, the thread is still free within 50 ms.
+const TURN_MS = 16;
+
+export type Pace = () => Promise<void>;
+
+/** Long work awaits this between small steps, so that touches and fixes get through. */
+export function createPacer(): Pace {
+  let turnStartMs = Date.now();
+  return async () => {
+    // The phone's clock can be set back meanwhile.
+    if (Math.abs(Date.now() - turnStartMs) >= TURN_MS) {
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      turnStartMs = Date.now();
+    }
+  };
+}
