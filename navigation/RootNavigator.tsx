@@ -1,5 +1,9 @@
 import React from 'react';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useSetting} from '../redux/hooks/hooks';
+import AboutScreen from '../screens/AboutScreen';
+import LicencesScreen from '../screens/LicencesScreen';
+import WelcomeScreen from '../screens/WelcomeScreen';
 import {pausedWhileHidden} from './PausedWhileHidden';
 import type {StackRoutes} from './routes';
 import TabNavigator from './TabNavigator';
@@ -8,8 +12,17 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const RootNavigator = () => (
   <Stack.Navigator screenOptions={{headerShown: false}}>
-    <Stack.Screen name="Tabs" component={TabNavigator} />
-    <Stack.Group screenLayout={pausedWhileHidden}>{null}</Stack.Group>
+    {useSetting('welcomed') ? (
+      <>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Group screenLayout={pausedWhileHidden}>
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Licences" component={LicencesScreen} />
+        </Stack.Group>
+      </>
+    ) : (
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+    )}
   </Stack.Navigator>
 );
 

@@ -1,54 +1,86 @@
 import AnchorIcon from './anchor.svg';
+import ArchiveIcon from './archive.svg';
+import ArchiveRestoreIcon from './archive-restore.svg';
 import ArrowLeftIcon from './arrow-left.svg';
+import BabyIcon from './baby.svg';
+import BluetoothIcon from './bluetooth.svg';
 import CarIcon from './car.svg';
 import CheckIcon from './check.svg';
 import ChevronDownIcon from './chevron-down.svg';
 import ChevronRightIcon from './chevron-right.svg';
+import CircleCheckIcon from './circle-check.svg';
 import CompassIcon from './compass.svg';
 import CrossIcon from './cross.svg';
 import CrosshairIcon from './crosshair.svg';
 import DropletIcon from './droplet.svg';
+import EyeOffIcon from './eye-off.svg';
 import FishIcon from './fish.svg';
 import FlagIcon from './flag.svg';
 import GaugeIcon from './gauge.svg';
+import GlobeIcon from './globe.svg';
 import HouseIcon from './house.svg';
 import InfoIcon from './info.svg';
+import LocateFixedIcon from './locate-fixed.svg';
 import MapIcon from './map.svg';
 import MapPinIcon from './map-pin.svg';
 import MapPinOffIcon from './map-pin-off.svg';
 import MountainIcon from './mountain.svg';
+import NavigationIcon from './navigation.svg';
 import PlusIcon from './plus.svg';
+import RotateCcwIcon from './rotate-ccw.svg';
+import RouteIcon from './route.svg';
+import ScrollTextIcon from './scroll-text.svg';
 import SettingsIcon from './settings.svg';
+import ShieldCheckIcon from './shield-check.svg';
+import SmartphoneIcon from './smartphone.svg';
+import TargetIcon from './target.svg';
 import TentIcon from './tent.svg';
 import Trash2Icon from './trash-2.svg';
 import TriangleAlertIcon from './triangle-alert.svg';
+import WifiOffIcon from './wifi-off.svg';
 import XIcon from './x.svg';
 
 export const ICONS = {
   anchor: AnchorIcon,
+  archive: ArchiveIcon,
+  'archive-restore': ArchiveRestoreIcon,
   'arrow-left': ArrowLeftIcon,
+  baby: BabyIcon,
+  bluetooth: BluetoothIcon,
   car: CarIcon,
   check: CheckIcon,
   'chevron-down': ChevronDownIcon,
   'chevron-right': ChevronRightIcon,
+  'circle-check': CircleCheckIcon,
   compass: CompassIcon,
   cross: CrossIcon,
   crosshair: CrosshairIcon,
   droplet: DropletIcon,
+  'eye-off': EyeOffIcon,
   fish: FishIcon,
   flag: FlagIcon,
   gauge: GaugeIcon,
+  globe: GlobeIcon,
   house: HouseIcon,
   info: InfoIcon,
+  'locate-fixed': LocateFixedIcon,
   map: MapIcon,
   'map-pin': MapPinIcon,
   'map-pin-off': MapPinOffIcon,
   mountain: MountainIcon,
+  navigation: NavigationIcon,
   plus: PlusIcon,
+  'rotate-ccw': RotateCcwIcon,
+  route: RouteIcon,
+  'scroll-text': ScrollTextIcon,
   settings: SettingsIcon,
+  'shield-check': ShieldCheckIcon,
+  smartphone: SmartphoneIcon,
+  target: TargetIcon,
   tent: TentIcon,
   'trash-2': Trash2Icon,
   'triangle-alert': TriangleAlertIcon,
+  'wifi-off': WifiOffIcon,
   x: XIcon,
 };
 

@@ -1,0 +1,89 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import PickerSelect from 'react-native-picker-select';
+import {themedStyles} from '../../context/ThemeContext';
+import type {Settings} from '../../models/settings';
+import {useAppDispatch, useSetting} from '../../redux/hooks/hooks';
+import {settingsChanged} from '../../redux/slices/settingsSlice';
+import Icon from '../common/Icon';
+import RowLayout from '../common/RowLayout';
+
+interface ChoiceRowProps<Name extends keyof Settings> {
+  name: Name;
+  label: string;
+  /** How the present choice reads, or what it is for. */
+  hint?: string;
+  choices: readonly Settings[Name][];
+  labelOf(choice: Settings[Name]): string;
+}
+
+/** A setting's row, with the phone's own picker lying unseen on top of it. */
+const ChoiceRow = <Name extends keyof Settings>({
+  name,
+  label,
+  hint,
+  choices,
+  labelOf,
+}: ChoiceRowProps<Name>) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {wheelItem, fill, ...pickerStyles} = useStyles();
+  const chosen = useSetting(name);
+
+  return (
+    <View>
+      <View aria-hidden>
+        <RowLayout label={label} hint={hint} value={labelOf(chosen)}>
+          <Icon name="chevron-down" size={18} color="muted" />
+        </RowLayout>
+      </View>
+      <View style={StyleSheet.absoluteFill}>
+        <PickerSelect
+          value={chosen}
+          items={choices.map(value => ({
+            value,
+            key: String(value),
+            label: labelOf(value),
+          }))}
+          // By index, since a number comes back as text on some platforms.
+          onValueChange={(_value, index) =>
+            choices[index] !== chosen &&
+            dispatch(settingsChanged({[name]: choices[index]}))
+          }
+          placeholder={{}}
+          doneText={t('common.ok')}
+          fixAndroidTouchableBug
+          pickerProps={{
+            accessibilityLabel: label,
+            prompt: label,
+            itemStyle: wheelItem,
+          }}
+          touchableWrapperProps={{
+            style: fill,
+            role: 'button',
+            'aria-label': `${label}: ${labelOf(chosen)}`,
+          }}
+          style={{
+            ...pickerStyles,
+            viewContainer: fill,
+            headlessAndroidContainer: fill,
+          }}>
+          <View />
+        </PickerSelect>
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  fill: {flex: 1},
+  wheelItem: {color: colors.text},
+  inputWeb: {flex: 1, opacity: 0, cursor: 'pointer'},
+  chevronContainer: {opacity: 0},
+  modalViewMiddle: {backgroundColor: colors.tint, borderTopColor: colors.line},
+  modalViewBottom: {backgroundColor: colors.card},
+  done: {color: colors.accent},
+}));
+
+export default ChoiceRow;

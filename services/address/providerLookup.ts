@@ -1,0 +1,21 @@
+import axios from 'axios';
+import {reverseLookupUrl, type ProviderAccount} from '../map/provider';
+import type {AddressLookup} from './addressLookup';
+
+interface ReverseReply {
+  features?: {place_name?: string}[];
+}
+
+export const createAddressLookup =
+  (account: ProviderAccount, timeoutMs = 8000): AddressLookup =>
+  async (position, language) => {
+    const {data} = await axios.get<ReverseReply>(
+      reverseLookupUrl(account, position, language),
+      {timeout: timeoutMs},
+    );
+    // A hotel's sign-in page answers with status 200 too.
+    if (!Array.isArray(data.features)) {
+      throw new Error('The reply is not a list of places');
+    }
+    return data.features[0]?.place_name ?? null;
+  };
