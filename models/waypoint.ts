@@ -2,6 +2,7 @@ import type {Fix, LatLon} from './position';
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 2000;
+export const MAX_SYMBOL_LENGTH = 200;
 
 /** The symbols on offer. An imported waypoint may carry any other text. */
 export const WAYPOINT_SYMBOLS = [
@@ -62,3 +63,7 @@ export type WaypointDraft = Omit<Waypoint, 'id' | 'createdAt' | 'updatedAt'>;
 /** Another app's symbol is kept as it came, and drawn as a pin. */
 export const drawnSymbol = (symbol: string): WaypointSymbol =>
   WAYPOINT_SYMBOLS.find(known => known === symbol) ?? DEFAULT_SYMBOL;
+
+/** For two versions of one waypoint. */
+export const isNewer = (waypoint: Waypoint, other: Waypoint) =>
+  Date.parse(waypoint.updatedAt) > Date.parse(other.updatedAt);

@@ -1,12 +1,14 @@
 import {createPhoneReceiver} from './position/phoneReceiver';
 import {createSwitchedSource} from './position/switchedSource';
 import type {Services} from './services';
+import {createStorage} from './storage/storage';
 import {createTranslator} from './system/translator';
 
 /** The services, and the long-lived portable logic that runs on them. */
 export function createRuntime(services: Services) {
   return {
     ...services,
+    ...createStorage(services.keyValueStore),
     i18n: createTranslator(),
     position: createSwitchedSource(services.sensors, services.clock),
     phoneReceiver: createPhoneReceiver(services.sensors, services.clock),

@@ -3,10 +3,13 @@ import type {AppThunk} from '../store/store';
 import {removeSharedFiles} from './jobActions';
 import {startPosition} from './positionActions';
 import {followPreferences} from './preferenceActions';
+import {loadLibrary, startStorage} from './storageActions';
 
 export const startApp = (): AppThunk<Promise<void>> => async dispatch => {
+  await dispatch(startStorage());
   dispatch(startPosition());
   await dispatch(followPreferences());
   dispatch(appReadied());
   dispatch(removeSharedFiles());
+  await dispatch(loadLibrary());
 };

@@ -11,6 +11,9 @@ import {jobSlice} from '../slices/jobSlice';
 import {messageSlice} from '../slices/messageSlice';
 import {positionSlice} from '../slices/positionSlice';
 import {settingsSlice} from '../slices/settingsSlice';
+import {storageSlice} from '../slices/storageSlice';
+import {trackSlice} from '../slices/trackSlice';
+import {waypointSlice} from '../slices/waypointSlice';
 
 const reducer = combineSlices(
   appSlice,
@@ -18,6 +21,9 @@ const reducer = combineSlices(
   messageSlice,
   positionSlice,
   settingsSlice,
+  storageSlice,
+  trackSlice,
+  waypointSlice,
 );
 
 export const createStore = (runtime: Runtime) =>

@@ -1,0 +1,31 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {retryStorageOnRequest} from '../../redux/actions/storageActions';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
+import {selectStorageFault} from '../../redux/slices/storageSlice';
+import Banner from './Banner';
+
+const StorageBanner = () => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const fault = useAppSelector(selectStorageFault);
+
+  if (!fault) {
+    return null;
+  }
+  const retry = {
+    label: t('storage.retry'),
+    onPress: () => dispatch(retryStorageOnRequest()),
+  };
+
+  return (
+    <Banner
+      tone={fault === 'unsaved' ? 'danger' : 'warning'}
+      title={t(`storage.${fault}`)}
+      hint={t(`storage.${fault}Hint`)}
+      action={fault === 'newer' ? undefined : retry}
+    />
+  );
+};
+
+export default StorageBanner;

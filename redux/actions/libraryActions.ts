@@ -1,0 +1,117 @@
+import {addListener} from '@reduxjs/toolkit';
+import type {Track} from '../../models/track';
+import type {Batch} from '../../services/storage/batch';
+import {toastShown} from '../slices/messageSlice';
+import {settingsChanged, settingsLoaded} from '../slices/settingsSlice';
+import {
+  allDataDeleted,
+  libraryRead,
+  selectLibraryLoading,
+  selectLibraryUnread,
+} from '../slices/storageSlice';
+import {tracksChanged} from '../slices/trackSlice';
+import type {AppThunk} from '../store/store';
+import {showMessage} from './messageActions';
+import {firstSettings, publishLibrary, retryStorage} from './storageActions';
+
+/** Resolves once the first attempt to read the library is over. */
+export const libraryLoaded =
+  (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+    if (selectLibraryLoading(getState())) {
+      await new Promise<void>(resolve =>
+        dispatch(
+          addListener({
+            actionCreator: libraryRead,
+            effect: (_action, {unsubscribe}) => {
+              unsubscribe();
+              resolve();
+            },
+          }),
+        ),
+      );
+    }
+  };
+
+export const isLibraryWhole =
+  (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
+    await dispatch(libraryLoaded());
+    await dispatch(retryStorage());
+    return !selectLibraryUnread(getState());
+  };
+
+/** For work that would go wrong on part of the library. It tells the user if so. */
+export const requireLibrary =
+  (): AppThunk<Promise<boolean>> =>
+  async (dispatch, _getState, {i18n}) => {
+    const whole = await dispatch(isLibraryWhole());
+    if (!whole) {
+      dispatch(
+        showMessage({
+          title: i18n.t('storage.unread'),
+          body: i18n.t('storage.needsLibrary'),
+        }),
+      );
+    }
+    return whole;
+  };
+
+/** Adds all that `fill` puts in the batch, or rejects and changes nothing. */
+export const addToLibrary =
+  (fill: (batch: Batch) => Promise<void>): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {library}) => {
+    await dispatch(libraryLoaded());
+    const settings = await library.add(fill);
+    dispatch(publishLibrary());
+    dispatch(settingsLoaded(settings));
+  };
+
+/** True once it is stored. Otherwise it is kept and tried again. */
+export const saveTrack =
+  (track: Track): AppThunk<Promise<boolean>> =>
+  (dispatch, _getState, {trackStore}) => {
+    const stored = trackStore.save(track);
+    dispatch(tracksChanged(trackStore.all()));
+    return stored;
+  };
+
+export const deleteTrack =
+  (id: string): AppThunk<Promise<boolean>> =>
+  (dispatch, getState, {trackStore}) => {
+    if (getState().settings.followedTrack?.trackId === id) {
+      dispatch(settingsChanged({followedTrack: null}));
+    }
+    const removed = trackStore.remove(id);
+    dispatch(tracksChanged(trackStore.all()));
+    return removed;
+  };
+
+/** Returns the app to its first launch. */
+export const deleteAllData =
+  (): AppThunk<Promise<void>> => async (dispatch, _getState, runtime) => {
+    const {database, waypointStore, trackStore, fileSystem, i18n} = runtime;
+    // A read that is under way would bring back what it had got.
+    await dispatch(isLibraryWhole());
+    dispatch(allDataDeleted());
+    dispatch(settingsLoaded(firstSettings(runtime.deviceLocale)));
+    waypointStore.forget();
+    trackStore.forget();
+    dispatch(publishLibrary());
+
+    const emptied = async (folder: string) => {
+      await fileSystem.remove(folder);
+      await fileSystem.makeFolder(folder);
+      return true;
+    };
+    const outcomes = await Promise.all([
+      database.erase(),
+      emptied(fileSystem.dataFolder).catch(() => false),
+      emptied(fileSystem.temporaryFolder).catch(() => false),
+    ]);
+    dispatch(
+      toastShown(
+        outcomes.every(Boolean)
+          ? {kind: 'done', text: i18n.t('storage.allDeleted')}
+          : {kind: 'error', text: i18n.t('storage.notAllDeleted')},
+      ),
+    );
+  };

@@ -1,0 +1,68 @@
+import {draftFromFix} from '../../geo/occupation';
+import type {Waypoint, WaypointDraft} from '../../models/waypoint';
+import {newWaypoint} from '../../services/storage/records';
+import {nextName} from '../../utils/nextName';
+import {selectCurrentFix} from '../slices/positionSlice';
+import {settingsChanged} from '../slices/settingsSlice';
+import {selectWaypoints, waypointsChanged} from '../slices/waypointSlice';
+import type {AppThunk} from '../store/store';
+import {libraryLoaded} from './libraryActions';
+import {reportWrite} from './storageActions';
+
+const saveWaypoint =
+  (waypoint: Waypoint): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {waypointStore, i18n}) => {
+    const stored = waypointStore.save(waypoint);
+    dispatch(waypointsChanged(waypointStore.all()));
+    dispatch(reportWrite(await stored, i18n.t('storage.waypointSaved')));
+  };
+
+/** The waypoint shows at once. The user is told when it is stored, or that it is not. */
+export const addWaypoint =
+  (draft: WaypointDraft): AppThunk<Waypoint> =>
+  (dispatch, _getState, {clock}) => {
+    const waypoint = newWaypoint(draft, new Date(clock.nowMs()).toISOString());
+    dispatch(saveWaypoint(waypoint));
+    return waypoint;
+  };
+
+export const updateWaypoint =
+  (id: string, changes: Partial<WaypointDraft>): AppThunk =>
+  (dispatch, _getState, {waypointStore, clock}) => {
+    const waypoint = waypointStore.find(id);
+    if (waypoint) {
+      // An edit must count as the newer version even if the clock was set back.
+      const updatedAt = new Date(
+        Math.max(clock.nowMs(), Date.parse(waypoint.updatedAt) + 1),
+      ).toISOString();
+      dispatch(saveWaypoint({...waypoint, ...changes, updatedAt}));
+    }
+  };
+
+export const deleteWaypoint =
+  (id: string): AppThunk =>
+  (dispatch, getState, {waypointStore}) => {
+    if (getState().settings.activeTargetId === id) {
+      dispatch(settingsChanged({activeTargetId: null, legStart: null}));
+    }
+    waypointStore.remove(id);
+    dispatch(waypointsChanged(waypointStore.all()));
+  };
+
+export const nextWaypointName =
+  (): AppThunk<string> =>
+  (_dispatch, getState, {i18n}) =>
+    nextName(selectWaypoints(getState()), i18n.t('storage.waypointNameStem'));
+
+/** Saves the fix of this moment. Null without one. */
+export const markPosition =
+  (): AppThunk<Promise<Waypoint | null>> => async (dispatch, getState) => {
+    const fix = selectCurrentFix(getState());
+    if (!fix) {
+      return null;
+    }
+    const {antennaHeightM} = getState().settings;
+    await dispatch(libraryLoaded());
+    const name = dispatch(nextWaypointName());
+    return dispatch(addWaypoint(draftFromFix(fix, {name, antennaHeightM})));
+  };

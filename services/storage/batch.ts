@@ -1,0 +1,123 @@
+import {rowOfPoint, type PointRow} from '../../formats/library/pointRows';
+import type {Settings} from '../../models/settings';
+import type {Track, TrackPoint} from '../../models/track';
+import type {Waypoint} from '../../models/waypoint';
+import type {Database} from './database';
+import {bucketKey, chunkKey, commitKey, trackKey} from './keys';
+import {newId} from './records';
+import {settingEntries} from './settingsStore';
+import {BULK_CHUNK_POINTS, recordEntry, type StoredTrack} from './trackStore';
+import {BUCKET_SIZE, type Bucket} from './waypointStore';
+import type {Entries} from './writeQueue';
+
+const CHARACTERS_PER_WRITE = 128 * 1024;
+const KEYS_PER_WRITE = 100;
+
+/** A large addition to the library. Its keys count for nothing until it is committed. */
+export function createBatch(database: Database) {
+  const batchId = newId();
+  const buckets: Bucket[] = [];
+  const tracks: StoredTrack[] = [];
+  const settings: Partial<Settings> = {};
+  const writtenKeys: string[] = [];
+  const unbucketed: Waypoint[] = [];
+  const unwritten: [key: string, text: string][] = [];
+  let unwrittenCharacters = 0;
+  let tracksOpened = 0;
+
+  function write(more?: Entries) {
+    unwrittenCharacters = 0;
+    const entries = Object.fromEntries(unwritten.splice(0));
+    writtenKeys.push(...Object.keys(entries));
+    return database.setOrThrow({...entries, ...more});
+  }
+
+  async function stage(entries: Entries) {
+    for (const [key, text] of Object.entries(entries)) {
+      unwritten.push([key, text]);
+      unwrittenCharacters += text.length;
+    }
+    if (
+      unwrittenCharacters >= CHARACTERS_PER_WRITE ||
+      unwritten.length >= KEYS_PER_WRITE
+    ) {
+      await write();
+    }
+  }
+
+  async function stageBucket() {
+    if (unbucketed.length > 0) {
+      const key = bucketKey(batchId, String(buckets.length).padStart(5, '0'));
+      const waypoints = unbucketed.splice(0);
+      buckets.push({key, waypoints});
+      await stage({[key]: JSON.stringify(waypoints)});
+    }
+  }
+
+  /** A track that is never finished is left out, and swept at the next start. */
+  function openTrack() {
+    const key = trackKey(batchId, String(tracksOpened++).padStart(5, '0'));
+    const unchunked: PointRow[] = [];
+    let chunkCount = 0;
+    let pointCount = 0;
+
+    async function stageChunk() {
+      if (unchunked.length > 0) {
+        pointCount += unchunked.length;
+        const text = JSON.stringify(unchunked.splice(0));
+        await stage({[chunkKey(key, chunkCount++)]: text});
+      }
+    }
+
+    async function addRows(rows: readonly PointRow[]) {
+      for (const row of rows) {
+        if (unchunked.push(row) === BULK_CHUNK_POINTS) {
+          await stageChunk();
+        }
+      }
+    }
+
+    return {
+      addRows,
+      addPoints: (points: readonly TrackPoint[]) =>
+        addRows(points.map(rowOfPoint)),
+      async finish(track: Omit<Track, 'pointCount'>) {
+        await stageChunk();
+        const stored = {key, track: {...track, pointCount}, chunkCount};
+        tracks.push(stored);
+        await stage(recordEntry(stored));
+      },
+    };
+  }
+
+  return {
+    openTrack,
+
+    async addWaypoints(waypoints: readonly Waypoint[]) {
+      for (const waypoint of waypoints) {
+        if (unbucketed.push(waypoint) === BUCKET_SIZE) {
+          await stageBucket();
+        }
+      }
+    },
+
+    changeSettings(changes: Partial<Settings>) {
+      Object.assign(settings, changes);
+    },
+
+    async commit() {
+      await stageBucket();
+      await write({...settingEntries(settings), [commitKey(batchId)]: 'true'});
+      return {buckets, tracks, settings};
+    },
+
+    // A write that reported failure may still have gone through, the commit included.
+    async discard() {
+      if (writtenKeys.length > 0) {
+        await database.remove([commitKey(batchId), ...writtenKeys]);
+      }
+    },
+  };
+}
+
+export type Batch = Omit<ReturnType<typeof createBatch>, 'commit' | 'discard'>;

@@ -1,0 +1,106 @@
+import {createNanoEvents} from 'nanoevents';
+import {parseJson} from '../../formats/json';
+import {inGroups} from './groups';
+import {damagedCopyKey, meaningOf, type KeyMeaning} from './keys';
+import type {KeyValueStore} from './keyValueStore';
+import {createWriteQueue} from './writeQueue';
+
+/** A call's keys go into one SQL statement, and older Android allows 999. */
+const MAX_KEYS_PER_CALL = 500;
+
+/** Points go last, so that an interruption leaves no track without its own. */
+const ERASE_ORDER: KeyMeaning['kind'][] = [
+  'commit',
+  'other',
+  'track',
+  'bucket',
+  'newer',
+  'chunk',
+];
+
+interface DatabaseEvents {
+  writesFailing(failing: boolean): void;
+  /** Once for each damaged value, when it is first found. */
+  damage(): void;
+}
+
+/** The only way to the key-value store. */
+export function createDatabase(store: KeyValueStore) {
+  const events = createNanoEvents<DatabaseEvents>();
+  const queue = createWriteQueue(store, failing =>
+    events.emit('writesFailing', failing),
+  );
+
+  /** Sees writes that are still waiting. Rejects if the store cannot be read. */
+  async function readTexts(keys: string[]) {
+    const unwritten = queue.unwritten();
+    const stored = await store.getMany(keys);
+    return keys.map(key => unwritten[key] ?? stored[key] ?? null);
+  }
+
+  async function keepDamaged(key: string, text: string) {
+    const [kept] = await readTexts([damagedCopyKey(key)]);
+    if (kept !== text) {
+      queue.set({[damagedCopyKey(key)]: text});
+      events.emit('damage');
+    }
+  }
+
+  async function removeInOrder(keys: string[]) {
+    for (const group of inGroups(keys, MAX_KEYS_PER_CALL)) {
+      await store.removeMany(group);
+    }
+  }
+
+  return {
+    on: events.on.bind(events),
+    set: queue.set,
+    setOrThrow: queue.setOrThrow,
+    flush: queue.flush,
+    listKeys: () => store.getAllKeys(),
+
+    /**
+     * The values that exist and are sound, by key. A damaged one is copied
+     * aside first, and then gives what `salvage` can make of it.
+     */
+    async read<Value>(
+      keys: string[],
+      isSound: (value: unknown) => value is Value,
+      salvage?: (value: unknown) => Value,
+    ) {
+      const texts = await readTexts(keys);
+      const values = new Map<string, Value>();
+      for (const [index, key] of keys.entries()) {
+        const text = texts[index];
+        if (typeof text !== 'string') {
+          continue;
+        }
+        const value = parseJson(text);
+        if (isSound(value)) {
+          values.set(key, value);
+        } else {
+          await keepDamaged(key, text);
+          if (salvage) {
+            values.set(key, salvage(value));
+          }
+        }
+      }
+      return values;
+    },
+
+    remove: (keys: string[]) => queue.run(() => removeInOrder(keys)),
+
+    erase() {
+      queue.dropWaiting();
+      return queue.run(async () => {
+        const keys = await store.getAllKeys();
+        const kinds = keys.map(key => meaningOf(key).kind);
+        await removeInOrder(
+          ERASE_ORDER.flatMap(kind => keys.filter((_, i) => kinds[i] === kind)),
+        );
+      });
+    },
+  };
+}
+
+export type Database = ReturnType<typeof createDatabase>;

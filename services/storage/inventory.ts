@@ -1,0 +1,80 @@
+import type {Pace} from '../system/pacer';
+import {inGroups} from './groups';
+import {MAIN_BATCH, meaningOf} from './keys';
+
+const KEYS_PER_STEP = 1000;
+
+interface BatchKeys {
+  committed: boolean;
+  buckets: string[];
+  tracks: Set<string>;
+  chunksByTrack: Map<string, string[]>;
+}
+
+function entryOf<Value>(
+  map: Map<string, Value>,
+  key: string,
+  make: () => Value,
+) {
+  const value = map.get(key) ?? make();
+  map.set(key, value);
+  return value;
+}
+
+/** The list of keys is the library's index, so no one value can take the rest with it. */
+export async function takeInventory(keys: string[], pace: Pace) {
+  const batches = new Map<string, BatchKeys>();
+  let hasNewerData = false;
+
+  function file(key: string) {
+    const meaning = meaningOf(key);
+    if (meaning.batch === undefined) {
+      hasNewerData ||= meaning.kind === 'newer';
+      return;
+    }
+    const batch = entryOf(batches, meaning.batch, () => ({
+      committed: meaning.batch === MAIN_BATCH,
+      buckets: [],
+      tracks: new Set<string>(),
+      chunksByTrack: new Map(),
+    }));
+    if (meaning.kind === 'chunk') {
+      entryOf(batch.chunksByTrack, meaning.trackKey, () => []).push(key);
+    } else if (meaning.kind === 'track') {
+      batch.tracks.add(key);
+    } else if (meaning.kind === 'bucket') {
+      batch.buckets.push(key);
+    } else {
+      batch.committed = true;
+    }
+  }
+
+  for (const group of inGroups(keys, KEYS_PER_STEP)) {
+    group.forEach(file);
+    await pace();
+  }
+
+  const bucketKeys: string[][] = [];
+  const leftovers: string[][] = [];
+  const chunkCountsByTrackKey = new Map<string, number>();
+  for (const {committed, buckets, tracks, chunksByTrack} of batches.values()) {
+    if (committed) {
+      bucketKeys.push(buckets);
+      tracks.forEach(key => {
+        chunkCountsByTrackKey.set(key, chunksByTrack.get(key)?.length ?? 0);
+        chunksByTrack.delete(key);
+      });
+    } else {
+      leftovers.push(buckets, [...tracks]);
+    }
+    chunksByTrack.forEach(orphans => leftovers.push(orphans));
+  }
+
+  return {
+    hasNewerData,
+    bucketKeys: bucketKeys.flat(),
+    chunkCountsByTrackKey,
+    // A newer format may still refer to what looks left over here.
+    leftovers: hasNewerData ? [] : leftovers.flat(),
+  };
+}

@@ -1,0 +1,112 @@
+import type {Track} from '../../models/track';
+import {createPacer, type Pace} from '../system/pacer';
+import {createBatch, type Batch} from './batch';
+import type {Database} from './database';
+import {inGroups} from './groups';
+import {takeInventory} from './inventory';
+import {chunkKeysOf} from './keys';
+import {rebuildTrack} from './rebuildTrack';
+import type {TrackStore} from './trackStore';
+import type {WaypointStore} from './waypointStore';
+
+const BUCKETS_PER_READ = 8;
+const TRACKS_PER_READ = 100;
+
+/** False if any key stayed unread. One bad key does not hide the others in its group. */
+async function loadInGroups(
+  keys: string[],
+  groupSize: number,
+  load: (keys: string[]) => Promise<void>,
+  pace: Pace,
+): Promise<boolean> {
+  let whole = true;
+  for (const group of inGroups(keys, groupSize)) {
+    const loaded = await load(group).then(
+      () => true,
+      () => group.length > 1 && loadInGroups(group, 1, load, pace),
+    );
+    whole &&= loaded;
+    await pace();
+  }
+  return whole;
+}
+
+/** What concerns the waypoints and tracks as a whole. */
+export function createLibrary(
+  database: Database,
+  waypointStore: WaypointStore,
+  trackStore: TrackStore,
+) {
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  // Otherwise a sweep could take a batch that is being staged for a leftover.
+  const inTurn =
+    <Input, Result>(work: (input: Input) => Promise<Result>) =>
+    (input: Input) => {
+      const turn = lastTurn.then(() => work(input));
+      lastTurn = turn.catch(() => {});
+      return turn;
+    };
+
+  /** Reads all that is not in memory yet but track points, and sweeps leftovers. */
+  async function load(rebuiltAs: Pick<Track, 'name' | 'createdAt'>) {
+    const keys = await database.listKeys().catch(() => null);
+    if (!keys) {
+      return {whole: false, hasNewerData: false};
+    }
+    const pace = createPacer();
+    const {bucketKeys, chunkCountsByTrackKey, leftovers, hasNewerData} =
+      await takeInventory(keys, pace);
+
+    async function loadTracks(trackKeys: string[]) {
+      await trackStore.load(trackKeys.filter(trackStore.lacks));
+      for (const key of trackKeys.filter(trackStore.lacks)) {
+        const chunkCount = chunkCountsByTrackKey.get(key) ?? 0;
+        const chunkKeys = chunkKeysOf({key, chunkCount});
+        const rebuilt = await rebuildTrack(database, chunkKeys, pace);
+        const track = {...rebuilt, ...rebuiltAs};
+        trackStore.adopt({key, track, chunkCount});
+        trackStore.save(track);
+      }
+    }
+
+    const tracksWhole = await loadInGroups(
+      [...chunkCountsByTrackKey.keys()].filter(trackStore.lacks),
+      TRACKS_PER_READ,
+      loadTracks,
+      pace,
+    );
+    const waypointsWhole = await loadInGroups(
+      bucketKeys.filter(waypointStore.lacks),
+      BUCKETS_PER_READ,
+      waypointStore.load,
+      pace,
+    );
+    if (leftovers.length > 0) {
+      database.remove(leftovers);
+    }
+    return {whole: tracksWhole && waypointsWhole, hasNewerData};
+  }
+
+  /** All or nothing. Gives the settings that were stored with it. */
+  async function add(fill: (batch: Batch) => Promise<void>) {
+    const batch = createBatch(database);
+    let added;
+    try {
+      await fill(batch);
+      added = await batch.commit();
+    } catch (error) {
+      await batch.discard();
+      throw error;
+    }
+    const pace = createPacer();
+    added.tracks.forEach(trackStore.adopt);
+    for (const bucket of added.buckets) {
+      waypointStore.adopt(bucket);
+      await pace();
+    }
+    return added.settings;
+  }
+
+  return {load: inTurn(load), add: inTurn(add)};
+}

@@ -1,0 +1,21 @@
+import {createDatabase} from './database';
+import type {KeyValueStore} from './keyValueStore';
+import {createLibrary} from './library';
+import {createSettingsStore} from './settingsStore';
+import {createTrackStore} from './trackStore';
+import {createValueStore} from './valueStore';
+import {createWaypointStore} from './waypointStore';
+
+export function createStorage(keyValueStore: KeyValueStore) {
+  const database = createDatabase(keyValueStore);
+  const waypointStore = createWaypointStore(database);
+  const trackStore = createTrackStore(database);
+  return {
+    database,
+    waypointStore,
+    trackStore,
+    library: createLibrary(database, waypointStore, trackStore),
+    settingsStore: createSettingsStore(database),
+    valueStore: createValueStore(database),
+  };
+}

@@ -1,0 +1,149 @@
+import {isCount, shapeOf} from '../../formats/json';
+import {
+  isPointRows,
+  pointOfRow,
+  rowOfPoint,
+} from '../../formats/library/pointRows';
+import {isTrack} from '../../formats/library/records';
+import type {Track, TrackPoint} from '../../models/track';
+import type {Database} from './database';
+import {inGroups} from './groups';
+import {chunkKey, chunkKeysOf, MAIN_BATCH, trackKey} from './keys';
+import {newId} from './records';
+
+/** Each recorded point rewrites its chunk, so these are small. */
+const RECORDED_CHUNK_POINTS = 100;
+export const BULK_CHUNK_POINTS = 1000;
+
+interface TrackRecord {
+  track: Track;
+  chunkCount: number;
+}
+
+export interface StoredTrack extends TrackRecord {
+  key: string;
+  /** The rows of the last chunk as JSON, if this run of the app began it. */
+  openRows?: string[];
+}
+
+const isRecord = shapeOf<TrackRecord>({track: isTrack, chunkCount: isCount});
+
+export const recordEntry = ({key, track, chunkCount}: StoredTrack) => ({
+  [key]: JSON.stringify({track, chunkCount}),
+});
+
+export function createTrackStore(database: Database) {
+  const tracksById = new Map<string, StoredTrack>();
+  const keysHeld = new Set<string>();
+
+  // The record goes first, and chunks without one are swept at the next start.
+  const erase = (stored: StoredTrack) =>
+    database.remove([stored.key, ...chunkKeysOf(stored)]);
+
+  /** Takes in a stored track. Of two versions, the one with fewer points is removed. */
+  function adopt(stored: StoredTrack) {
+    const rival = tracksById.get(stored.track.id);
+    const loser =
+      rival &&
+      (stored.track.pointCount > rival.track.pointCount ? rival : stored);
+    keysHeld.add(stored.key);
+    if (loser) {
+      erase(loser);
+    }
+    if (loser !== stored) {
+      tracksById.set(stored.track.id, stored);
+    }
+  }
+
+  function update(track: Track) {
+    let stored = tracksById.get(track.id);
+    if (!stored) {
+      stored = {key: trackKey(MAIN_BATCH, newId()), track, chunkCount: 0};
+      adopt(stored);
+    }
+    stored.track = track;
+    return stored;
+  }
+
+  async function readChunks(keys: string[]) {
+    const chunks = await database.read(keys, isPointRows);
+    return Array.from(chunks.values()).flat();
+  }
+
+  async function* readRows(id: string) {
+    const stored = tracksById.get(id);
+    if (!stored) {
+      return;
+    }
+    const chunkPoints = Math.max(
+      stored.track.pointCount / stored.chunkCount,
+      RECORDED_CHUNK_POINTS,
+    );
+    const chunksPerRead = Math.ceil(BULK_CHUNK_POINTS / chunkPoints);
+    for (const keys of inGroups(chunkKeysOf(stored), chunksPerRead)) {
+      yield await readChunks(keys);
+    }
+  }
+
+  return {
+    adopt,
+    readRows,
+    lacks: (key: string) => !keysHeld.has(key),
+    all: () => Array.from(tracksById.values(), stored => stored.track),
+
+    async load(keys: string[]) {
+      const records = await database.read(keys, isRecord);
+      records.forEach((record, key) => adopt({...record, key}));
+    },
+
+    save: (track: Track) => database.set(recordEntry(update(track))),
+
+    /**
+     * Writes a point together with its track, whose totals include it. After a
+     * restart it begins a new chunk, so nothing has to be read first.
+     */
+    append(track: Track, point: TrackPoint) {
+      const stored = update(track);
+      if (!stored.openRows || stored.openRows.length >= RECORDED_CHUNK_POINTS) {
+        stored.openRows = [];
+        stored.chunkCount += 1;
+      }
+      stored.openRows.push(JSON.stringify(rowOfPoint(point)));
+      return database.set({
+        ...recordEntry(stored),
+        [chunkKey(stored.key, stored.chunkCount - 1)]: `[${stored.openRows}]`,
+      });
+    },
+
+    /** The points so far, about a thousand at a time. Throws if they cannot be read. */
+    async *readPoints(id: string) {
+      let remaining = tracksById.get(id)?.track.pointCount ?? 0;
+      for await (const rows of readRows(id)) {
+        const points = rows.slice(0, remaining).map(pointOfRow);
+        remaining -= points.length;
+        yield points;
+      }
+    },
+
+    async readLastPoint(id: string) {
+      const stored = tracksById.get(id);
+      for (const key of stored ? chunkKeysOf(stored).reverse() : []) {
+        const row = (await readChunks([key])).at(-1);
+        if (row) {
+          return pointOfRow(row);
+        }
+      }
+      return null;
+    },
+
+    async remove(id: string) {
+      const stored = tracksById.get(id);
+      tracksById.delete(id);
+      return !stored || erase(stored);
+    },
+
+    forget: () => tracksById.clear(),
+  };
+}
+
+export type TrackStore = ReturnType<typeof createTrackStore>;

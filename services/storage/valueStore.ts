@@ -1,0 +1,31 @@
+import {isPresent} from '../../formats/json';
+import type {Database} from './database';
+import {valueKey} from './keys';
+
+const MAX_VALUE_BYTES = 512 * 1024;
+
+/** Small JSON values by name, such as the address cache. */
+export function createValueStore(database: Database) {
+  const namesRead = new Set<string>();
+
+  return {
+    /** Null if absent or damaged. Rejects if the store cannot be read. */
+    async read(name: string): Promise<unknown> {
+      const stored = await database.read([valueKey(name)], isPresent);
+      namesRead.add(name);
+      return stored.get(valueKey(name)) ?? null;
+    },
+
+    /** Refuses to replace a value that has not been read. */
+    async write(name: string, value: unknown) {
+      const text = JSON.stringify(value);
+      return (
+        namesRead.has(name) &&
+        new TextEncoder().encode(text).length <= MAX_VALUE_BYTES &&
+        database.set({[valueKey(name)]: text})
+      );
+    },
+  };
+}
+
+export type ValueStore = ReturnType<typeof createValueStore>;

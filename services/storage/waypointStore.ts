@@ -1,0 +1,112 @@
+import {listOf} from '../../formats/json';
+import {isWaypoint} from '../../formats/library/records';
+import {isNewer, type Waypoint} from '../../models/waypoint';
+import type {Database} from './database';
+import {bucketKey, MAIN_BATCH} from './keys';
+import {newId} from './records';
+
+/** Under 512 KB even if every character of every text takes a six-byte escape. */
+export const BUCKET_SIZE = 32;
+
+export interface Bucket {
+  key: string;
+  waypoints: Waypoint[];
+}
+
+const isBucketValue = listOf(isWaypoint);
+const salvage = (value: unknown) =>
+  Array.isArray(value) ? value.filter(isWaypoint) : [];
+
+/** Writes only to buckets that it has read or made, so it overwrites no other. */
+export function createWaypointStore(database: Database) {
+  const bucketsById = new Map<string, Bucket>();
+  const buckets = new Map<string, Bucket>();
+  let bucketWithRoom: Bucket | undefined;
+
+  const find = (id: string) =>
+    bucketsById.get(id)?.waypoints.find(waypoint => waypoint.id === id);
+
+  function write({key, waypoints}: Bucket) {
+    return waypoints.length > 0
+      ? database.set({[key]: JSON.stringify(waypoints)})
+      : database.remove([key]);
+  }
+
+  function takeOut(bucket: Bucket, id: string) {
+    bucket.waypoints = bucket.waypoints.filter(waypoint => waypoint.id !== id);
+  }
+
+  function bucketForNew() {
+    if (!bucketWithRoom || bucketWithRoom.waypoints.length >= BUCKET_SIZE) {
+      bucketWithRoom = {key: bucketKey(MAIN_BATCH, newId()), waypoints: []};
+      buckets.set(bucketWithRoom.key, bucketWithRoom);
+    }
+    return bucketWithRoom;
+  }
+
+  /** Takes in a stored bucket. Of two versions of a waypoint, the older is removed. */
+  function adopt(bucket: Bucket) {
+    const thinned = new Set<Bucket>();
+    buckets.set(bucket.key, bucket);
+    for (const waypoint of bucket.waypoints) {
+      const home = bucketsById.get(waypoint.id);
+      const rival = home === bucket ? undefined : find(waypoint.id);
+      const loser = rival && (isNewer(waypoint, rival) ? home : bucket);
+      if (loser) {
+        takeOut(loser, waypoint.id);
+        thinned.add(loser);
+      }
+      if (loser !== bucket) {
+        bucketsById.set(waypoint.id, bucket);
+      }
+    }
+    thinned.forEach(write);
+    if (bucket.waypoints.length < BUCKET_SIZE) {
+      bucketWithRoom = bucket;
+    }
+  }
+
+  return {
+    find,
+    adopt,
+    lacks: (key: string) => !buckets.has(key),
+
+    all: () =>
+      ([] as Waypoint[]).concat(
+        ...Array.from(buckets.values(), bucket => bucket.waypoints),
+      ),
+
+    async load(keys: string[]) {
+      const stored = await database.read(keys, isBucketValue, salvage);
+      stored.forEach((waypoints, key) => adopt({key, waypoints}));
+    },
+
+    save(saved: Waypoint) {
+      const home = bucketsById.get(saved.id);
+      const bucket = home ?? bucketForNew();
+      bucket.waypoints = home
+        ? home.waypoints.map(old => (old.id === saved.id ? saved : old))
+        : [...bucket.waypoints, saved];
+      bucketsById.set(saved.id, bucket);
+      return write(bucket);
+    },
+
+    async remove(id: string) {
+      const bucket = bucketsById.get(id);
+      if (!bucket) {
+        return true;
+      }
+      bucketsById.delete(id);
+      takeOut(bucket, id);
+      return write(bucket);
+    },
+
+    forget() {
+      bucketsById.clear();
+      buckets.clear();
+      bucketWithRoom = undefined;
+    },
+  };
+}
+
+export type WaypointStore = ReturnType<typeof createWaypointStore>;

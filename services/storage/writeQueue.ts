@@ -1,0 +1,110 @@
+import type {KeyValueStore} from './keyValueStore';
+
+export type Entries = Record<string, string>;
+
+/** Bounds the call that catches up after a long run of failures. */
+const MAX_MERGED_KEYS = 50;
+
+export class StorageWriteError extends Error {}
+
+interface Job {
+  /** Values to set in one atomic call, or any other work that is safe to repeat. */
+  work: Entries | (() => Promise<void>);
+  retried: boolean;
+  waiting: ((done: boolean) => void)[];
+}
+
+/**
+ * Every change to storage, one at a time and in order. A job that fails stays
+ * first in line, and each later job tries it again. There are no timers,
+ * because Android stops them with the screen.
+ */
+export function createWriteQueue(
+  store: KeyValueStore,
+  onFailingChange: (failing: boolean) => void,
+) {
+  const jobs: Job[] = [];
+  let running: Job | undefined;
+  let failing = false;
+
+  const answer = (job: Job, done: boolean) =>
+    job.waiting.splice(0).forEach(resolve => resolve(done));
+
+  function drop(job: Job, done: boolean) {
+    jobs.splice(jobs.indexOf(job), 1);
+    answer(job, done);
+  }
+
+  async function drain() {
+    if (running) {
+      return;
+    }
+    try {
+      while ((running = jobs[0])) {
+        const {work} = running;
+        await (typeof work === 'function' ? work() : store.setMany(work));
+        drop(running, true);
+      }
+    } catch {
+      running = undefined;
+      [...jobs].forEach(job => (job.retried ? answer : drop)(job, false));
+    }
+    if (failing !== jobs.length > 0) {
+      failing = !failing;
+      onFailingChange(failing);
+    }
+  }
+
+  /** False when this attempt failed. It never rejects. */
+  const attempt = (job: Job) =>
+    new Promise<boolean>(resolve => {
+      job.waiting.push(resolve);
+      drain();
+    });
+
+  function add(work: Job['work'], retried: boolean) {
+    const job = {work, retried, waiting: []};
+    jobs.push(job);
+    return attempt(job);
+  }
+
+  return {
+    set(entries: Entries) {
+      const last = jobs.at(-1);
+      if (
+        last?.retried &&
+        last !== running &&
+        typeof last.work === 'object' &&
+        Object.keys(last.work).length < MAX_MERGED_KEYS
+      ) {
+        last.work = {...last.work, ...entries};
+        return attempt(last);
+      }
+      return add(entries, true);
+    },
+
+    /** For a change that is given up as a whole if any part of it fails. */
+    async setOrThrow(entries: Entries) {
+      if (!(await add(entries, false))) {
+        throw new StorageWriteError();
+      }
+    },
+
+    run: (work: () => Promise<void>) => add(work, true),
+
+    /** True once everything asked for so far is stored. */
+    async flush() {
+      const last = jobs.at(-1);
+      return !last || attempt(last);
+    },
+
+    dropWaiting: () =>
+      jobs.filter(job => job !== running).forEach(job => drop(job, false)),
+
+    unwritten: (): Entries =>
+      Object.assign(
+        {},
+        ...jobs.map(({work}) => (typeof work === 'object' ? work : {})),
+      ),
+  };
+}

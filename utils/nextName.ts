@@ -1,0 +1,43 @@
+import {MAX_NAME_LENGTH, type Waypoint} from '../models/waypoint';
+
+type Named = Pick<Waypoint, 'name' | 'createdAt' | 'source'>;
+
+function latestOwn(waypoints: readonly Named[]) {
+  let latest: Named | undefined;
+  for (const waypoint of waypoints) {
+    if (
+      waypoint.source !== 'import' &&
+      waypoint.createdAt >= (latest?.createdAt ?? '')
+    ) {
+      latest = waypoint;
+    }
+  }
+  return latest;
+}
+
+/**
+ * Counts on from the user's latest waypoint (BH-007, then BH-008), past names
+ * that are taken. Where that has no number, the first free default name.
+ */
+export function nextName(waypoints: readonly Named[], defaultStem: string) {
+  const taken = new Set(waypoints.map(({name}) => name));
+  const firstFree = (start: number, nameOf: (number: number) => string) => {
+    let number = start;
+    while (taken.has(nameOf(number))) {
+      number++;
+    }
+    return nameOf(number);
+  };
+
+  const [, stem, digits] =
+    /^(.*?)(\d{1,9})$/.exec(latestOwn(waypoints)?.name ?? '') ?? [];
+  const countedOn =
+    digits &&
+    firstFree(
+      Number(digits) + 1,
+      number => stem + String(number).padStart(digits.length, '0'),
+    );
+  return countedOn && countedOn.length <= MAX_NAME_LENGTH
+    ? countedOn
+    : firstFree(1, number => `${defaultStem} ${number}`);
+}
