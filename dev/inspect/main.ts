@@ -6,7 +6,9 @@ export type Inspector = (
   options: {near?: string},
 ) => Promise<unknown>;
 
-const INSPECTORS: Record<string, () => Promise<{inspect: Inspector}>> = {};
+const INSPECTORS: Record<string, () => Promise<{inspect: Inspector}>> = {
+  nmea: () => import('./nmea'),
+};
 
 async function main() {
   const {values, positionals} = parseArgs({

@@ -1,4 +1,4 @@
-import {toDegrees, wrap360} from '../../geo/angles';
+import {toDegrees, toRadians, wrap360} from '../../geo/angles';
 import type {Heading, HeadingAccuracy} from '../../models/position';
 import type {RawAttitude, RawHeading} from './phoneSensors';
 
@@ -22,26 +22,32 @@ export function fromCoreLocation({
     : null;
 }
 
-/**
- * The way the user faces: where the top of the picture would point if the phone
- * were laid flat by the shortest turn. That is the top edge of a flat phone and
- * the back of an upright one, with no jump on the way between.
- */
-export function fromAttitude({
-  rotationMatrix,
-  displayQuarterTurns,
-  errorDeg,
-  sensorStatus,
-}: RawAttitude): MagneticHeading | null {
-  const [rightEast = NaN, topEast = NaN, , rightNorth = NaN, topNorth = NaN] =
-    rotationMatrix;
-  const magneticDeg = wrap360(
-    toDegrees(Math.atan2(topEast - rightNorth, rightEast + topNorth)) +
-      90 * displayQuarterTurns,
+// Between these tilts from flat, the pointer passes from the top edge to the back.
+const FLAT_TO_DEG = 45;
+const UPRIGHT_FROM_DEG = 70;
+
+/** Where the top of the picture points on a flat phone, and the back of an upright one. */
+function facingDeg({rotationMatrix, displayQuarterTurns}: RawAttitude): number {
+  const at = (row: number, column: number) =>
+    rotationMatrix[row * 3 + column] ?? NaN;
+  const tiltDeg = toDegrees(Math.acos(Math.min(1, Math.abs(at(2, 2)))));
+  const uprightness = Math.max(
+    0,
+    Math.min(1, (tiltDeg - FLAT_TO_DEG) / (UPRIGHT_FROM_DEG - FLAT_TO_DEG)),
   );
+  const turn = toRadians(90 * displayQuarterTurns);
+  const pointer = (row: number) =>
+    (1 - uprightness) *
+      (at(row, 0) * Math.sin(turn) + at(row, 1) * Math.cos(turn)) -
+    uprightness * at(row, 2);
+  return wrap360(toDegrees(Math.atan2(pointer(0), pointer(1))));
+}
+
+export function fromAttitude(attitude: RawAttitude): MagneticHeading | null {
+  const magneticDeg = facingDeg(attitude);
   const accuracy = Math.min(
-    Math.max(0, sensorStatus),
-    accuracyOf(errorDeg ?? 0),
+    Math.max(0, attitude.sensorStatus),
+    accuracyOf(attitude.errorDeg ?? 0),
   ) as HeadingAccuracy;
   return Number.isNaN(magneticDeg) ? null : {magneticDeg, accuracy};
 }

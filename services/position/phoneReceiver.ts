@@ -3,10 +3,12 @@ import {NO_STATUS} from '../../models/position';
 import type {Clock} from '../system/clock';
 import type {LocationPermission} from '../system/permissions';
 import {createAltitudeQueue} from './altitudeQueue';
+import {createLatest, LOST_AFTER_S} from './freshness';
 import {countHolds} from './holds';
 import {toFix} from './phoneFix';
 import type {PhoneSensors} from './phoneSensors';
 import {toSatellites} from './phoneSky';
+import {createPhoneStatus} from './phoneStatus';
 import type {Receiver, ReceiverEvents} from './positionSource';
 
 export interface PhoneReceiver extends Receiver {
@@ -20,21 +22,38 @@ export function createPhoneReceiver(
 ): PhoneReceiver {
   const events = createNanoEvents<ReceiverEvents>();
   const passOn = createAltitudeQueue(fix => events.emit('fix', fix));
+  // A mock fix comes from another receiver than the phone's sky and NMEA.
+  const mocked = createLatest<boolean>(clock, LOST_AFTER_S);
   let permission: LocationPermission = 'denied';
   let held = false;
   let stop: (() => void) | null = null;
 
   function start() {
+    const status = createPhoneStatus(clock);
     const subscriptions = [
-      sensors.on('location', raw => {
-        const fix = toFix(raw, NO_STATUS, clock.nowMs());
-        if (fix) {
-          passOn(fix);
+      sensors.on('nmea', status.readNmea),
+      sensors.on('signals', signals => {
+        const sky = toSatellites(signals);
+        status.noteSky(sky);
+        if (!mocked.get()) {
+          events.emit('satellites', sky);
         }
       }),
-      sensors.on('signals', signals =>
-        events.emit('satellites', toSatellites(signals)),
-      ),
+      sensors.on('location', raw => {
+        const fix = toFix(
+          raw,
+          raw.mocked ? NO_STATUS : status.current(),
+          clock.nowMs(),
+        );
+        if (!fix) {
+          return;
+        }
+        if (raw.mocked && !mocked.get()) {
+          events.emit('satellites', null);
+        }
+        mocked.set(raw.mocked);
+        passOn(fix);
+      }),
     ];
     sensors.startLocation();
     return () => {

@@ -6,7 +6,8 @@ export type Release = () => void;
 
 export interface ReceiverEvents {
   fix(fix: Fix): void;
-  satellites(satellites: SatelliteStatus[]): void;
+  /** Null when the fixes no longer come from the receiver that saw them. */
+  satellites(satellites: SatelliteStatus[] | null): void;
 }
 
 export interface PositionEvents extends ReceiverEvents {

@@ -1,0 +1,44 @@
+import {dateMs, timeOfDayMs} from './fields';
+import {typeOf} from './sentences';
+import type {Fields} from './splitter';
+
+export const DAY_MS = 86_400_000;
+
+/** From one time of day to another, the short way round midnight. */
+export const stepMs = (fromMs: number, toMs: number) =>
+  toMs - fromMs - Math.round((toMs - fromMs) / DAY_MS) * DAY_MS;
+
+/** The date and time in a ZDA, or in an RMC that has a fix. */
+export function instantMs(fields: Fields): number | null {
+  const type = typeOf(fields);
+  if (type !== 'ZDA' && (type !== 'RMC' || fields[2] !== 'A')) {
+    return null;
+  }
+  const dayMs = dateMs(
+    type === 'RMC' ? fields[9] : fields.slice(2, 5).join(''),
+  );
+  const timeMs = timeOfDayMs(fields[1]);
+  return dayMs === null || timeMs === null ? null : dayMs + timeMs;
+}
+
+/** Most sentences give only the time of day. This puts it on the right date. */
+export function createCalendar(nearMs: number) {
+  let knownMs = nearMs;
+  let datedByFix = false;
+
+  return {
+    /** ZDA can come from a clock of its own, so a fix's date outranks it. */
+    learn(fields: Fields) {
+      const withFix = typeOf(fields) === 'RMC';
+      const givenMs = instantMs(fields);
+      if (givenMs !== null && (withFix || !datedByFix)) {
+        knownMs = givenMs;
+        datedByFix = withFix;
+      }
+    },
+    isoTime(ofDayMs: number): string {
+      knownMs += stepMs(knownMs, ofDayMs);
+      return new Date(knownMs).toISOString();
+    },
+  };
+}

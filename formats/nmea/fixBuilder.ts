@@ -1,0 +1,111 @@
+import type {Fix, FixType} from '../../models/position';
+import {createCalendar, stepMs} from './calendar';
+import {timeOfDayMs} from './fields';
+import {
+  readGsaGeometry,
+  readGst,
+  readRmcMotion,
+  readVtg,
+  typeOf,
+  type Errors,
+  type Geometry,
+  type Motion,
+} from './sentences';
+import {statusOf, type Solution} from './solution';
+import type {Fields} from './splitter';
+
+// Fast receivers send these less often than positions, so they last a little.
+const MOTION_LASTS_MS = 1500;
+const STATUS_LASTS_MS = 5000;
+/** While GGA is coming, an RMC on its own would only make the height flicker. */
+const DETAILS_AWAITED_MS = 5000;
+/** The standard lets GGA count no further, and u-blox obeys. */
+const GGA_SATELLITE_LIMIT = 12;
+
+/** With the receiver's time of day. */
+type Timed<Value> = {value: Value | null; atMs: number | null};
+
+const NOTHING = {value: null, atMs: null};
+
+/** Keeps what the sentences around a position said, and makes a fix of them. */
+export function createFixBuilder(
+  nearMs: number,
+  countListedAsUsed: () => number,
+) {
+  const calendar = createCalendar(nearMs);
+  let motion: Timed<Motion> = NOTHING;
+  let geometry: Timed<Geometry> = NOTHING;
+  let errors: Timed<Errors> = NOTHING;
+  let detailsSent: Timed<true> = NOTHING;
+  let lastFixType: FixType = 'none';
+
+  function note(fields: Fields, atMs: number | null) {
+    calendar.learn(fields);
+    switch (typeOf(fields)) {
+      case 'GGA':
+      case 'GNS':
+        detailsSent = {value: true, atMs};
+        break;
+      case 'RMC':
+        motion = {value: readRmcMotion(fields), atMs};
+        break;
+      // It has no time, so one that follows an RMC may be the next epoch's.
+      case 'VTG':
+        if (motion.atMs !== atMs || !motion.value) {
+          motion = {value: readVtg(fields), atMs};
+        }
+        break;
+      // One per system, and a system that is not in the fix may leave its DOP out.
+      case 'GSA':
+        if (geometry.atMs !== atMs || !geometry.value?.pdop) {
+          geometry = {value: readGsaGeometry(fields), atMs};
+        }
+        break;
+      case 'GST':
+        errors = {value: readGst(fields), atMs: timeOfDayMs(fields[1])};
+        break;
+    }
+  }
+
+  function build(solution: Solution): Fix | null {
+    const {position, details, fixType, timeOfDayMs: nowMs} = solution;
+    if (!position || nowMs === null) {
+      return null;
+    }
+    const recent = <Value>({value, atMs}: Timed<Value>, lastsMs: number) =>
+      atMs !== null && Math.abs(stepMs(atMs, nowMs)) <= lastsMs ? value : null;
+    if (!details && recent(detailsSent, DETAILS_AWAITED_MS)) {
+      return null;
+    }
+    // An RTK Fixed solution's centimetres say nothing of the Float one after it.
+    if (fixType !== lastFixType && errors.atMs !== nowMs) {
+      errors = NOTHING;
+    }
+    lastFixType = fixType;
+
+    const status = statusOf(solution, recent(geometry, STATUS_LASTS_MS));
+    const error = recent(errors, STATUS_LASTS_MS);
+    const moving = recent(motion, MOTION_LASTS_MS);
+    const capped = status.satellitesUsed === GGA_SATELLITE_LIMIT;
+    const listedCount = recent(geometry, capped ? STATUS_LASTS_MS : 0)
+      ? countListedAsUsed()
+      : 0;
+    return {
+      lat: position.lat,
+      lon: position.lon,
+      altitudeM: details?.altitudeM ?? null,
+      ellipsoidalHeightM: details?.ellipsoidalHeightM ?? null,
+      hAccM: error?.hAccM ?? null,
+      vAccM:
+        details && status.dimension === '3D' ? (error?.vAccM ?? null) : null,
+      speedMps: moving?.speedMps ?? null,
+      speedAccMps: null,
+      courseDeg: moving?.courseDeg ?? null,
+      time: calendar.isoTime(nowMs),
+      ...status,
+      satellitesUsed: Math.max(status.satellitesUsed ?? 0, listedCount) || null,
+    };
+  }
+
+  return {note, build};
+}

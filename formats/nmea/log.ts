@@ -1,0 +1,29 @@
+import type {Fix, SatelliteStatus} from '../../models/position';
+import {DAY_MS, instantMs} from './calendar';
+import {createNmeaReader} from './reader';
+import {createSplitter} from './splitter';
+
+export interface NmeaLog {
+  fixes: Fix[];
+  /** The last whole sky. */
+  satellites: SatelliteStatus[];
+}
+
+/** Null for text with no sentence in it. A log with no date starts on 1 January 1970. */
+export function readNmeaLog(text: string): NmeaLog | null {
+  const sentences = createSplitter()(text.replace(/^#.*/gm, ''));
+  if (sentences.length === 0) {
+    return null;
+  }
+  const log: NmeaLog = {fixes: [], satellites: []};
+  const reader = createNmeaReader(
+    {
+      onFix: fix => log.fixes.push(fix),
+      onSky: sky => (log.satellites = sky),
+    },
+    instantMs(sentences.find(instantMs) ?? []) ?? DAY_MS / 2,
+  );
+  reader.read(sentences);
+  reader.end();
+  return log;
+}

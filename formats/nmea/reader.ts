@@ -1,0 +1,99 @@
+import type {Fix, SatelliteStatus} from '../../models/position';
+import {createFixBuilder} from './fixBuilder';
+import {createRhythm} from './rhythm';
+import {readGsaIds, readGsv, typeOf} from './sentences';
+import {createSkyGatherer} from './sky';
+import {outranks, readSolution, type Solution} from './solution';
+import type {Fields} from './splitter';
+
+export interface NmeaListener {
+  /** Its altitude is still the receiver's own. */
+  onFix(fix: Fix): void;
+  onSky(satellites: SatelliteStatus[]): void;
+}
+
+/** What a fix waits for, besides the sentences with a position. */
+const AWAITED_TYPES = ['VTG', 'GSA', 'GST'];
+
+/** Some receivers have no time yet, and some give several fixes one whole second. */
+const isSameEpoch = (known: Solution, next: Solution) =>
+  known.timeOfDayMs === next.timeOfDayMs &&
+  (known.name !== next.name ||
+    (known.timeOfDayMs !== null &&
+      known.position?.lat === next.position?.lat &&
+      known.position?.lon === next.position?.lon));
+
+/**
+ * Joins the sentences of each epoch, one instant of the receiver's time, into a fix.
+ * Until the feed gives a date, its times of day are taken to be near `nearMs`.
+ */
+export function createNmeaReader({onFix, onSky}: NmeaListener, nearMs: number) {
+  const rhythm = createRhythm();
+  const sky = createSkyGatherer();
+  const builder = createFixBuilder(nearMs, sky.usedCount);
+  /** The most telling solution of this epoch. */
+  let best: Solution | null = null;
+  let emitted = false;
+  let isFirstEpoch = true;
+
+  function emitFix() {
+    const fix = best && !emitted && builder.build(best);
+    if (fix) {
+      emitted = true;
+      onFix(fix);
+    }
+  }
+
+  function endEpoch() {
+    const satellites = sky.endEpoch();
+    if (satellites) {
+      onSky(satellites);
+    }
+    emitFix();
+    rhythm.endEpoch();
+    best = null;
+    emitted = false;
+    isFirstEpoch = false;
+  }
+
+  function addSolution(solution: Solution) {
+    if (best && !isSameEpoch(best, solution)) {
+      // The feed was joined after this epoch's GGA had gone by.
+      emitted ||= isFirstEpoch && outranks(solution, best);
+      endEpoch();
+    }
+    if (!best || outranks(solution, best)) {
+      best = solution;
+    }
+  }
+
+  function addSentence(fields: Fields) {
+    const type = typeOf(fields);
+    if (type === 'GSV') {
+      return sky.addPage(readGsv(fields));
+    }
+    const solution = readSolution(fields);
+    if (solution) {
+      addSolution(solution);
+    } else if (type === 'GSA') {
+      sky.addUsed(readGsaIds(fields));
+    }
+    if (solution || (best && AWAITED_TYPES.includes(type))) {
+      rhythm.count(type);
+    }
+    builder.note(fields, best?.timeOfDayMs ?? null);
+  }
+
+  return {
+    /** Gives a fix as soon as its epoch has all that this receiver always sends. */
+    read(sentences: Fields[]) {
+      sentences.forEach(addSentence);
+      if (!emitted && rhythm.isComplete()) {
+        emitFix();
+      }
+    },
+    /** For a pause in the feed: gives the fix that was waiting for more. */
+    flush: emitFix,
+    end: endEpoch,
+  };
+}

@@ -1,0 +1,119 @@
+import {mergeSignals, satelliteKey} from '../../geo/satellites';
+import {CONSTELLATIONS, type SatelliteStatus} from '../../models/position';
+import {identify, type System} from './numbering';
+import type {SkyPage, UsedIds} from './sentences';
+
+/** More GSA sentences than any receiver sends for one fix. */
+const MAX_USED_LISTS = 32;
+
+const keysOf = (system: System | null, ids: number[]) =>
+  ids.flatMap(id => {
+    const satellite = identify(system, id);
+    return satellite ? satelliteKey(satellite) : [];
+  });
+
+/**
+ * Gathers the sky from GSV and GSA. A receiver sends a group of pages for each
+ * system and signal, all in one epoch or a few at a time.
+ */
+export function createSkyGatherer() {
+  const groups = new Map<string, {signals: SatelliteStatus[]; epoch: number}>();
+  let unfinished: SkyPage | null = null;
+  let used = {lists: [] as UsedIds[], epoch: 0};
+  let epoch = 0;
+  let changed = false;
+
+  const allSignals = () => [...groups.values()].flatMap(group => group.signals);
+
+  function renew({groupName, signals}: SkyPage) {
+    const before = groups.get(groupName);
+    if (before?.epoch === epoch) {
+      // A second frequency, from a receiver that sends no signal ids.
+      before.signals = mergeSignals([...before.signals, ...signals]);
+      return;
+    }
+    // A group may miss one round to a garbled page. After two it has set.
+    groups.forEach((group, name) => {
+      if (before && group.epoch < before.epoch) {
+        groups.delete(name);
+      }
+    });
+    groups.set(groupName, {signals, epoch});
+    changed = true;
+  }
+
+  /**
+   * Before NMEA 4.10 a `GNGSA` does not say whose numbers it lists. They are
+   * of the system that has most of them in view, and of each system in turn.
+   */
+  function likeliestSystem(ids: number[], taken: Set<System>): System {
+    const inView = new Set(allSignals().map(satelliteKey));
+    const scores = CONSTELLATIONS.map(
+      system =>
+        ids.filter(id => {
+          const satellite = identify(system, id);
+          return (
+            satellite &&
+            (system === 'GPS' || satellite.constellation === system) &&
+            inView.has(satelliteKey(satellite))
+          );
+        }).length - (taken.has(system) ? 0.5 : 0),
+    );
+    const likeliest = CONSTELLATIONS[scores.indexOf(Math.max(...scores))]!;
+    taken.add(likeliest);
+    return likeliest;
+  }
+
+  function usedKeys(): Set<number> {
+    const taken = new Set<System>();
+    return new Set(
+      used.lists.flatMap(({system, ids}) =>
+        keysOf(system ?? likeliestSystem(ids, taken), ids),
+      ),
+    );
+  }
+
+  return {
+    addPage(page: SkyPage) {
+      // Trimble numbers the pages of all its talkers as one group.
+      if (page.page === 1) {
+        unfinished = page;
+      } else if (
+        unfinished?.page === page.page - 1 &&
+        unfinished.pageCount === page.pageCount
+      ) {
+        unfinished.page = page.page;
+        unfinished.signals.push(...page.signals);
+      } else {
+        unfinished = null;
+      }
+      if (unfinished && page.page >= page.pageCount) {
+        renew(unfinished);
+        unfinished = null;
+      }
+    },
+    addUsed(list: UsedIds) {
+      if (used.epoch !== epoch) {
+        used = {lists: [], epoch};
+      }
+      if (list.ids.length > 0 && used.lists.length < MAX_USED_LISTS) {
+        used.lists.push(list);
+      }
+    },
+    usedCount: () => usedKeys().size,
+    /** Gives the sky if this epoch brought news of it. */
+    endEpoch(): SatelliteStatus[] | null {
+      epoch++;
+      if (!changed) {
+        return null;
+      }
+      changed = false;
+      const keys = usedKeys();
+      const sky = mergeSignals(allSignals());
+      for (const satellite of sky) {
+        satellite.usedInFix = keys.has(satelliteKey(satellite));
+      }
+      return sky;
+    },
+  };
+}
