@@ -1,20 +1,40 @@
 import React from 'react';
 import {createRoot} from 'react-dom/client';
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import App from '../App';
 import {launch} from '../redux/store/launch';
-import type {Services} from '../services/services';
-import {DATABASE_NAME} from '../services/storage/keyValueStore';
+import ControlPanel from './panel/ControlPanel';
+import {addressLookup} from './standIns/addressLookup';
+import {backgroundRecording} from './standIns/backgroundRecording';
+import {bluetooth} from './standIns/bluetooth';
+import {exchange} from './standIns/exchange';
+import {fileSystem} from './standIns/fileSystem';
 import {host} from './standIns/host';
+import {keyValueStore} from './standIns/keyValueStore';
 import IframeMapHost from './standIns/map/IframeMapHost';
-import './page.css';
+import {permissions} from './standIns/permissions';
+import {sensors} from './standIns/sensors';
+import {switches} from './world/switches';
+import {startTime} from './world/time';
 
-const services: Partial<Services> = {
+const {mapKey} = switches.get();
+
+const {runtime, store} = launch({
   ...host,
-  keyValueStore: createAsyncStorage(DATABASE_NAME),
-};
-const {runtime, store} = launch(services as Services);
+  sensors,
+  bluetooth,
+  permissions,
+  backgroundRecording,
+  keyValueStore,
+  fileSystem,
+  exchange,
+  tileSource: null,
+  addressLookup: mapKey ? addressLookup : null,
+});
+startTime();
 
 createRoot(document.getElementById('phone')!).render(
   <App runtime={runtime} store={store} MapHost={IframeMapHost} />,
+);
+createRoot(document.getElementById('panel')!).render(
+  <ControlPanel store={store} />,
 );

@@ -18,6 +18,29 @@ body {
 #phone {
   position: relative;
   display: flex;
-  height: 100vh;
+  height: 100dvh;
   overflow: clip;
+  isolation: isolate;
+}
+
+@media (width >= 900px) {
+  body {
+    display: flex;
+    justify-content: center;
+    align-items: center;
+    gap: 28px;
+    height: 100dvh;
+    padding-inline: 28px 16px;
+    background: #16222c;
+  }
+
+  #phone {
+    flex: 0 0 390px;
+    height: min(844px, 100dvh - 32px);
+    min-width: 0;
+    border-radius: 20px;
+    box-shadow:
+      0 0 0 7px #04090d,
+      0 0 0 8px #3a4c5a;
+  }
 }

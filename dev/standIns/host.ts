@@ -1,4 +1,7 @@
 import type {Services} from '../../services/services';
+import {logRequest} from '../world/phoneLog';
+import {setRunning} from '../world/running';
+import {switches} from '../world/switches';
 
 const backHandlers: (() => void)[] = [];
 
@@ -11,12 +14,13 @@ addEventListener(
 
 export const host = {
   visibility: {
-    isVisible: () => !document.hidden,
-    onChange(listener) {
-      const report = () => listener(!document.hidden);
-      document.addEventListener('visibilitychange', report);
-      return () => document.removeEventListener('visibilitychange', report);
-    },
+    isVisible: () => switches.get().appVisible,
+    onChange: listener =>
+      switches.onChange(({appVisible}, before) => {
+        if (appVisible !== before.appVisible) {
+          listener(appVisible);
+        }
+      }),
   },
   backButton: {
     intercept(onBack) {
@@ -26,11 +30,14 @@ export const host = {
       };
     },
   },
-  clipboard: {copy: text => navigator.clipboard.writeText(text)},
-  keepAwake: {
-    setAwake: awake => document.body.toggleAttribute('data-awake', awake),
+  clipboard: {
+    copy(text) {
+      logRequest('Copied', text);
+      navigator.clipboard.writeText(text);
+    },
   },
-  vibration: {vibrate: () => navigator.vibrate(400)},
+  keepAwake: {setAwake: awake => setRunning('Keep awake', awake)},
+  vibration: {vibrate: () => logRequest('Vibration')},
   deviceLocale: {
     languageTags: () => [...navigator.languages],
     uses24HourClock: () =>

@@ -1,0 +1,117 @@
+import React from 'react';
+import {wrap360} from '../../geo/angles';
+import {formatCoordinate} from '../../geo/coordinates/format';
+import {loadGeoid} from '../../geo/heights';
+import {destination, distanceM} from '../../geo/sphere';
+import type {LatLon} from '../../models/position';
+import {selectTarget} from '../../redux/slices/waypointSlice';
+import type {AppStore} from '../../redux/store/store';
+import {
+  changeWalker,
+  currentWalker,
+  shownWalker,
+  standAt,
+  type Walker,
+} from '../world/walker';
+import {CommandForm, Section, useObserved} from './controls';
+
+function numberIn(text: string) {
+  if (!Number.isFinite(Number(text))) {
+    throw new Error(`“${text}” is not a number.`);
+  }
+  return Number(text);
+}
+
+function positionIn(text: string): LatLon {
+  const [lat = '', lon = ''] = text.split(',');
+  return {lat: numberIn(lat), lon: numberIn(lon)};
+}
+
+const walkTo = ({lat, lon}: LatLon) => changeWalker({goal: {lat, lon}});
+
+function activityOf(walker: Walker) {
+  if (walker.goal === 'roam') {
+    return 'Roaming';
+  }
+  return walker.goal
+    ? `${distanceM(walker, walker.goal).toFixed(0)} m to go`
+    : 'Standing';
+}
+
+const TruePosition = () => {
+  const walker = useObserved(shownWalker);
+
+  return (
+    <output aria-label="True position" aria-live="off">
+      {formatCoordinate(walker, 'DD')}
+      <br />
+      {activityOf(walker)} · {walker.altitudeM.toFixed(1)} m high · facing{' '}
+      {walker.headingDeg.toFixed(0)}°
+    </output>
+  );
+};
+
+const MovementSection = ({store}: {store: AppStore}) => (
+  <Section title="Movement">
+    <TruePosition />
+    <CommandForm
+      commands={{
+        'Walk to the target'() {
+          const target = selectTarget(store.getState());
+          if (!target) {
+            throw new Error('Navigate to a waypoint first.');
+          }
+          walkTo(target);
+        },
+        'Stand still': () => standAt({}),
+      }}
+    />
+    <CommandForm
+      fields={{Position: 'In any format'}}
+      commands={{
+        async 'Jump there'(field) {
+          const position = positionIn(field('Position'));
+          await loadGeoid(position);
+          standAt(position);
+        },
+        'Walk there': field => walkTo(positionIn(field('Position'))),
+      }}
+    />
+    <CommandForm
+      fields={{Bearing: '° true', Distance: 'm'}}
+      commands={{
+        'Walk that way': field =>
+          walkTo(
+            destination(
+              currentWalker(),
+              numberIn(field('Bearing')),
+              numberIn(field('Distance')),
+            ),
+          ),
+      }}
+    />
+    <CommandForm
+      fields={{Pace: 'm/s'}}
+      commands={{
+        'Set pace': field =>
+          changeWalker({paceMps: Math.abs(numberIn(field('Pace')))}),
+      }}
+    />
+    <CommandForm
+      fields={{Altitude: 'm above sea level'}}
+      commands={{
+        'Set altitude': field =>
+          standAt({altitudeM: numberIn(field('Altitude'))}),
+      }}
+    />
+    <CommandForm
+      fields={{Heading: '° true'}}
+      commands={{
+        'Set heading': field =>
+          standAt({headingDeg: wrap360(numberIn(field('Heading')))}),
+      }}
+    />
+  </Section>
+);
+
+export default MovementSection;

@@ -1,0 +1,68 @@
+import {createNanoEvents} from 'nanoevents';
+import type {
+  Bluetooth,
+  BluetoothEvents,
+} from '../../services/receiver/bluetooth';
+import {createAntenna, type Epoch} from '../world/antenna';
+import {logRequest} from '../world/phoneLog';
+import {onReplayedEpoch, replay} from '../world/replay';
+import {running, setRunning} from '../world/running';
+import {SOLUTIONS} from '../world/scenarios';
+import {switches} from '../world/switches';
+import {onTick, TICK_MS} from '../world/time';
+
+const RECEIVER = {id: '02:00:00:00:00:01', name: 'RTK Rover'};
+/** What fits in a notification at Bluetooth LE's smallest packet size. */
+const PIECE_BYTES = 20;
+const CONNECTING_MS = 300;
+
+const events = createNanoEvents<BluetoothEvents>();
+const antenna = createAntenna(2, TICK_MS / 1000);
+
+const isLinked = () => running.get()['Receiver link'];
+const isReachable = () =>
+  switches.get().bluetooth === 'ready' && switches.get().receiverInRange;
+
+function send({sentences}: Epoch) {
+  const bytes = new TextEncoder().encode(sentences.join(''));
+  for (let at = 0; at < bytes.length && isLinked(); at += PIECE_BYTES) {
+    events.emit('bytes', bytes.slice(at, at + PIECE_BYTES));
+  }
+}
+
+onTick(timeMs => {
+  if (isLinked() && !replay.get().playing) {
+    const solution = SOLUTIONS[switches.get().receiverFix];
+    send(antenna(timeMs, {solution, satellitesInView: 42}));
+  }
+  if (timeMs % 1000 === 0 && running.get()['Bluetooth scan'] && isReachable()) {
+    events.emit('found', RECEIVER, -58);
+  }
+});
+onReplayedEpoch(send);
+
+switches.onChange(() => {
+  if (isLinked() && !isReachable()) {
+    setRunning('Receiver link', false);
+    events.emit('dropped');
+  }
+});
+
+/** A survey receiver on the user's pole, which sends NMEA at 10 Hz. */
+export const bluetooth: Bluetooth = {
+  on: (name, listener) => events.on(name, listener),
+  async open() {
+    logRequest('Asked for', 'Bluetooth');
+    return switches.get().bluetooth;
+  },
+  startScan: async () => setRunning('Bluetooth scan', true),
+  stopScan: async () => setRunning('Bluetooth scan', false),
+  async connect(id) {
+    await new Promise(resolve => setTimeout(resolve, CONNECTING_MS));
+    if (id !== RECEIVER.id || !isReachable()) {
+      throw new Error('Connection error');
+    }
+    setRunning('Receiver link', true);
+  },
+  disconnect: async () => setRunning('Receiver link', false),
+};

@@ -1,0 +1,84 @@
+import {toDegrees, toRadians, wrap360} from '../../geo/angles';
+import {geoidHeightM, loadGeoid} from '../../geo/heights';
+import {destination} from '../../geo/sphere';
+import type {SatelliteStatus} from '../../models/position';
+import type {RawLocation} from '../../services/position/phoneSensors';
+import {positionSentences, skySentences, type Measurement} from './nmeaWriter';
+import {gaussian, seededRandom, wanderingError} from './noise';
+import type {Reception, Solution} from './scenarios';
+import {skyAt} from './sky';
+import {switches} from './switches';
+import {currentWalker} from './walker';
+
+/** All that a receiver has to say about one moment. */
+export interface Epoch {
+  location: RawLocation | null;
+  satellites: SatelliteStatus[] | null;
+  sentences: string[];
+}
+
+const ERROR_MEMORY_S = 60;
+
+/** Measures the walker every `periodS`, with errors of its own. */
+export function createAntenna(seed: number, periodS: number) {
+  const random = seededRandom(seed);
+  const north = wanderingError(random, ERROR_MEMORY_S);
+  const east = wanderingError(random, ERROR_MEMORY_S);
+  const up = wanderingError(random, ERROR_MEMORY_S);
+
+  function measure(timeMs: number, solution: Solution): Measurement | null {
+    const walker = currentWalker();
+    const geoidM = geoidHeightM(walker);
+    if (geoidM === null) {
+      loadGeoid(walker);
+      return null;
+    }
+    const {hAccM, vAccM} = solution;
+    const speedAccMps = Math.min(hAccM, 0.2);
+    // Receivers state about twice the standard deviation of each axis.
+    const share = switches.get().noise ? 0.5 : 0;
+    const speedMps = walker.goal ? walker.paceMps : 0;
+    const velocity = (along: (radians: number) => number) =>
+      speedMps * along(toRadians(walker.headingDeg)) +
+      share * speedAccMps * gaussian(random);
+    const [eastMps, northMps] = [velocity(Math.sin), velocity(Math.cos)];
+    const location = {
+      ...destination(
+        destination(walker, 0, share * hAccM * north(periodS)),
+        90,
+        share * hAccM * east(periodS),
+      ),
+      ellipsoidalHeightM:
+        vAccM === null
+          ? null
+          : walker.altitudeM + geoidM + share * vAccM * up(periodS),
+      hAccM,
+      vAccM,
+      speedMps: Math.hypot(eastMps, northMps),
+      speedAccMps,
+      courseDeg: walker.goal
+        ? wrap360(toDegrees(Math.atan2(eastMps, northMps)))
+        : null,
+      timeMs,
+      mocked: false,
+    };
+    return {location, solution, geoidM};
+  }
+
+  return (timeMs: number, {solution, satellitesInView}: Reception): Epoch => {
+    const measurement = solution && measure(timeMs, solution);
+    const location = measurement?.location ?? null;
+    if (satellitesInView === null) {
+      return {location, satellites: null, sentences: []};
+    }
+    const satellites = skyAt(timeMs, satellitesInView, solution !== null);
+    return {
+      location,
+      satellites,
+      sentences: [
+        ...positionSentences(timeMs, measurement, satellites),
+        ...(timeMs % 1000 === 0 ? skySentences(solution, satellites) : []),
+      ],
+    };
+  };
+}

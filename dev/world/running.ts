@@ -1,0 +1,21 @@
+import {observable} from './observable';
+import {logRequest} from './phoneLog';
+
+/** What the app has switched on, and so spends battery on. */
+export const running = observable({
+  Location: false,
+  Compass: false,
+  'Bluetooth scan': false,
+  'Receiver link': false,
+  'Background recording': false,
+  'Keep awake': false,
+});
+
+export type Facility = keyof ReturnType<typeof running.get>;
+
+export function setRunning(facility: Facility, on: boolean) {
+  if (running.get()[facility] !== on) {
+    running.set({[facility]: on});
+    logRequest(facility, on ? 'on' : 'off');
+  }
+}
