@@ -7,6 +7,11 @@ export function parseJson(text: string): unknown {
   }
 }
 
+/** As UTF-8, where one unit of a string takes three bytes at most. */
+export const fitsBytes = (text: string, maxBytes: number) =>
+  text.length * 3 <= maxBytes ||
+  new TextEncoder().encode(text).length <= maxBytes;
+
 // These check a million points on a phone, so they neither copy nor explain.
 export type Guard<Value> = (value: unknown) => value is Value;
 export type Guards<Shape> = {[Name in keyof Shape]-?: Guard<Shape[Name]>};
@@ -28,13 +33,6 @@ export const numberIn =
     typeof value === 'number' && value >= min && value <= max;
 
 export const isText = (value: unknown) => typeof value === 'string';
-
-/** The length is in code points, so an emoji counts once. */
-export const textUpTo =
-  (length: number) =>
-  (value: unknown): value is string =>
-    typeof value === 'string' &&
-    (value.length <= length || Array.from(value).length <= length);
 
 export const oneOf =
   <Value>(values: readonly Value[]) =>

@@ -1,12 +1,6 @@
 import type {LatLon} from '../../models/position';
 import type {Track} from '../../models/track';
-import {
-  MAX_NAME_LENGTH,
-  MAX_NOTES_LENGTH,
-  MAX_SYMBOL_LENGTH,
-  type FixQuality,
-  type Waypoint,
-} from '../../models/waypoint';
+import type {FixQuality, Waypoint} from '../../models/waypoint';
 import {
   isBoolean,
   isCount,
@@ -16,19 +10,20 @@ import {
   oneOf,
   orNull,
   shapeOf,
-  textUpTo,
   type Guards,
 } from '../json';
+
+/** As JSON: room for the longest texts with every character as a six-byte escape. */
+export const MAX_WAYPOINT_BYTES = 16_000;
 
 export const POSITION: Guards<LatLon> = {
   lat: numberIn(-90, 90),
   lon: numberIn(-180, 180),
 };
 
-const isShortText = textUpTo(40);
 const isFigure = orNull(isNumber);
 const isTime = (value: unknown): value is string =>
-  isShortText(value) && !Number.isNaN(Date.parse(value));
+  isText(value) && !Number.isNaN(Date.parse(value));
 
 const isQuality = shapeOf<FixQuality>({
   hAccM: isFigure,
@@ -47,11 +42,11 @@ const isQuality = shapeOf<FixQuality>({
 
 export const isWaypoint = shapeOf<Waypoint>({
   ...POSITION,
-  id: isShortText,
-  name: textUpTo(MAX_NAME_LENGTH),
+  id: isText,
+  name: isText,
   altitudeM: isFigure,
-  notes: textUpTo(MAX_NOTES_LENGTH),
-  symbol: textUpTo(MAX_SYMBOL_LENGTH),
+  notes: isText,
+  symbol: isText,
   createdAt: isTime,
   updatedAt: isTime,
   source: oneOf(['gps', 'manual', 'map', 'import']),
@@ -59,7 +54,7 @@ export const isWaypoint = shapeOf<Waypoint>({
 });
 
 export const isTrack = shapeOf<Track>({
-  id: isShortText,
+  id: isText,
   name: isText,
   state: oneOf(['recording', 'paused', 'done']),
   startedAt: orNull(isTime),

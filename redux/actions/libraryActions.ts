@@ -1,6 +1,6 @@
 import {addListener} from '@reduxjs/toolkit';
 import type {Track} from '../../models/track';
-import type {Batch} from '../../services/storage/batch';
+import type {FillBatch} from '../../services/storage/library';
 import {toastShown} from '../slices/messageSlice';
 import {settingsChanged, settingsLoaded} from '../slices/settingsSlice';
 import {
@@ -57,12 +57,13 @@ export const requireLibrary =
 
 /** Adds all that `fill` puts in the batch, or rejects and changes nothing. */
 export const addToLibrary =
-  (fill: (batch: Batch) => Promise<void>): AppThunk<Promise<void>> =>
+  <Result>(fill: FillBatch<Result>): AppThunk<Promise<Result>> =>
   async (dispatch, _getState, {library}) => {
     await dispatch(libraryLoaded());
-    const settings = await library.add(fill);
+    const {result, settings} = await library.add(fill);
     dispatch(publishLibrary());
     dispatch(settingsLoaded(settings));
+    return result;
   };
 
 /** True once it is stored. Otherwise it is kept and tried again. */

@@ -1,5 +1,6 @@
 import {addListener} from '@reduxjs/toolkit';
 import {DEFAULT_SETTINGS, type Settings} from '../../models/settings';
+import {isoTime} from '../../services/storage/records';
 import type {DeviceLocale} from '../../services/system/host';
 import {toastShown} from '../slices/messageSlice';
 import {settingsChanged, settingsLoaded} from '../slices/settingsSlice';
@@ -41,7 +42,7 @@ export const loadLibrary =
   async (dispatch, _getState, {library, i18n, clock}) => {
     const outcome = await library.load({
       name: i18n.t('storage.recoveredTrack'),
-      createdAt: new Date(clock.nowMs()).toISOString(),
+      createdAt: isoTime(clock.nowMs()),
     });
     dispatch(publishLibrary());
     dispatch(libraryRead(outcome));

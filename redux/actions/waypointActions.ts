@@ -1,6 +1,6 @@
 import {draftFromFix} from '../../geo/occupation';
 import type {Waypoint, WaypointDraft} from '../../models/waypoint';
-import {newWaypoint} from '../../services/storage/records';
+import {isoTime, newWaypoint} from '../../services/storage/records';
 import {nextName} from '../../utils/nextName';
 import {selectCurrentFix} from '../slices/positionSlice';
 import {settingsChanged} from '../slices/settingsSlice';
@@ -21,7 +21,7 @@ const saveWaypoint =
 export const addWaypoint =
   (draft: WaypointDraft): AppThunk<Waypoint> =>
   (dispatch, _getState, {clock}) => {
-    const waypoint = newWaypoint(draft, new Date(clock.nowMs()).toISOString());
+    const waypoint = newWaypoint(draft, isoTime(clock.nowMs()));
     dispatch(saveWaypoint(waypoint));
     return waypoint;
   };
@@ -32,9 +32,9 @@ export const updateWaypoint =
     const waypoint = waypointStore.find(id);
     if (waypoint) {
       // An edit must count as the newer version even if the clock was set back.
-      const updatedAt = new Date(
+      const updatedAt = isoTime(
         Math.max(clock.nowMs(), Date.parse(waypoint.updatedAt) + 1),
-      ).toISOString();
+      );
       dispatch(saveWaypoint({...waypoint, ...changes, updatedAt}));
     }
   };

@@ -2,11 +2,8 @@ import {createNanoEvents} from 'nanoevents';
 import {parseJson} from '../../formats/json';
 import {inGroups} from './groups';
 import {damagedCopyKey, meaningOf, type KeyMeaning} from './keys';
-import type {KeyValueStore} from './keyValueStore';
+import {MAX_KEYS_PER_CALL, type KeyValueStore} from './keyValueStore';
 import {createWriteQueue} from './writeQueue';
-
-/** A call's keys go into one SQL statement, and older Android allows 999. */
-const MAX_KEYS_PER_CALL = 500;
 
 /** Points go last, so that an interruption leaves no track without its own. */
 const ERASE_ORDER: KeyMeaning['kind'][] = [

@@ -9,6 +9,10 @@ import {rebuildTrack} from './rebuildTrack';
 import type {TrackStore} from './trackStore';
 import type {WaypointStore} from './waypointStore';
 
+/** What a track's points cannot tell, should its record be damaged. */
+type RebuiltAs = Pick<Track, 'name' | 'createdAt'>;
+export type FillBatch<Result> = (batch: Batch) => Promise<Result>;
+
 const BUCKETS_PER_READ = 8;
 const TRACKS_PER_READ = 100;
 
@@ -40,16 +44,14 @@ export function createLibrary(
   let lastTurn: Promise<unknown> = Promise.resolve();
 
   // Otherwise a sweep could take a batch that is being staged for a leftover.
-  const inTurn =
-    <Input, Result>(work: (input: Input) => Promise<Result>) =>
-    (input: Input) => {
-      const turn = lastTurn.then(() => work(input));
-      lastTurn = turn.catch(() => {});
-      return turn;
-    };
+  function inTurn<Result>(work: () => Promise<Result>) {
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => {});
+    return turn;
+  }
 
   /** Reads all that is not in memory yet but track points, and sweeps leftovers. */
-  async function load(rebuiltAs: Pick<Track, 'name' | 'createdAt'>) {
+  async function load(rebuiltAs: RebuiltAs) {
     const keys = await database.listKeys().catch(() => null);
     if (!keys) {
       return {whole: false, hasNewerData: false};
@@ -88,12 +90,12 @@ export function createLibrary(
     return {whole: tracksWhole && waypointsWhole, hasNewerData};
   }
 
-  /** All or nothing. Gives the settings that were stored with it. */
-  async function add(fill: (batch: Batch) => Promise<void>) {
+  /** All or nothing. */
+  async function add<Result>(fill: FillBatch<Result>) {
     const batch = createBatch(database);
-    let added;
+    let result, added;
     try {
-      await fill(batch);
+      result = await fill(batch);
       added = await batch.commit();
     } catch (error) {
       await batch.discard();
@@ -105,8 +107,11 @@ export function createLibrary(
       waypointStore.adopt(bucket);
       await pace();
     }
-    return added.settings;
+    return {result, settings: added.settings};
   }
 
-  return {load: inTurn(load), add: inTurn(add)};
+  return {
+    load: (rebuiltAs: RebuiltAs) => inTurn(() => load(rebuiltAs)),
+    add: <Result>(fill: FillBatch<Result>) => inTurn(() => add(fill)),
+  };
 }

@@ -4,12 +4,9 @@ import type {Track} from '../../models/track';
 import type {Pace} from '../system/pacer';
 import type {Database} from './database';
 import {inGroups} from './groups';
-import {newId} from './records';
+import {isoTime, newId} from './records';
 
 const POINTS_PER_STEP = 100;
-
-const isoTime = (timeMs: number | null) =>
-  timeMs === null ? null : new Date(timeMs).toISOString();
 
 /** Makes a track's record again from its points, so that damage to it costs only the name. */
 export async function rebuildTrack(
@@ -37,8 +34,8 @@ export async function rebuildTrack(
     ...measurer.finish(),
     id: newId(),
     state: 'done',
-    startedAt: isoTime(firstMs),
-    endedAt: isoTime(lastMs),
+    startedAt: firstMs === null ? null : isoTime(firstMs),
+    endedAt: lastMs === null ? null : isoTime(lastMs),
     pointCount,
     shownOnMap: false,
   };

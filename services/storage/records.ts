@@ -3,12 +3,11 @@ import type {Waypoint, WaypointDraft} from '../../models/waypoint';
 
 export const newId = () => uuid.v4();
 
-export const newWaypoint = (
-  draft: WaypointDraft,
-  isoTime: string,
-): Waypoint => ({
+export const isoTime = (timeMs: number) => new Date(timeMs).toISOString();
+
+export const newWaypoint = (draft: WaypointDraft, time: string): Waypoint => ({
   ...draft,
   id: newId(),
-  createdAt: isoTime,
-  updatedAt: isoTime,
+  createdAt: time,
+  updatedAt: time,
 });

@@ -19,3 +19,5 @@ export function createStorage(keyValueStore: KeyValueStore) {
     valueStore: createValueStore(database),
   };
 }
+
+export type Storage = ReturnType<typeof createStorage>;

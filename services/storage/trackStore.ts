@@ -70,7 +70,8 @@ export function createTrackStore(database: Database) {
     return Array.from(chunks.values()).flat();
   }
 
-  async function* readRows(id: string) {
+  /** The count leaves out what a running recording adds meanwhile. */
+  async function* readRows(id: string, count: number) {
     const stored = tracksById.get(id);
     if (!stored) {
       return;
@@ -80,8 +81,13 @@ export function createTrackStore(database: Database) {
       RECORDED_CHUNK_POINTS,
     );
     const chunksPerRead = Math.ceil(BULK_CHUNK_POINTS / chunkPoints);
+    let remaining = count;
     for (const keys of inGroups(chunkKeysOf(stored), chunksPerRead)) {
-      yield await readChunks(keys);
+      const rows = (await readChunks(keys)).slice(0, remaining);
+      remaining -= rows.length;
+      if (rows.length > 0) {
+        yield rows;
+      }
     }
   }
 
@@ -117,11 +123,9 @@ export function createTrackStore(database: Database) {
 
     /** The points so far, about a thousand at a time. Throws if they cannot be read. */
     async *readPoints(id: string) {
-      let remaining = tracksById.get(id)?.track.pointCount ?? 0;
-      for await (const rows of readRows(id)) {
-        const points = rows.slice(0, remaining).map(pointOfRow);
-        remaining -= points.length;
-        yield points;
+      const count = tracksById.get(id)?.track.pointCount ?? 0;
+      for await (const rows of readRows(id, count)) {
+        yield rows.map(pointOfRow);
       }
     },
 

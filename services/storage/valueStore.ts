@@ -1,8 +1,7 @@
-import {isPresent} from '../../formats/json';
+import {fitsBytes, isPresent} from '../../formats/json';
 import type {Database} from './database';
 import {valueKey} from './keys';
-
-const MAX_VALUE_BYTES = 512 * 1024;
+import {MAX_VALUE_BYTES} from './keyValueStore';
 
 /** Small JSON values by name, such as the address cache. */
 export function createValueStore(database: Database) {
@@ -21,7 +20,7 @@ export function createValueStore(database: Database) {
       const text = JSON.stringify(value);
       return (
         namesRead.has(name) &&
-        new TextEncoder().encode(text).length <= MAX_VALUE_BYTES &&
+        fitsBytes(text, MAX_VALUE_BYTES) &&
         database.set({[valueKey(name)]: text})
       );
     },

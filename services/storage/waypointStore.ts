@@ -1,12 +1,13 @@
 import {listOf} from '../../formats/json';
-import {isWaypoint} from '../../formats/library/records';
+import {isWaypoint, MAX_WAYPOINT_BYTES} from '../../formats/library/records';
 import {isNewer, type Waypoint} from '../../models/waypoint';
 import type {Database} from './database';
 import {bucketKey, MAIN_BATCH} from './keys';
+import {MAX_VALUE_BYTES} from './keyValueStore';
 import {newId} from './records';
 
-/** Under 512 KB even if every character of every text takes a six-byte escape. */
-export const BUCKET_SIZE = 32;
+/** No edit can make a bucket too large, so none ever has to be split. */
+export const BUCKET_SIZE = Math.floor(MAX_VALUE_BYTES / MAX_WAYPOINT_BYTES);
 
 export interface Bucket {
   key: string;

@@ -1,0 +1,107 @@
+import {BackupError} from '../../formats/backup/read';
+import type {Settings} from '../../models/settings';
+import {stageBackup} from '../../services/backup/stageBackup';
+import {writeBackup} from '../../services/backup/writeBackup';
+import type {PickedFile} from '../../services/files/exchange';
+import {StorageWriteError} from '../../services/storage/writeQueue';
+import {createDateFormatter} from '../../utils/dates';
+import {selectSettingsUnread} from '../slices/storageSlice';
+import type {AppThunk} from '../store/store';
+import {runJob, shareTextFile} from './jobActions';
+import {addToLibrary, isLibraryWhole, requireLibrary} from './libraryActions';
+import {askToChoose, showMessage} from './messageActions';
+import {firstSettings} from './storageActions';
+
+const askToBackUpPart =
+  (): AppThunk<Promise<boolean>> =>
+  async (dispatch, _getState, {i18n}) =>
+    (await dispatch(
+      askToChoose({
+        title: i18n.t('storage.unread'),
+        body: i18n.t('backup.partial'),
+        choices: [
+          {id: 'anyway', label: i18n.t('backup.anyway')},
+          {id: 'cancel', label: i18n.t('common.cancel'), kind: 'secondary'},
+        ],
+      }),
+    )) === 'anyway';
+
+export const backUpEverything =
+  (): AppThunk<Promise<void>> => async (dispatch, getState, runtime) => {
+    if (
+      (await dispatch(isLibraryWhole())) ||
+      (await dispatch(askToBackUpPart()))
+    ) {
+      const {settings} = getState();
+      const date = createDateFormatter({
+        ...settings,
+        dateFormat: 'YYYY-MM-DD',
+        languageTag: runtime.i18n.language,
+      }).date(runtime.clock.nowMs());
+      await dispatch(
+        shareTextFile({
+          name: runtime.i18n.t('backup.fileName', {date}),
+          extension: 'jsonl',
+          mimeType: 'application/octet-stream',
+          fill: (write, progress) =>
+            writeBackup(runtime, settings, write, progress),
+        }),
+      );
+    }
+  };
+
+function faultOf(error: unknown) {
+  if (error instanceof BackupError) {
+    return error.fault;
+  }
+  return error instanceof StorageWriteError ? 'unsaved' : 'unread';
+}
+
+const restoreFile =
+  (file: PickedFile): AppThunk<Promise<void>> =>
+  async (dispatch, getState, runtime) => {
+    const {i18n, deviceLocale} = runtime;
+    const isAtDefault = (name: keyof Settings) =>
+      !selectSettingsUnread(getState()) &&
+      getState().settings[name] === firstSettings(deviceLocale)[name];
+    const tallies = await dispatch(
+      runJob(i18n.t('backup.restoring'), progress =>
+        dispatch(
+          addToLibrary(batch =>
+            stageBackup(runtime, {file, batch, progress, isAtDefault}),
+          ),
+        ),
+      ),
+    );
+    if (tallies) {
+      const body = [
+        i18n.t('backup.waypointTally', tallies.waypoints),
+        i18n.t('backup.trackTally', tallies.tracks),
+      ].join('\n');
+      dispatch(showMessage({title: i18n.t('backup.restored'), body}));
+    }
+  };
+
+export const restoreBackup =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {exchange, i18n}) => {
+    if (!(await dispatch(requireLibrary()))) {
+      return;
+    }
+    let file;
+    try {
+      file = await exchange.pickFile();
+      if (file) {
+        await dispatch(restoreFile(file));
+      }
+    } catch (error) {
+      dispatch(
+        showMessage({
+          title: i18n.t('backup.notRestored'),
+          body: i18n.t(`backup.faults.${faultOf(error)}`),
+        }),
+      );
+    }
+    // The system clears a copy that stays behind.
+    await file?.discard().catch(() => {});
+  };

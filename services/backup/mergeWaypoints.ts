@@ -1,0 +1,44 @@
+import {isNewer, type Waypoint} from '../../models/waypoint';
+import type {Batch} from '../storage/batch';
+import {inGroups} from '../storage/groups';
+import type {WaypointStore} from '../storage/waypointStore';
+import type {Pace} from '../system/pacer';
+
+const WAYPOINTS_PER_STEP = 200;
+
+// Stricter than an import's rule: a mark surveyed again a centimetre away is new data.
+const contentOf = ({name, lat, lon, altitudeM, notes}: Waypoint) =>
+  JSON.stringify([name, lat, lon, altitudeM, notes]);
+
+/** Stages a backup's waypoints, but for those that the phone has in the same or a later version. */
+export async function createWaypointMerge(
+  waypointStore: WaypointStore,
+  batch: Batch,
+  pace: Pace,
+) {
+  const tally = {restored: 0, present: 0};
+  const idsStaged = new Set<string>();
+  // The same file imported on two phones gives the same content under other ids.
+  const contents = new Set<string>();
+  for (const group of inGroups(waypointStore.all(), WAYPOINTS_PER_STEP)) {
+    group.forEach(waypoint => contents.add(contentOf(waypoint)));
+    await pace();
+  }
+
+  return {
+    tally,
+    async add(waypoint: Waypoint) {
+      const own = waypointStore.find(waypoint.id);
+      const wanted = own
+        ? isNewer(waypoint, own)
+        : !contents.has(contentOf(waypoint));
+      if (wanted && !idsStaged.has(waypoint.id)) {
+        idsStaged.add(waypoint.id);
+        tally.restored++;
+        await batch.addWaypoints([waypoint]);
+      } else {
+        tally.present++;
+      }
+    },
+  };
+}
