@@ -38,13 +38,23 @@ module.exports = {
     withoutReactNative('unit'),
     // Public GPX files and receiver logs, which are kept outside the project.
     withoutReactNative('samples'),
+    // What can be checked of android/ and ios/ without their compilers.
+    withoutReactNative('native'),
     // The phone's own wiring, with only the native modules faked.
     {
       displayName: 'phone',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
       resolver: 'react-native-reanimated/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/test/phone/support/setUp.js'],
+      transform: {
+        '^.+\\.(js|ts|tsx)$': [
+          'babel-jest',
+          {plugins: ['@babel/plugin-transform-dynamic-import']},
+        ],
+      },
       moduleNameMapper: {
+        '\\.svg$': '<rootDir>/test/phone/support/drawing.js',
         '^@gorhom/bottom-sheet$':
           '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
       },

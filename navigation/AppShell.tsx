@@ -2,6 +2,7 @@ import React, {useMemo} from 'react';
 import {StatusBar} from 'react-native';
 import {PortalProvider} from '@gorhom/portal';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import DirectedView from '../components/common/DirectedView';
 import JobSheet from '../components/common/JobSheet';
 import MessageSheet from '../components/common/MessageSheet';
@@ -35,20 +36,23 @@ const AppShell = () => {
   }
 
   return (
-    <DirectedView dir={direction} style={styles.app}>
-      <StatusBar barStyle="light-content" />
-      <NavigationContainer
-        theme={navigationTheme}
-        direction={direction}
-        documentTitle={{enabled: false}}>
-        <PortalProvider>
-          <RootNavigator />
-          <JobSheet />
-          <MessageSheet />
-        </PortalProvider>
-      </NavigationContainer>
-      <ToastHost />
-    </DirectedView>
+    // Screens keep clear of the top and bottom. A turned tablet may have a cut-out at a side.
+    <SafeAreaView edges={['left', 'right']} style={styles.app}>
+      <DirectedView dir={direction} style={styles.app}>
+        <StatusBar barStyle="light-content" />
+        <NavigationContainer
+          theme={navigationTheme}
+          direction={direction}
+          documentTitle={{enabled: false}}>
+          <PortalProvider>
+            <RootNavigator />
+            <JobSheet />
+            <MessageSheet />
+          </PortalProvider>
+        </NavigationContainer>
+        <ToastHost />
+      </DirectedView>
+    </SafeAreaView>
   );
 };
 

@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch">#06121f</color>
+</resources>

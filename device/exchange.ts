@@ -1,0 +1,80 @@
+import {CachesDirectoryPath, readdir, stat} from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import Share from 'react-native-share';
+import type {Exchange, PickedFile} from '../services/files/exchange';
+import {fileSystem} from './fileSystem';
+
+// The picker makes a folder named by a UUID for each copy, even one that fails.
+const COPY_FOLDER = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+const COPY_NAME = 'picked';
+
+const listCopyFolders = async () =>
+  (await readdir(CachesDirectoryPath))
+    .filter(name => COPY_FOLDER.test(name))
+    .map(name => `${CachesDirectoryPath}/${name}`);
+
+async function removeAll(folders: string[]) {
+  await Promise.all(folders.map(fileSystem.remove));
+}
+
+async function chooseFile() {
+  try {
+    // Few phones know GPX or PMTiles as a type, so any filter greys those files out.
+    const [file] = await pick({type: types.allFiles});
+    return file;
+  } catch (error) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+async function pickFile(): Promise<PickedFile | null> {
+  const file = await chooseFile();
+  if (!file) {
+    return null;
+  }
+  const before = await listCopyFolders();
+  const [copy] = await keepLocalCopy({
+    files: [{uri: file.uri, fileName: COPY_NAME}],
+    destination: 'cachesDirectory',
+  });
+  const made = (await listCopyFolders()).filter(path => !before.includes(path));
+  const discard = () => removeAll(made);
+  // Android copies an empty file and then calls that a failure.
+  if (copy.status === 'error' && file.size !== 0) {
+    await discard();
+    throw new Error(copy.copyError);
+  }
+  const path = `${made[0]}/${COPY_NAME}`;
+  const {size} = await stat(path);
+  return {name: file.name ?? '', path, sizeBytes: size, discard};
+}
+
+export function createExchange(): Exchange {
+  // Left by an app that was killed during an import. Failing this, the system clears them.
+  listCopyFolders()
+    .then(removeAll)
+    .catch(() => {});
+
+  return {
+    pickFile,
+    async shareFile(path, mimeType) {
+      const url = `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+      await Share.open({url, type: mimeType, failOnCancel: false});
+    },
+    async shareText(text) {
+      await Share.open({message: text, failOnCancel: false});
+    },
+  };
+}

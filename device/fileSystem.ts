@@ -1,0 +1,55 @@
+import {Platform} from 'react-native';
+import {
+  appendFile,
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  read,
+  readDir,
+  readFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
+import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
+import type {FileSystem} from '../services/files/fileSystem';
+
+// Past this, react-native-fs on Android silently reads from the wrong place.
+const MAX_ANDROID_OFFSET = 2 ** 31 - 1;
+
+export const fileSystem: FileSystem = {
+  // Folders of our own, since libraries keep files in their parents too.
+  temporaryFolder: `${CachesDirectoryPath}/northing`,
+  dataFolder: `${DocumentDirectoryPath}/northing`,
+  makeFolder: path => mkdir(path),
+  async list(folder) {
+    const entries = (await exists(folder)) ? await readDir(folder) : [];
+    return entries
+      .filter(entry => entry.isFile())
+      .map(({name, size, mtime}) => ({
+        name,
+        sizeBytes: size,
+        modifiedMs: mtime?.getTime() ?? 0,
+      }));
+  },
+  async readBytes(path, offset, length) {
+    if (Platform.OS === 'android' && offset > MAX_ANDROID_OFFSET) {
+      throw new RangeError(`Cannot read at byte ${offset} of a file`);
+    }
+    return fromBase64(await read(path, length, offset, 'base64'));
+  },
+  readBase64: path => readFile(path, 'base64'),
+  writeBase64: (path, content) => writeFile(path, content, 'base64'),
+  // These use Hermes's own encoders, where react-native-fs would loop in JavaScript.
+  appendText: (path, text) =>
+    appendFile(path, toBase64(utf8fromStringLoose(text)), 'base64'),
+  move: (fromPath, toPath) => moveFile(fromPath, toPath),
+  remove: path =>
+    unlink(path).catch(async error => {
+      if (await exists(path)) {
+        throw error;
+      }
+    }),
+};

@@ -1,0 +1,33 @@
+import {Platform} from 'react-native';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import Config from 'react-native-config';
+import {createAddressLookup} from '../services/address/providerLookup';
+import {MAP_PROVIDER} from '../services/map/provider';
+import {createProviderTiles} from '../services/map/providerTiles';
+import type {Services} from '../services/services';
+import {DATABASE_NAME} from '../services/storage/keyValueStore';
+import {androidPermissions} from './androidPermissions';
+import {createBluetooth} from './bluetooth';
+import {createExchange} from './exchange';
+import {fileSystem} from './fileSystem';
+import {createHost} from './host';
+import {iosPermissions} from './iosPermissions';
+import {backgroundRecording, createSensors} from './positioning';
+
+export function createDeviceServices(): Services {
+  const apiKey = Config.MAP_API_KEY?.trim();
+  const account = apiKey ? {apiKey, origin: MAP_PROVIDER.origin} : null;
+
+  return {
+    ...createHost(),
+    sensors: createSensors(),
+    bluetooth: createBluetooth(),
+    permissions: Platform.OS === 'ios' ? iosPermissions : androidPermissions,
+    backgroundRecording,
+    keyValueStore: createAsyncStorage(DATABASE_NAME),
+    fileSystem,
+    exchange: createExchange(),
+    tileSource: account && createProviderTiles(account),
+    addressLookup: account && createAddressLookup(account),
+  };
+}

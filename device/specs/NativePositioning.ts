@@ -1,0 +1,69 @@
+import type {CodegenTypes, TurboModule} from 'react-native';
+import {TurboModuleRegistry} from 'react-native';
+
+// Codegen follows no imports, so the events of PhoneSensors are spelled out here.
+// device/positioning.ts stops compiling if the two drift apart.
+
+interface Location {
+  lat: number;
+  lon: number;
+  ellipsoidalHeightM: number | null;
+  hAccM: number | null;
+  vAccM: number | null;
+  speedMps: number | null;
+  speedAccMps: number | null;
+  courseDeg: number | null;
+  timeMs: number;
+  mocked: boolean;
+}
+
+interface Signal {
+  constellationType: number;
+  svid: number;
+  elevationDeg: number;
+  azimuthDeg: number;
+  cn0DbHz: number;
+  usedInFix: boolean;
+}
+
+interface Attitude {
+  rotationMatrix: number[];
+  displayQuarterTurns: number;
+  errorDeg: number | null;
+  sensorStatus: number;
+}
+
+interface Heading {
+  magneticDeg: number;
+  errorDeg: number | null;
+}
+
+/** Starting or stopping twice is harmless. */
+export interface Spec extends TurboModule {
+  /** Starts `onAccessChange`, which costs no power and is never stopped. */
+  watchAccess(): void;
+  startLocation(): void;
+  stopLocation(): void;
+  startHeading(): void;
+  stopHeading(): void;
+  hasCompass(): Promise<boolean>;
+  isLocationEnabled(): Promise<boolean>;
+  /** The texts are those of Android's notification. */
+  beginBackground(
+    channelName: string,
+    title: string,
+    text: string,
+  ): Promise<boolean>;
+  endBackground(): void;
+
+  readonly onAccessChange: CodegenTypes.EventEmitter<void>;
+  readonly onLocation: CodegenTypes.EventEmitter<Location>;
+  // Android only.
+  readonly onSignals: CodegenTypes.EventEmitter<Signal[]>;
+  readonly onNmea: CodegenTypes.EventEmitter<string>;
+  readonly onAttitude: CodegenTypes.EventEmitter<Attitude>;
+  // iOS only.
+  readonly onHeading: CodegenTypes.EventEmitter<Heading>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('Positioning');
