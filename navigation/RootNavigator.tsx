@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSetting} from '../redux/hooks/hooks';
 import AboutScreen from '../screens/AboutScreen';
 import LicencesScreen from '../screens/LicencesScreen';
+import ReceiverScreen from '../screens/ReceiverScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import {pausedWhileHidden} from './PausedWhileHidden';
 import type {StackRoutes} from './routes';
@@ -16,6 +17,7 @@ const RootNavigator = () => (
       <>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenLayout={pausedWhileHidden}>
+          <Stack.Screen name="Receiver" component={ReceiverScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
         </Stack.Group>

@@ -1,5 +1,6 @@
 import {createPhoneReceiver} from './position/phoneReceiver';
 import {createSwitchedSource} from './position/switchedSource';
+import {createExternalReceiver} from './receiver/externalReceiver';
 import type {Services} from './services';
 import {createStorage} from './storage/storage';
 import {createTranslator} from './system/translator';
@@ -11,6 +12,10 @@ export function createRuntime(services: Services) {
     ...createStorage(services.keyValueStore),
     i18n: createTranslator(),
     position: createSwitchedSource(services.sensors, services.clock),
+    externalReceiver: createExternalReceiver(
+      services.bluetooth,
+      services.clock,
+    ),
     phoneReceiver: createPhoneReceiver(services.sensors, services.clock),
   };
 }

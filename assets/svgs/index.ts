@@ -4,6 +4,9 @@ import ArchiveRestoreIcon from './archive-restore.svg';
 import ArrowLeftIcon from './arrow-left.svg';
 import BabyIcon from './baby.svg';
 import BluetoothIcon from './bluetooth.svg';
+import BluetoothConnectedIcon from './bluetooth-connected.svg';
+import BluetoothOffIcon from './bluetooth-off.svg';
+import BluetoothSearchingIcon from './bluetooth-searching.svg';
 import CarIcon from './car.svg';
 import CheckIcon from './check.svg';
 import ChevronDownIcon from './chevron-down.svg';
@@ -47,6 +50,9 @@ export const ICONS = {
   'arrow-left': ArrowLeftIcon,
   baby: BabyIcon,
   bluetooth: BluetoothIcon,
+  'bluetooth-connected': BluetoothConnectedIcon,
+  'bluetooth-off': BluetoothOffIcon,
+  'bluetooth-searching': BluetoothSearchingIcon,
   car: CarIcon,
   check: CheckIcon,
   'chevron-down': ChevronDownIcon,

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {mendLocationAccess} from '../../redux/actions/accessActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {selectLocationAccess} from '../../redux/slices/positionSlice';
+import {selectSourceName} from '../../redux/slices/receiverSlice';
 import Banner from './Banner';
 
 const WORDING = {
@@ -28,8 +29,9 @@ const LocationBanner = () => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const access = useAppSelector(selectLocationAccess);
+  const isExternal = useAppSelector(selectSourceName) !== null;
 
-  if (access === null || access === 'granted') {
+  if (isExternal || access === null || access === 'granted') {
     return null;
   }
   const [title, hint, remedy] = WORDING[access];

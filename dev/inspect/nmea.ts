@@ -8,7 +8,7 @@ import type {Inspector} from './main';
 export const inspect: Inspector = async path => {
   const log = readNmeaLog(legacyHookDecode(await readFile(path), 'utf-8'));
   if (!log) {
-    throw new Error(createTranslator().t('receiver.link.silent'));
+    throw new Error(createTranslator().t('receiver.state.silent'));
   }
   await Promise.all(log.fixes.map(loadGeoid));
   return {...log, fixes: log.fixes.map(withEgm96Altitude)};

@@ -11,11 +11,10 @@ import {
   satellitesChanged,
   selectLastFix,
   selectSatellites,
-  sourceSwitched,
 } from '../slices/positionSlice';
 import type {AppThunk} from '../store/store';
 import {watchAccess} from './accessActions';
-import {watchState} from './watchState';
+import {followChosenReceiver} from './receiverActions';
 
 /** Many receivers list their satellites only every five seconds. */
 const SKY_LIFETIME_S = 12;
@@ -73,17 +72,9 @@ const feedStore =
 /** Call once the settings are loaded. */
 export const startPosition =
   (): AppThunk =>
-  (dispatch, _getState, {position, phoneReceiver, sensors}) => {
+  (dispatch, _getState, {sensors}) => {
     dispatch(feedStore());
-    dispatch(
-      watchState(
-        state => state.settings.receiver?.id,
-        () => {
-          dispatch(sourceSwitched());
-          position.switchTo(phoneReceiver);
-        },
-      ),
-    );
+    dispatch(followChosenReceiver());
     dispatch(watchAccess());
     sensors.hasCompass().then(has => dispatch(compassChecked(has)));
   };

@@ -10,6 +10,7 @@ import {appSlice} from '../slices/appSlice';
 import {jobSlice} from '../slices/jobSlice';
 import {messageSlice} from '../slices/messageSlice';
 import {positionSlice} from '../slices/positionSlice';
+import {receiverSlice} from '../slices/receiverSlice';
 import {settingsSlice} from '../slices/settingsSlice';
 import {storageSlice} from '../slices/storageSlice';
 import {trackSlice} from '../slices/trackSlice';
@@ -20,6 +21,7 @@ const reducer = combineSlices(
   jobSlice,
   messageSlice,
   positionSlice,
+  receiverSlice,
   settingsSlice,
   storageSlice,
   trackSlice,

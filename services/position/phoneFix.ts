@@ -35,9 +35,7 @@ export function toFix(
     speedMps: notNegative(raw.speedMps),
     speedAccMps: accuracy(raw.speedAccMps),
     courseDeg: courseDeg === null ? null : courseDeg % 360,
-    time: new Date(
-      withoutWeekRollover(finite(raw.timeMs) || nowMs, nowMs),
-    ).toISOString(),
+    time: withoutWeekRollover(finite(raw.timeMs) || nowMs, nowMs),
     ...status,
   };
 }

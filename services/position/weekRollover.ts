@@ -6,8 +6,10 @@ const ROLLOVER_MS = 1024 * WEEK_MS;
  * Only a time that then lands near the phone's own is moved: any other old
  * date is a replayed log's, and stands.
  */
-export function withoutWeekRollover(timeMs: number, nowMs: number): number {
+export function withoutWeekRollover(timeMs: number, nowMs: number): string {
   const rollovers = Math.round((nowMs - timeMs) / ROLLOVER_MS);
   const movedMs = timeMs + Math.max(0, rollovers) * ROLLOVER_MS;
-  return Math.abs(nowMs - movedMs) < WEEK_MS ? movedMs : timeMs;
+  return new Date(
+    Math.abs(nowMs - movedMs) < WEEK_MS ? movedMs : timeMs,
+  ).toISOString();
 }

@@ -1,0 +1,48 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import {useAppSelector} from '../../redux/hooks/hooks';
+import {selectCurrentFix} from '../../redux/slices/positionSlice';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import DetailRow from '../common/DetailRow';
+
+const SolutionCard = () => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const fix = useAppSelector(selectCurrentFix);
+
+  return (
+    <Card title={t('receiver.solution')}>
+      <DetailRow
+        label={t('receiver.fixType')}
+        value={t(`fixType.${fix?.fixType ?? 'none'}`)}
+      />
+      <DetailRow
+        ltr
+        label={t('receiver.horizontal')}
+        value={format.accuracy(fix?.hAccM).text}
+      />
+      <DetailRow
+        ltr
+        label={t('receiver.vertical')}
+        value={format.accuracy(fix?.vAccM).text}
+      />
+      <DetailRow
+        label={t('receiver.satellitesUsed')}
+        value={format.number(fix?.satellitesUsed).text}
+      />
+      <DetailRow
+        label={t('receiver.correctionAge')}
+        value={format.duration(fix?.correctionAgeS).text}
+      />
+      {!fix?.hAccM && (
+        <AppText variant="label" color="muted">
+          {t(fix ? 'receiver.noAccuracy' : 'receiver.noFix')}
+        </AppText>
+      )}
+    </Card>
+  );
+};
+
+export default SolutionCard;

@@ -1,0 +1,101 @@
+import {latin1toString} from '@exodus/bytes/single-byte.js';
+import {createNanoEvents, type Unsubscribe} from 'nanoevents';
+import {createNmeaReader} from '../../formats/nmea/reader';
+import {createSplitter} from '../../formats/nmea/splitter';
+import {createAltitudeQueue} from '../position/altitudeQueue';
+import {STALE_AFTER_S} from '../position/freshness';
+import {countHolds} from '../position/holds';
+import type {Receiver, ReceiverEvents} from '../position/positionSource';
+import {withoutWeekRollover} from '../position/weekRollover';
+import type {Clock} from '../system/clock';
+import type {Bluetooth} from './bluetooth';
+import {createLink, type LinkState} from './link';
+
+/** `silent` is connected, with no NMEA coming. */
+export type ReceiverState = LinkState | 'silent';
+
+export interface ExternalReceiver extends Receiver {
+  choose(id: string): void;
+  retry(): void;
+  onState(listener: (state: ReceiverState) => void): Unsubscribe;
+}
+
+/** Longer than the gaps between the packets of one epoch. */
+const PAUSE_MS = 200;
+
+/** A receiver that sends NMEA over Bluetooth. */
+export function createExternalReceiver(
+  bluetooth: Bluetooth,
+  clock: Clock,
+): ExternalReceiver {
+  const events = createNanoEvents<ReceiverEvents>();
+  const states = createNanoEvents<{change(state: ReceiverState): void}>();
+  const passOn = createAltitudeQueue(fix => events.emit('fix', fix));
+  let chosenId: string | null = null;
+  let held = false;
+  let stopReading: (() => void) | null = null;
+
+  /** Starts afresh, so that nothing from before a drop is paired with a new fix. */
+  function startReading() {
+    const split = createSplitter();
+    const reader = createNmeaReader(
+      {
+        onFix: fix =>
+          passOn({
+            ...fix,
+            time: withoutWeekRollover(Date.parse(fix.time), clock.nowMs()),
+          }),
+        onSky: sky => events.emit('satellites', sky),
+      },
+      clock.nowMs(),
+    );
+    let quietMs = 0;
+    const isSilent = () => quietMs > STALE_AFTER_S * 1000;
+
+    const unsubscribe = bluetooth.on('bytes', bytes => {
+      const sentences = split(latin1toString(bytes));
+      if (sentences.length > 0) {
+        if (isSilent()) {
+          states.emit('change', 'connected');
+        }
+        quietMs = 0;
+        reader.read(sentences);
+      }
+    });
+    const timer = setInterval(() => {
+      if (quietMs === PAUSE_MS) {
+        reader.flush();
+      }
+      quietMs += PAUSE_MS;
+      if (quietMs === STALE_AFTER_S * 1000 + PAUSE_MS) {
+        states.emit('change', 'silent');
+      }
+    }, PAUSE_MS);
+    return () => {
+      unsubscribe();
+      clearInterval(timer);
+    };
+  }
+
+  const link = createLink(bluetooth, clock, state => {
+    stopReading?.();
+    stopReading = state === 'connected' ? startReading() : null;
+    states.emit('change', state);
+  });
+  const relink = () => link.want(held ? chosenId : null);
+
+  return {
+    on: (name, listener) => events.on(name, listener),
+    onState: listener => states.on('change', listener),
+    hold: countHolds(isHeld => {
+      held = isHeld;
+      relink();
+    }),
+    choose(id) {
+      chosenId = id;
+      relink();
+      link.retry();
+    },
+    retry: link.retry,
+  };
+}

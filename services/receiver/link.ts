@@ -1,0 +1,115 @@
+import type {Clock} from '../system/clock';
+import type {Bluetooth, BluetoothState} from './bluetooth';
+
+export type BluetoothProblem = Exclude<BluetoothState, 'ready'>;
+
+export type LinkState = 'connecting' | 'connected' | 'lost' | BluetoothProblem;
+
+const CONNECT_TIMEOUT_MS = 20_000;
+const RETRY_INTERVAL_MS = 3000;
+
+/** Keeps one receiver connected for as long as it is wanted. */
+export function createLink(
+  bluetooth: Bluetooth,
+  clock: Clock,
+  onState: (state: LinkState) => void,
+) {
+  let wantedId: string | null = null;
+  let refused = false;
+  let running = false;
+  let interrupted = false;
+  let wake = () => {};
+
+  function interrupt() {
+    interrupted = true;
+    wake();
+  }
+
+  /** Ends early when the link drops or something else is wanted. */
+  async function pause(limitMs?: number) {
+    let timer;
+    if (!interrupted) {
+      await new Promise<void>(resolve => {
+        wake = resolve;
+        timer = limitMs && setTimeout(resolve, limitMs);
+      });
+      clearTimeout(timer);
+    }
+  }
+
+  // A link that is already gone has nothing to hang up.
+  const hangUp = (id: string) => bluetooth.disconnect(id).catch(() => {});
+
+  async function connect(id: string): Promise<boolean> {
+    let connected = false;
+    const settled = pause(CONNECT_TIMEOUT_MS);
+    const settle = wake;
+    bluetooth.connect(id).then(() => {
+      connected = true;
+      settle();
+      if (wantedId !== id) {
+        hangUp(id);
+      }
+    }, settle);
+    await settled;
+    return connected && !interrupted;
+  }
+
+  async function attempt(id: string) {
+    const report = (state: LinkState) => wantedId === id && onState(state);
+    const radio = await bluetooth.open().catch(() => 'off' as const);
+    if (radio !== 'ready') {
+      // Android's question hides the app, so asking on each return would never end.
+      refused = radio !== 'off';
+      return onState(radio);
+    }
+    if (interrupted) {
+      return;
+    }
+    if (await connect(id)) {
+      const unsubscribe = bluetooth.on('dropped', () => wake());
+      const ended = pause();
+      report('connected');
+      await ended;
+      unsubscribe();
+    }
+    if (!interrupted) {
+      report('lost');
+    }
+    await hangUp(id);
+  }
+
+  async function run() {
+    running = true;
+    while (wantedId !== null && !refused) {
+      interrupted = false;
+      const startMs = clock.nowMs();
+      await attempt(wantedId);
+      // After a slow attempt no timer is needed, and Android runs none with the screen off.
+      if (!refused && clock.nowMs() - startMs < RETRY_INTERVAL_MS) {
+        await pause(RETRY_INTERVAL_MS);
+      }
+    }
+    running = false;
+  }
+
+  function want(id: string | null) {
+    wantedId = id;
+    interrupt();
+    if (!refused) {
+      onState('connecting');
+    }
+    if (!running) {
+      run();
+    }
+  }
+
+  return {
+    want,
+    /** Tries at once, and may ask for permission again. */
+    retry() {
+      refused = false;
+      want(wantedId);
+    },
+  };
+}
