@@ -38,8 +38,6 @@ module.exports = {
     withoutReactNative('unit'),
     // Public GPX files and receiver logs, which are kept outside the project.
     withoutReactNative('samples'),
-    // What can be checked of android/ and ios/ without their compilers.
-    withoutReactNative('native'),
     // The phone's own wiring, with only the native modules faked.
     {
       displayName: 'phone',

@@ -1,1 +1,12 @@
-require('react-native-gesture-handler/jestSetup');
+import './hermes';
+import './nativeModules';
+import 'react-native-gesture-handler/jestSetup';
+import {setUpTests} from 'react-native-reanimated';
+
+setUpTests();
+
+// Its provider draws nothing until the native view has measured itself.
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  ...require('react-native-safe-area-context/jest/mock').default,
+}));

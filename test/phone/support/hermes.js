@@ -1,0 +1,27 @@
+// Takes from Node what a phone lacks, so that code which leans on it fails here too.
+const MISSING = [
+  'Buffer',
+  'DecompressionStream',
+  'ReadableStream',
+  'TextDecoder',
+  'crypto',
+  'structuredClone',
+];
+const INTL = [
+  'Collator',
+  'DateTimeFormat',
+  'NumberFormat',
+  'getCanonicalLocales',
+];
+
+for (const name of MISSING) {
+  delete global[name];
+}
+for (const name of Object.getOwnPropertyNames(Intl)) {
+  if (!INTL.includes(name)) {
+    delete Intl[name];
+  }
+}
+
+// Libraries choose their code for Hermes by this.
+global.HermesInternal = {};

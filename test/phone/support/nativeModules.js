@@ -1,0 +1,81 @@
+import {AppState, NativeModules} from 'react-native';
+import {ReactNativeFs, RNDocumentPicker} from './nativeFiles';
+
+/** A TurboModule's event: call it to subscribe. */
+function event() {
+  const listeners = new Set();
+  const subscribe = listener => {
+    listeners.add(listener);
+    return {remove: () => listeners.delete(listener)};
+  };
+  subscribe.emit = value => [...listeners].forEach(listener => listener(value));
+  return subscribe;
+}
+
+const each = (names, make) =>
+  Object.fromEntries(names.split(' ').map(name => [name, make()]));
+
+const stored = new Map();
+
+Object.assign(NativeModules, {
+  Positioning: {
+    ...each('onLocation onSignals onNmea onAttitude onHeading', event),
+    ...each('startLocation stopLocation startHeading stopHeading', jest.fn),
+    onAccessChange: event(),
+    watchAccess: jest.fn(),
+    hasCompass: async () => true,
+    isLocationEnabled: jest.fn(async () => true),
+    beginBackground: jest.fn(async () => true),
+    endBackground: jest.fn(),
+  },
+  BleManager: {
+    ...each('onDidUpdateState onDiscoverPeripheral', event),
+    ...each('onDisconnectPeripheral onDidUpdateValueForCharacteristic', event),
+    ...each(
+      'start scan stopScan connect disconnect retrieveServices requestMTU startNotification',
+      () => jest.fn((...args) => args.at(-1)(null)),
+    ),
+    checkState: jest.fn(reply => reply('on')),
+  },
+  RNPermissions: {
+    ...each('check request', () => jest.fn(async () => 'granted')),
+    ...each(
+      'requestLocationAccuracy requestNotifications openSettings',
+      jest.fn,
+    ),
+    checkLocationAccuracy: jest.fn(async () => 'full'),
+  },
+  RNAsyncStorage: {
+    getKeys: async () => [...stored.keys()],
+    getValues: async (_, keys) =>
+      keys.map(key => ({key, value: stored.get(key) ?? null})),
+    setValues: async (_, entries) =>
+      entries.forEach(({key, value}) => stored.set(key, value)),
+    removeValues: async (_, keys) => keys.forEach(key => stored.delete(key)),
+  },
+  ReactNativeFs,
+  RNDocumentPicker,
+  RNShare: {
+    getConstants: () => ({}),
+    open: jest.fn(async () => ({success: true})),
+  },
+  RNLocalize: {
+    getLocales: () => [{languageTag: 'en-GB'}],
+    uses24HourClock: () => true,
+  },
+  RNCConfigModule: {getConfig: () => ({config: {}})},
+  RNCClipboard: each('setString addListener removeListeners', jest.fn),
+  RNCWebViewModule: {},
+  ReactNativeKCKeepAwake: each('activate deactivate', jest.fn),
+});
+
+const onAppState = event();
+AppState.addEventListener = (name, listener) =>
+  (name === 'change' ? onAppState : event())(listener);
+
+export function setAppState(state) {
+  AppState.currentState = state;
+  onAppState.emit(state);
+}
+
+setAppState('active');
