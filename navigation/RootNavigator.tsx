@@ -4,6 +4,8 @@ import {useSetting} from '../redux/hooks/hooks';
 import AboutScreen from '../screens/AboutScreen';
 import LicencesScreen from '../screens/LicencesScreen';
 import ReceiverScreen from '../screens/ReceiverScreen';
+import NavigateScreen from '../screens/NavigateScreen';
+import StakeOutScreen from '../screens/StakeOutScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import {pausedWhileHidden} from './PausedWhileHidden';
 import type {StackRoutes} from './routes';
@@ -18,6 +20,8 @@ const RootNavigator = () => (
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenLayout={pausedWhileHidden}>
           <Stack.Screen name="Receiver" component={ReceiverScreen} />
+          <Stack.Screen name="Navigate" component={NavigateScreen} />
+          <Stack.Screen name="StakeOut" component={StakeOutScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
         </Stack.Group>

@@ -6,6 +6,7 @@ import type {IconName} from '../assets/svgs';
 import AppText from '../components/common/AppText';
 import Icon from '../components/common/Icon';
 import Touchable from '../components/common/Touchable';
+import DestinationBar from '../components/navigate/DestinationBar';
 import {SIZES, themedStyles} from '../context/ThemeContext';
 import type {TabRoutes} from './routes';
 
@@ -24,6 +25,7 @@ const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
 
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <DestinationBar />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;

@@ -1,14 +1,75 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import LocationBanner from '../components/common/LocationBanner';
+import Banner from '../components/common/Banner';
+import EmptyState from '../components/common/EmptyState';
+import PositionBanners from '../components/common/PositionBanners';
 import Screen from '../components/common/Screen';
+import Segmented from '../components/common/Segmented';
+import CalibrationBanner from '../components/compass/CalibrationBanner';
+import CompassRose from '../components/compass/CompassRose';
+import WhereaboutsCard from '../components/compass/WhereaboutsCard';
+import {useFormat} from '../context/FormatContext';
+import {NORTH_REFERENCES} from '../models/settings';
+import {useAppDispatch, useAppSelector, useSetting} from '../redux/hooks/hooks';
+import {
+  selectDeclinationDeg,
+  selectHasCompass,
+} from '../redux/slices/positionSlice';
+import {settingsChanged} from '../redux/slices/settingsSlice';
 
 const CompassScreen = () => {
   const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const northRef = useSetting('northRef');
+  const hasCompass = useAppSelector(selectHasCompass) !== false;
+  const declination = useAppSelector(state => {
+    const eastDeg = selectDeclinationDeg(state);
+    return eastDeg === null
+      ? null
+      : t(eastDeg < 0 ? 'compass.declinationWest' : 'compass.declinationEast', {
+          angle: format.number(Math.abs(eastDeg), 1).text,
+        });
+  });
+  const north = declination === null ? 'magnetic' : northRef;
 
   return (
-    <Screen title={t('tabs.Compass')}>
-      <LocationBanner />
+    <Screen
+      title={t('tabs.Compass')}
+      description={declination ?? t('compass.noDeclination')}
+      curveHeight={hasCompass ? 190 : undefined}>
+      {hasCompass ? (
+        <>
+          <CompassRose north={north} />
+          <CalibrationBanner />
+          <Segmented
+            onPage
+            label={t('settings.northRef')}
+            options={NORTH_REFERENCES.map(value => ({
+              value,
+              label: t(`compass.north.${value}`),
+            }))}
+            value={northRef}
+            onChange={chosen => dispatch(settingsChanged({northRef: chosen}))}
+          />
+        </>
+      ) : (
+        <EmptyState
+          icon="compass"
+          title={t('compass.none')}
+          hint={t('compass.noneHint')}
+        />
+      )}
+      <PositionBanners />
+      {hasCompass && north !== northRef && (
+        <Banner
+          tone="accent"
+          icon="info"
+          title={t('compass.fallback')}
+          hint={t('compass.fallbackHint')}
+        />
+      )}
+      <WhereaboutsCard />
     </Screen>
   );
 };

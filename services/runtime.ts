@@ -1,3 +1,4 @@
+import {createLookupLimit} from './address/lookupLimit';
 import {createPhoneReceiver} from './position/phoneReceiver';
 import {createSwitchedSource} from './position/switchedSource';
 import {createExternalReceiver} from './receiver/externalReceiver';
@@ -11,6 +12,7 @@ export function createRuntime(services: Services) {
     ...services,
     ...createStorage(services.keyValueStore),
     i18n: createTranslator(),
+    limitLookups: createLookupLimit(),
     position: createSwitchedSource(services.sensors, services.clock),
     externalReceiver: createExternalReceiver(
       services.bluetooth,

@@ -22,6 +22,7 @@ import FlagIcon from './flag.svg';
 import GaugeIcon from './gauge.svg';
 import GlobeIcon from './globe.svg';
 import HouseIcon from './house.svg';
+import InfinityIcon from './infinity.svg';
 import InfoIcon from './info.svg';
 import LocateFixedIcon from './locate-fixed.svg';
 import MapIcon from './map.svg';
@@ -68,6 +69,7 @@ export const ICONS = {
   gauge: GaugeIcon,
   globe: GlobeIcon,
   house: HouseIcon,
+  infinity: InfinityIcon,
   info: InfoIcon,
   'locate-fixed': LocateFixedIcon,
   map: MapIcon,

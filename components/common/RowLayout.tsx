@@ -8,6 +8,8 @@ import Icon from './Icon';
 export interface RowLayoutProps {
   label: string;
   hint?: string;
+  /** For a hint that is a coordinate. */
+  ltrHint?: boolean;
   icon?: IconName;
   /** The present choice or state. It drops under the label when space is short. */
   value?: string;
@@ -18,6 +20,7 @@ export interface RowLayoutProps {
 const RowLayout = ({
   label,
   hint,
+  ltrHint,
   icon,
   value,
   danger,
@@ -37,7 +40,7 @@ const RowLayout = ({
         )}
       </View>
       {hint !== undefined && (
-        <AppText variant="caption" color="muted">
+        <AppText variant="caption" color="muted" ltr={ltrHint}>
           {hint}
         </AppText>
       )}

@@ -7,13 +7,10 @@ import type {Settings} from '../../models/settings';
 import {useAppDispatch, useSetting} from '../../redux/hooks/hooks';
 import {settingsChanged} from '../../redux/slices/settingsSlice';
 import Icon from '../common/Icon';
-import RowLayout from '../common/RowLayout';
+import RowLayout, {type RowLayoutProps} from '../common/RowLayout';
 
-interface ChoiceRowProps<Name extends keyof Settings> {
+interface ChoiceRowProps<Name extends keyof Settings> extends RowLayoutProps {
   name: Name;
-  label: string;
-  /** How the present choice reads, or what it is for. */
-  hint?: string;
   choices: readonly Settings[Name][];
   labelOf(choice: Settings[Name]): string;
 }
@@ -22,9 +19,9 @@ interface ChoiceRowProps<Name extends keyof Settings> {
 const ChoiceRow = <Name extends keyof Settings>({
   name,
   label,
-  hint,
   choices,
   labelOf,
+  ...row
 }: ChoiceRowProps<Name>) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
@@ -34,7 +31,7 @@ const ChoiceRow = <Name extends keyof Settings>({
   return (
     <View>
       <View aria-hidden>
-        <RowLayout label={label} hint={hint} value={labelOf(chosen)}>
+        <RowLayout {...row} label={label} value={labelOf(chosen)}>
           <Icon name="chevron-down" size={18} color="muted" />
         </RowLayout>
       </View>

@@ -46,3 +46,10 @@ export const speedMadeGoodMps = (
   speedMps === null || courseDeg === null
     ? null
     : speedMps * Math.cos(toRadians(courseDeg - targetBearingDeg));
+
+export function sideToSteer(rightOfLegM: number, accuracyM: number) {
+  if (Math.abs(rightOfLegM) <= accuracyM) {
+    return 'neither';
+  }
+  return rightOfLegM > 0 ? 'left' : 'right';
+}

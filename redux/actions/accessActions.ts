@@ -2,6 +2,7 @@ import type {LocationPermission} from '../../services/system/permissions';
 import {
   accessChanged,
   backgroundAccessChanged,
+  selectBackgroundAccess,
   selectLocationAccess,
 } from '../slices/positionSlice';
 import {settingsChanged} from '../slices/settingsSlice';
@@ -96,5 +97,19 @@ export const mendLocationAccess =
         return dispatch(requestLocationAccess());
       default:
         return permissions.openAppSettings();
+    }
+  };
+
+/** Asks where the system still allows a question, and otherwise opens its settings. */
+export const mendBackgroundAccess =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {permissions}) => {
+    const askable =
+      selectLocationAccess(getState()) === 'granted' &&
+      !selectBackgroundAccess(getState());
+    if (!askable) {
+      await dispatch(mendLocationAccess());
+    } else if (!(await dispatch(requestBackgroundAccess()))) {
+      await permissions.openAppSettings();
     }
   };

@@ -1,5 +1,6 @@
 import {appReadied} from '../slices/appSlice';
 import type {AppThunk} from '../store/store';
+import {startGuidance} from './guidanceActions';
 import {removeSharedFiles} from './jobActions';
 import {startPosition} from './positionActions';
 import {followPreferences} from './preferenceActions';
@@ -8,6 +9,7 @@ import {loadLibrary, startStorage} from './storageActions';
 export const startApp = (): AppThunk<Promise<void>> => async dispatch => {
   await dispatch(startStorage());
   dispatch(startPosition());
+  dispatch(startGuidance());
   await dispatch(followPreferences());
   dispatch(appReadied());
   dispatch(removeSharedFiles());

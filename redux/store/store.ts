@@ -6,7 +6,9 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {Runtime} from '../../services/runtime';
+import {addressSlice} from '../slices/addressSlice';
 import {appSlice} from '../slices/appSlice';
+import {guidanceSlice} from '../slices/guidanceSlice';
 import {jobSlice} from '../slices/jobSlice';
 import {messageSlice} from '../slices/messageSlice';
 import {positionSlice} from '../slices/positionSlice';
@@ -17,7 +19,9 @@ import {trackSlice} from '../slices/trackSlice';
 import {waypointSlice} from '../slices/waypointSlice';
 
 const reducer = combineSlices(
+  addressSlice,
   appSlice,
+  guidanceSlice,
   jobSlice,
   messageSlice,
   positionSlice,

@@ -6,3 +6,6 @@ export type AddressLookup = (
   position: LatLon,
   language: Language,
 ) => Promise<string | null>;
+
+/** The provider was reached and said no, as it does to a bad or spent key. */
+export class LookupRefused extends Error {}

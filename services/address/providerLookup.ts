@@ -1,6 +1,6 @@
 import axios from 'axios';
 import {reverseLookupUrl, type ProviderAccount} from '../map/provider';
-import type {AddressLookup} from './addressLookup';
+import {LookupRefused, type AddressLookup} from './addressLookup';
 
 interface ReverseReply {
   features?: {place_name?: string}[];
@@ -9,10 +9,13 @@ interface ReverseReply {
 export const createAddressLookup =
   (account: ProviderAccount, timeoutMs = 8000): AddressLookup =>
   async (position, language) => {
-    const {data} = await axios.get<ReverseReply>(
+    const {status, data} = await axios.get<ReverseReply>(
       reverseLookupUrl(account, position, language),
-      {timeout: timeoutMs},
+      {timeout: timeoutMs, validateStatus: null},
     );
+    if (status !== 200) {
+      throw new LookupRefused(`Status ${status}`);
+    }
     // A hotel's sign-in page answers with status 200 too.
     if (!Array.isArray(data.features)) {
       throw new Error('The reply is not a list of places');

@@ -1,0 +1,63 @@
+import React, {useEffect, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated from 'react-native-reanimated';
+import Svg, {Path} from 'react-native-svg';
+import {useTheme} from '../../context/ThemeContext';
+import {useHeadingEvents} from '../../context/useHeading';
+import {headingFrom} from '../../geo/guidance/compass';
+import type {Heading} from '../../models/position';
+import type {NorthReference} from '../../models/settings';
+import {useDialSize} from '../common/useDialSize';
+import {useTurning} from '../common/useTurning';
+import HeadingReadout from './HeadingReadout';
+import RoseCard from './RoseCard';
+import TargetMarker from './TargetMarker';
+
+const CompassRose = ({north}: {north: NorthReference}) => {
+  const {colors} = useTheme();
+  const size = useDialSize(0.44);
+  const {turned, turnTo} = useTurning();
+  const latest = useRef<Heading | null>(null);
+
+  const turn = () => {
+    const headingDeg = headingFrom(north, latest.current);
+    if (headingDeg !== null) {
+      turnTo(-headingDeg);
+    }
+  };
+  useEffect(turn);
+  useHeadingEvents(heading => {
+    latest.current = heading;
+    turn();
+  });
+
+  return (
+    <View style={styles.stage}>
+      <View style={[styles.dial, {width: size, height: size}]}>
+        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, turned]}>
+          <RoseCard size={size} />
+          <TargetMarker north={north} />
+        </Animated.View>
+        <HeadingReadout north={north} roseSize={size} />
+      </View>
+      <Svg width={24} height={24} style={styles.lubberMark}>
+        <Path
+          d="M2 2H22L12 22Z"
+          fill={colors.danger}
+          stroke={colors.card}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The corners of the turning square would otherwise reach over the controls.
+  stage: {alignItems: 'center', paddingVertical: 10, overflow: 'hidden'},
+  dial: {justifyContent: 'center'},
+  lubberMark: {position: 'absolute', top: 0},
+});
+
+export default CompassRose;

@@ -1,0 +1,45 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {themedStyles} from '../../context/ThemeContext';
+import type {NorthReference} from '../../models/settings';
+import {useAppSelector} from '../../redux/hooks/hooks';
+import {selectWay} from '../../redux/slices/guidanceSelectors';
+import {selectDeclinationDeg} from '../../redux/slices/positionSlice';
+import Icon from '../common/Icon';
+
+/** Rides on the rim of the rose, at the bearing to go. */
+const TargetMarker = ({north}: {north: NorthReference}) => {
+  const styles = useStyles();
+  const way = useAppSelector(selectWay);
+  const declinationDeg = useAppSelector(selectDeclinationDeg);
+  const northDeg = north === 'true' ? 0 : declinationDeg;
+
+  return (
+    way &&
+    northDeg !== null && (
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          {transform: [{rotate: `${way.trueBearingDeg - northDeg}deg`}]},
+        ]}>
+        <View style={styles.marker}>
+          <Icon name="flag" size={14} color="onAction" />
+        </View>
+      </View>
+    )
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  marker: {
+    alignSelf: 'center',
+    marginTop: -6,
+    padding: 5,
+    borderRadius: 14,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.action,
+  },
+}));
+
+export default TargetMarker;

@@ -1,0 +1,123 @@
+import React, {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Animated from 'react-native-reanimated';
+import Svg, {Circle, Path} from 'react-native-svg';
+import {useTheme} from '../../context/ThemeContext';
+import {useHeadingEvents} from '../../context/useHeading';
+import {useAppSelector} from '../../redux/hooks/hooks';
+import {
+  selectArrived,
+  selectArrowReference,
+  selectWay,
+} from '../../redux/slices/guidanceSelectors';
+import {selectCurrentFix} from '../../redux/slices/positionSlice';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import {useDialSize} from '../common/useDialSize';
+import {useTurning} from '../common/useTurning';
+
+/** Points the way relative to where the user faces, or says why it cannot. */
+const DirectionArrow = () => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const size = useDialSize(0.33);
+  const way = useAppSelector(selectWay);
+  const arrived = useAppSelector(selectArrived);
+  const byCompass = useAppSelector(selectArrowReference) === 'compass';
+  const courseDeg = useAppSelector(
+    state => selectCurrentFix(state)?.courseDeg ?? null,
+  );
+  const trueHeadingDeg = useRef<number | null>(null);
+  const [headingKnown, setHeadingKnown] = useState(false);
+  const {turned, turnTo} = useTurning();
+
+  // Bearing, course and heading are all true here, whatever north is shown.
+  const point = () => {
+    const facingDeg = byCompass ? trueHeadingDeg.current : courseDeg;
+    if (way && facingDeg !== null) {
+      turnTo(way.trueBearingDeg - facingDeg);
+    }
+  };
+  useEffect(point);
+  useHeadingEvents(heading => {
+    trueHeadingDeg.current = heading?.trueDeg ?? null;
+    setHeadingKnown(trueHeadingDeg.current !== null);
+    point();
+  });
+
+  const pointing =
+    way !== null && (byCompass ? headingKnown : courseDeg !== null);
+  const lacking = byCompass ? 'waitingForCompass' : 'walkForDirection';
+
+  return (
+    <View style={[styles.dial, {width: size, height: size}]}>
+      <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+        <Circle
+          cx={50}
+          cy={50}
+          r={49.5}
+          fill={colors.onHeader}
+          fillOpacity={0.08}
+          stroke={colors.onHeader}
+          strokeOpacity={0.35}
+          strokeWidth={0.5}
+        />
+      </Svg>
+      <Animated.View style={[StyleSheet.absoluteFill, turned]}>
+        {pointing && (
+          <View accessible role="img" aria-label={t('navigate.arrow')}>
+            <Svg width={size} height={size} viewBox="0 0 100 100">
+              <Path
+                d={arrived ? RIM_POINTER : ARROW}
+                fill={colors.onHeader}
+                stroke={colors.onHeader}
+                strokeWidth={3}
+                strokeLinejoin="round"
+              />
+            </Svg>
+          </View>
+        )}
+      </Animated.View>
+      {arrived ? (
+        <>
+          <Icon name="circle-check" size={size / 4} color="onHeader" />
+          <AppText
+            role="alert"
+            variant="title"
+            color="onHeader"
+            centered
+            maxFontSizeMultiplier={1.3}>
+            {t('navigate.arrived')}
+          </AppText>
+        </>
+      ) : (
+        !pointing && (
+          <AppText
+            weight="medium"
+            color="onHeader"
+            centered
+            maxFontSizeMultiplier={1.3}>
+            {t(`navigate.${way ? lacking : 'waitingForFix'}`)}
+          </AppText>
+        )
+      )}
+    </View>
+  );
+};
+
+const ARROW = 'M50 12 75 78 50 65 25 78Z';
+// After arrival it still shows the last few steps.
+const RIM_POINTER = 'M50 6 56 18 50 15 44 18Z';
+
+const styles = StyleSheet.create({
+  dial: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 20,
+    gap: 4,
+  },
+});
+
+export default DirectionArrow;

@@ -1,0 +1,94 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import {useRuntime} from '../../context/RuntimeContext';
+import {etaS} from '../../geo/guidance/leg';
+import {heightToGoM} from '../../geo/guidance/stakeOut';
+import {useAppSelector, useSetting} from '../../redux/hooks/hooks';
+import {
+  selectArrived,
+  selectArrowReference,
+  selectWay,
+} from '../../redux/slices/guidanceSelectors';
+import {
+  selectCurrentFix,
+  selectDeclinationDeg,
+} from '../../redux/slices/positionSlice';
+import {selectTarget} from '../../redux/slices/waypointSlice';
+import Card from '../common/Card';
+import DetailRow from '../common/DetailRow';
+import Divider from '../common/Divider';
+import Figure from '../common/Figure';
+import FigureRow from '../common/FigureRow';
+
+// Further off than this, a time of day would not say which day.
+const CLOCK_TIME_UNDER_S = 20 * 3600;
+
+const WayCard = () => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {clock} = useRuntime();
+  const fix = useAppSelector(selectCurrentFix);
+  const way = useAppSelector(selectWay);
+  const arrived = useAppSelector(selectArrived);
+  const target = useAppSelector(selectTarget);
+  const declinationDeg = useAppSelector(selectDeclinationDeg);
+  const reference = useAppSelector(selectArrowReference);
+  const antennaHeightM = useSetting('antennaHeightM');
+
+  const toGoS = fix && way && !arrived ? etaS(way.remainingM, fix) : null;
+  const arrivalTime =
+    toGoS !== null && toGoS < CLOCK_TIME_UNDER_S
+      ? format.timeToMinute(clock.nowMs() + toGoS * 1000)
+      : undefined;
+
+  return (
+    <Card>
+      <FigureRow>
+        <Figure
+          label={t('navigate.bearing')}
+          quantity={format.direction(way?.trueBearingDeg, declinationDeg)}
+        />
+        <Figure
+          label={t('navigate.eta')}
+          quantity={format.duration(toGoS)}
+          note={arrivalTime}
+        />
+        <Figure
+          label={t('navigate.speed')}
+          quantity={format.speed(fix?.speedMps)}
+        />
+      </FigureRow>
+      <Divider />
+      <DetailRow
+        label={t('navigate.arrowFollows')}
+        value={t(`navigate.references.${reference}`)}
+      />
+      {target && target.altitudeM !== null && (
+        <>
+          <DetailRow
+            ltr
+            label={t('navigate.heightToTarget')}
+            value={
+              format.signedLength(
+                fix && heightToGoM(fix, target, antennaHeightM),
+              ).text
+            }
+          />
+          {antennaHeightM > 0 && (
+            <DetailRow
+              label={t('settings.antennaHeight')}
+              value={format.length(antennaHeightM, 3).text}
+            />
+          )}
+        </>
+      )}
+      <DetailRow
+        label={t('navigate.accuracy')}
+        value={format.accuracy(fix?.hAccM).text}
+      />
+    </Card>
+  );
+};
+
+export default WayCard;

@@ -1,0 +1,40 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  mendBackgroundAccess,
+  mendLocationAccess,
+} from '../../redux/actions/accessActions';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
+import {
+  selectBackgroundAccess,
+  selectLocationAccess,
+} from '../../redux/slices/positionSlice';
+import ActionRow from '../common/ActionRow';
+import Card from '../common/Card';
+
+const PermissionsCard = () => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const access = useAppSelector(selectLocationAccess) ?? 'denied';
+  const inBackground = useAppSelector(selectBackgroundAccess);
+
+  return (
+    <Card dense title={t('settings.permissions')}>
+      <ActionRow
+        opens
+        label={t('settings.location')}
+        value={t(`settings.access.${access === 'blocked' ? 'denied' : access}`)}
+        onPress={() => dispatch(mendLocationAccess())}
+      />
+      <ActionRow
+        opens
+        label={t('settings.background')}
+        hint={t('settings.backgroundHint')}
+        value={t(`settings.access.${inBackground ? 'granted' : 'denied'}`)}
+        onPress={() => dispatch(mendBackgroundAccess())}
+      />
+    </Card>
+  );
+};
+
+export default PermissionsCard;

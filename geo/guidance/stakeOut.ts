@@ -1,0 +1,50 @@
+import type {Fix} from '../../models/position';
+import type {Waypoint} from '../../models/waypoint';
+import {workingAccuracyM} from '../accuracy';
+import {toRadians} from '../angles';
+import {geodesicBetween} from '../ellipsoid';
+
+// Satellites are only ever above, so heights are about half as good.
+const VERTICAL_PER_HORIZONTAL_ERROR = 2;
+const SMALLEST_RING = 0.1;
+
+type Target = Pick<Waypoint, 'lat' | 'lon' | 'altitudeM'>;
+
+/** From the foot of the pole up to the target. */
+export const heightToGoM = (
+  fix: Fix,
+  target: Target,
+  antennaHeightM: number,
+) =>
+  fix.altitudeM === null || target.altitudeM === null
+    ? null
+    : target.altitudeM - (fix.altitudeM - antennaHeightM);
+
+/** What is left to go from the foot of the pole to a point, on WGS84. */
+export function stakeOutOffsets(
+  fix: Fix,
+  target: Target,
+  antennaHeightM: number,
+) {
+  const {distanceM, bearingDeg} = geodesicBetween(fix, target);
+  const errorM = workingAccuracyM(fix);
+  return {
+    distanceM,
+    northM: distanceM * Math.cos(toRadians(bearingDeg)),
+    eastM: distanceM * Math.sin(toRadians(bearingDeg)),
+    /** Negative for a cut. */
+    fillM: heightToGoM(fix, target, antennaHeightM),
+    errorM,
+    verticalErrorM: fix.vAccM ?? errorM * VERTICAL_PER_HORIZONTAL_ERROR,
+    withinError: distanceM <= errorM,
+  };
+}
+
+export type StakeOutOffsets = ReturnType<typeof stakeOutOffsets>;
+
+/** The smallest of 0.1, 0.2, 0.5, 1, 2, 5 … that holds a distance in any unit. */
+export function ringToHold(distance: number): number {
+  const needed = Math.max(distance, SMALLEST_RING);
+  const decade = 10 ** Math.floor(Math.log10(needed));
+  return decade * ([1, 2, 5].find(step => step * decade >= needed) ?? 10);
+}

@@ -1,0 +1,101 @@
+import {nextArrowReference} from '../../geo/guidance/leg';
+import {
+  selectArrived,
+  selectSettledFix,
+  selectWay,
+} from '../slices/guidanceSelectors';
+import {arrowReferenceChanged} from '../slices/guidanceSlice';
+import {selectCurrentFix} from '../slices/positionSlice';
+import {settingsChanged} from '../slices/settingsSlice';
+import {selectTrackById} from '../slices/trackSlice';
+import type {AppThunk} from '../store/store';
+import {watchFollowedTrack} from './followActions';
+import {watchState} from './watchState';
+
+/** Noise at the edge of the radius must not announce the arrival twice. */
+const LEFT_AGAIN_M = 20;
+
+const NO_DESTINATION = {
+  activeTargetId: null,
+  legStart: null,
+  followedTrack: null,
+};
+
+export const stopNavigating = () => settingsChanged(NO_DESTINATION);
+
+export const navigateToWaypoint = (id: string) =>
+  settingsChanged({...NO_DESTINATION, activeTargetId: id});
+
+export const restartLeg = () => settingsChanged({legStart: null});
+
+export const followTrack =
+  (trackId: string, reversed: boolean): AppThunk =>
+  (dispatch, getState) => {
+    const track = selectTrackById(getState(), trackId);
+    if (track) {
+      // The way back begins where the recording has got to.
+      const progressM = reversed && track.state !== 'done' ? 0 : null;
+      dispatch(stopNavigating());
+      dispatch(
+        settingsChanged({
+          followedTrack: {
+            trackId,
+            reversed,
+            pointCount: track.pointCount,
+            progressM,
+          },
+        }),
+      );
+    }
+  };
+
+const watchArrival =
+  (): AppThunk =>
+  (dispatch, getState, {vibration}) => {
+    let announcedFor: string | undefined;
+    dispatch(
+      watchState(selectWay, way => {
+        const {activeTargetId, followedTrack, arrivalRadiusM} =
+          getState().settings;
+        const destinationId = activeTargetId ?? followedTrack?.trackId;
+        if (
+          !destinationId ||
+          (way && way.remainingM > arrivalRadiusM + LEFT_AGAIN_M)
+        ) {
+          announcedFor = undefined;
+        } else if (
+          announcedFor !== destinationId &&
+          selectArrived(getState())
+        ) {
+          announcedFor = destinationId;
+          vibration.vibrate();
+        }
+      }),
+    );
+  };
+
+/** Guidance goes on whichever screen is in front. */
+export const startGuidance = (): AppThunk => (dispatch, getState) => {
+  dispatch(
+    watchState(selectCurrentFix, fix => {
+      const present = getState().guidance.arrowReference;
+      const next = fix ? nextArrowReference(present, fix) : 'compass';
+      if (next !== present) {
+        dispatch(arrowReferenceChanged(next));
+      }
+    }),
+  );
+  dispatch(
+    watchState(
+      state =>
+        state.settings.activeTargetId && !state.settings.legStart
+          ? selectSettledFix(state)
+          : null,
+      fix =>
+        fix &&
+        dispatch(settingsChanged({legStart: {lat: fix.lat, lon: fix.lon}})),
+    ),
+  );
+  dispatch(watchFollowedTrack());
+  dispatch(watchArrival());
+};

@@ -1,0 +1,93 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import AppText from '../components/common/AppText';
+import Button from '../components/common/Button';
+import ButtonRow from '../components/common/ButtonRow';
+import EmptyState from '../components/common/EmptyState';
+import PositionBanners from '../components/common/PositionBanners';
+import Screen from '../components/common/Screen';
+import CalibrationBanner from '../components/compass/CalibrationBanner';
+import LegCard from '../components/navigate/LegCard';
+import OffTrackBanner from '../components/navigate/OffTrackBanner';
+import WayCard from '../components/navigate/WayCard';
+import WayHero from '../components/navigate/WayHero';
+import {useCoordinateText} from '../context/useCoordinateText';
+import {useKeepAwake} from '../context/useKeepAwake';
+import type {StackScreen} from '../navigation/routes';
+import {stopNavigating} from '../redux/actions/guidanceActions';
+import {useAppDispatch, useAppSelector} from '../redux/hooks/hooks';
+import {
+  selectArrowReference,
+  selectDestinationName,
+} from '../redux/slices/guidanceSelectors';
+import {selectTarget} from '../redux/slices/waypointSlice';
+
+const NavigateScreen = ({navigation}: StackScreen<'Navigate'>) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const coordinateText = useCoordinateText();
+  const name = useAppSelector(selectDestinationName);
+  const target = useAppSelector(selectTarget);
+  const reversed = useAppSelector(
+    state => state.settings.followedTrack?.reversed,
+  );
+  const byCompass = useAppSelector(selectArrowReference) === 'compass';
+  useKeepAwake();
+
+  if (name === undefined) {
+    return (
+      <Screen back title={t('navigate.title')}>
+        <EmptyState
+          icon="navigation"
+          title={t('navigate.nothing')}
+          hint={t('navigate.nothingHint')}
+        />
+      </Screen>
+    );
+  }
+
+  const stop = () => {
+    navigation.goBack();
+    dispatch(stopNavigating());
+  };
+
+  return (
+    <Screen
+      back
+      title={name}
+      description={
+        target ? (
+          <AppText
+            ltr
+            variant="label"
+            color="onHeader"
+            maxFontSizeMultiplier={1.4}>
+            {coordinateText(target)}
+          </AppText>
+        ) : (
+          t(reversed ? 'navigate.followingBack' : 'navigate.following')
+        )
+      }
+      hero={<WayHero alongTrack={!target} />}
+      footer={
+        <ButtonRow>
+          {target && (
+            <Button
+              kind="secondary"
+              label={t('navigate.stakeOut')}
+              onPress={() => navigation.navigate('StakeOut')}
+            />
+          )}
+          <Button label={t('navigate.stop')} onPress={stop} />
+        </ButtonRow>
+      }>
+      <PositionBanners />
+      <OffTrackBanner />
+      {byCompass && <CalibrationBanner />}
+      <WayCard />
+      {target && <LegCard target={target} />}
+    </Screen>
+  );
+};
+
+export default NavigateScreen;

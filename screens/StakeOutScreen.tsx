@@ -1,0 +1,88 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import Banner from '../components/common/Banner';
+import Card from '../components/common/Card';
+import DetailRow from '../components/common/DetailRow';
+import EmptyState from '../components/common/EmptyState';
+import PositionBanners from '../components/common/PositionBanners';
+import Screen from '../components/common/Screen';
+import Bullseye from '../components/stakeOut/Bullseye';
+import OffsetFigures from '../components/stakeOut/OffsetFigures';
+import {useFormat} from '../context/FormatContext';
+import {useKeepAwake} from '../context/useKeepAwake';
+import {isSurveyGrade} from '../geo/accuracy';
+import {stakeOutOffsets} from '../geo/guidance/stakeOut';
+import {useAppSelector, useSetting} from '../redux/hooks/hooks';
+import {selectCurrentFix, selectStaleAgeS} from '../redux/slices/positionSlice';
+import {selectTarget} from '../redux/slices/waypointSlice';
+
+const StakeOutScreen = () => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const target = useAppSelector(selectTarget);
+  // A pole moves further than a centimetre in the seconds that make a fix stale.
+  const fix = useAppSelector(state =>
+    selectStaleAgeS(state) === null ? selectCurrentFix(state) : null,
+  );
+  const antennaHeightM = useSetting('antennaHeightM');
+  const offsets = fix && target && stakeOutOffsets(fix, target, antennaHeightM);
+  useKeepAwake();
+
+  return (
+    <Screen back title={t('stakeOut.title')} description={target?.name}>
+      <PositionBanners />
+      {offsets ? (
+        <>
+          <Card>
+            <Bullseye offsets={offsets} />
+            <OffsetFigures
+              offsets={offsets}
+              decimals={isSurveyGrade(fix) ? 2 : 1}
+            />
+          </Card>
+          {offsets.withinError && (
+            <Banner
+              tone="accent"
+              icon="target"
+              title={t('stakeOut.onPoint')}
+              hint={t('stakeOut.onPointHint')}
+            />
+          )}
+          <Card>
+            <DetailRow
+              label={t('stakeOut.distance')}
+              value={
+                format.length(offsets.distanceM, isSurveyGrade(fix) ? 2 : 1)
+                  .text
+              }
+            />
+            <DetailRow
+              label={t('stakeOut.fixType')}
+              value={t(`fixType.${fix.fixType}`)}
+            />
+            <DetailRow
+              label={t('stakeOut.horizontalAccuracy')}
+              value={format.accuracy(fix.hAccM).text}
+            />
+            <DetailRow
+              label={t('stakeOut.verticalAccuracy')}
+              value={format.accuracy(fix.vAccM).text}
+            />
+            <DetailRow
+              label={t('settings.antennaHeight')}
+              value={format.length(antennaHeightM, 3).text}
+            />
+          </Card>
+        </>
+      ) : (
+        <EmptyState
+          icon="target"
+          title={t('navigate.waitingForFix')}
+          hint={t('stakeOut.waitingHint')}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default StakeOutScreen;

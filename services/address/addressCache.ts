@@ -1,0 +1,54 @@
+import {distanceM} from '../../geo/sphere';
+import type {LatLon} from '../../models/position';
+
+/** An address stands for the place where it was looked up, to this far. */
+const SAME_PLACE_M = 50;
+const MAX_ENTRIES = 200;
+const MAX_AGE_MS = 30 * 24 * 3_600_000;
+
+export interface CachedAddress {
+  /** "lat,lon", to four decimals. */
+  key: string;
+  language: string;
+  /** Null where the provider knows no address. */
+  text: string | null;
+  fetchedAt: string;
+}
+
+export const addressKey = ({lat, lon}: LatLon) =>
+  `${lat.toFixed(4)},${lon.toFixed(4)}`;
+
+export function placeOf(key: string): LatLon {
+  const [lat, lon] = key.split(',');
+  return {lat: Number(lat), lon: Number(lon)};
+}
+
+export const isSamePlace = (one: LatLon, other: LatLon) =>
+  distanceM(one, other) <= SAME_PLACE_M;
+
+/** The newest entry for this place. The cache is kept newest first. */
+export const addressAt = (
+  cache: CachedAddress[],
+  position: LatLon,
+  language: string,
+) =>
+  cache.find(
+    entry =>
+      entry.language === language && isSamePlace(placeOf(entry.key), position),
+  );
+
+export const pruned = (cache: CachedAddress[], nowMs: number) =>
+  cache
+    .filter(
+      ({fetchedAt}) => Math.abs(nowMs - Date.parse(fetchedAt)) < MAX_AGE_MS,
+    )
+    .slice(0, MAX_ENTRIES);
+
+const isCachedAddress = (
+  entry: Partial<CachedAddress> | null,
+): entry is CachedAddress =>
+  typeof entry?.key === 'string' &&
+  (entry.text === null || typeof entry.text === 'string');
+
+export const addressesIn = (stored: unknown) =>
+  Array.isArray(stored) ? stored.filter(isCachedAddress) : [];
