@@ -69,6 +69,8 @@ export interface Settings {
   welcomed: boolean;
   /** The last answer to this phone's own location question was no. */
   locationRefused: boolean;
+  /** Background location has been explained, at the first recording. */
+  backgroundOffered: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -93,4 +95,5 @@ export const DEFAULT_SETTINGS: Settings = {
   keepScreenOn: false,
   welcomed: false,
   locationRefused: false,
+  backgroundOffered: false,
 };

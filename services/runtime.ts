@@ -2,18 +2,22 @@ import {createLookupLimit} from './address/lookupLimit';
 import {createPhoneReceiver} from './position/phoneReceiver';
 import {createSwitchedSource} from './position/switchedSource';
 import {createExternalReceiver} from './receiver/externalReceiver';
+import {createRecorder} from './recording/recorder';
 import type {Services} from './services';
 import {createStorage} from './storage/storage';
 import {createTranslator} from './system/translator';
 
 /** The services, and the long-lived portable logic that runs on them. */
 export function createRuntime(services: Services) {
+  const storage = createStorage(services.keyValueStore);
+  const position = createSwitchedSource(services.sensors, services.clock);
   return {
     ...services,
-    ...createStorage(services.keyValueStore),
+    ...storage,
     i18n: createTranslator(),
     limitLookups: createLookupLimit(),
-    position: createSwitchedSource(services.sensors, services.clock),
+    position,
+    recorder: createRecorder(position, storage.trackStore, services.clock),
     externalReceiver: createExternalReceiver(
       services.bluetooth,
       services.clock,

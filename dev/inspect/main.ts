@@ -8,6 +8,7 @@ export type Inspector = (
 
 const INSPECTORS: Record<string, () => Promise<{inspect: Inspector}>> = {
   nmea: () => import('./nmea'),
+  track: () => import('./track'),
 };
 
 async function main() {

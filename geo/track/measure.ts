@@ -2,12 +2,14 @@ import type {TrackPoint, TrackTotals} from '../../models/track';
 import {distanceM} from '../sphere';
 import {createJumpFilter} from './jumpFilter';
 import {createOdometer} from './odometer';
-import {addTotals, NO_TOTALS} from './totals';
+import {addTotals, NO_TOTALS, withDistance} from './totals';
 
-/** Files seldom state an accuracy, and most loggers have smoothed their points. */
-const ASSUMED_ACCURACY_M = 3;
+/** Files seldom state an accuracy. This is a phone's under open sky. */
+const ASSUMED_ACCURACY_M = 5;
+/** With fewer points than this, noise cannot be told from the way. */
+const MIN_POINTS_TO_FILTER = 20;
 /** Route planners make times up. With fewer believable points than this, they have. */
-const MIN_BELIEVABLE_SHARE = 0.75;
+const MIN_BELIEVABLE_SHARE = 0.85;
 
 /** Measures points in a row that all have times. */
 function createTimedRun() {
@@ -37,10 +39,15 @@ function createTimedRun() {
       });
     },
     end: filter.end,
-    totals: (): TrackTotals =>
-      believedCount >= MIN_BELIEVABLE_SHARE * count
-        ? odometer.totals()
-        : {...NO_TOTALS, distanceM: plainM},
+    totals(): TrackTotals {
+      if (believedCount < MIN_BELIEVABLE_SHARE * count) {
+        return {...NO_TOTALS, distanceM: plainM};
+      }
+      const totals = odometer.totals();
+      return count < MIN_POINTS_TO_FILTER
+        ? withDistance(totals, plainM)
+        : totals;
+    },
   };
 }
 

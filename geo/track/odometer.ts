@@ -6,8 +6,8 @@ import {
   SIGNAL_GAP_S,
   type Sample,
 } from './sample';
-import {createSteadier} from './steadying';
-import {addTotals, averageSpeedMps, NO_TOTALS} from './totals';
+import {createSteadier, placeOf} from './steadying';
+import {addTotals, NO_TOTALS, withDistance} from './totals';
 
 /** A speed worked out from positions needs a stretch this long to be steady. */
 const SPEED_STRETCH_ACCURACIES = 8;
@@ -16,8 +16,8 @@ const median = (a: number, b: number, c: number) =>
   Math.max(Math.min(a, b), Math.min(Math.max(a, b), c));
 
 function createSegmentMeter(first: Sample) {
-  const steady = createSteadier();
-  const path = createPathLength(steady(first));
+  const steady = createSteadier(first);
+  const path = createPathLength(placeOf(first, first, null));
   let last = first;
   let earlierSpeedMps = 0;
   let maxSpeedMps = 0;
@@ -64,19 +64,11 @@ function createSegmentMeter(first: Sample) {
       last = sample;
     },
 
-    totals(): TrackTotals {
-      const distanceM = path.lengthM();
-      const elapsedS = secondsBetween(first, last);
-      return {
-        distanceM,
-        movingTimeS,
-        elapsedS,
-        maxSpeedMps: Math.max(
-          maxSpeedMps,
-          averageSpeedMps({distanceM, elapsedS}) ?? 0,
-        ),
-      };
-    },
+    totals: () =>
+      withDistance(
+        {movingTimeS, maxSpeedMps, elapsedS: secondsBetween(first, last)},
+        path.lengthM(),
+      ),
   };
 }
 

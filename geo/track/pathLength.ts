@@ -46,6 +46,7 @@ export function createPathLength(start: Place) {
   let stepEnd = start;
   let stepSpanS = 0;
   let stepsInLeg = 0;
+  let legNoiseM = 0;
   /** The places since the leg's start, any of which may turn out a corner. */
   let trail: Place[] = [];
 
@@ -61,12 +62,14 @@ export function createPathLength(start: Place) {
   }
 
   function takeStep(place: Place, noiseM: number) {
+    legNoiseM = Math.max(legNoiseM, noiseM);
     const corner =
-      trail[findCorner(legStart, trail, place, CORNER_SHARE_OF_NOISE * noiseM)];
-    if (corner) {
-      closeLegAt(corner);
-    } else if (++stepsInLeg > STEPS_PER_LEG) {
-      closeLegAt(stepEnd);
+      trail[
+        findCorner(legStart, trail, place, CORNER_SHARE_OF_NOISE * legNoiseM)
+      ];
+    if (corner || ++stepsInLeg > STEPS_PER_LEG) {
+      closeLegAt(corner ?? stepEnd);
+      legNoiseM = noiseM;
     }
     stepEnd = place;
   }

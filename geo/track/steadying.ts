@@ -1,6 +1,6 @@
 import type {LatLon} from '../../models/position';
-import {toDegrees, toRadians, wrap180} from '../angles';
-import {bearingDeg, destination, distanceM} from '../sphere';
+import {toRadians, wrap180} from '../angles';
+import {destination, distanceM} from '../sphere';
 import {
   MOVING_ABOVE_MPS,
   secondsBetween,
@@ -20,7 +20,11 @@ const DRIFT_MPS = 0.6;
 const PULL_S_PER_ACCURACY_M = 4;
 /** Bounds the lag behind a receiver whose speed is wrong. */
 const LEASH_ACCURACIES = 2;
+const PULL_S_PER_JITTER_M = 0.35;
 const JITTER_SAMPLES = 20;
+/** At rest the noise in the velocity averages out, and the place is held. */
+const STILLNESS_S = 5;
+const STILL_UNDER_MPS = 0.15;
 
 /** A position with as much of the noise taken out as its source allows. */
 export interface Place extends LatLon {
@@ -30,6 +34,18 @@ export interface Place extends LatLon {
   jitterM: number | null;
 }
 
+export const placeOf = (
+  {timeMs, accuracyM}: Sample,
+  {lat, lon}: LatLon,
+  jitterM: number | null,
+): Place => ({
+  lat,
+  lon,
+  timeMs,
+  accuracyM: Math.max(accuracyM, MIN_ACCURACY_M),
+  jitterM,
+});
+
 /** How far apart noise alone could put two places. It grows with the time between them. */
 export function noiseBetweenM(from: Place, to: Place): number {
   const spanS = secondsBetween(from, to);
@@ -37,51 +53,29 @@ export function noiseBetweenM(from: Place, to: Place): number {
   const jitterM = to.jitterM ?? from.jitterM;
   return jitterM === null
     ? 1 / (1 / (DRIFT_MPS * spanS) + 1 / wanderM)
-    : Math.hypot(wanderM * Math.sqrt(spanS / (spanS + WANDER_S)), 2 * jitterM);
+    : Math.hypot(wanderM * Math.sqrt(spanS / (spanS + WANDER_S)), jitterM);
 }
 
 /** Receivers leave the course out when they are all but still. */
 function velocityOf({speedMps, courseDeg}: Sample) {
-  if (speedMps === null) {
-    return null;
+  if (speedMps !== null && courseDeg !== null) {
+    return {speedMps, courseDeg};
   }
-  if (courseDeg === null) {
-    return speedMps > MOVING_ABOVE_MPS ? null : {east: 0, north: 0};
-  }
-  const course = toRadians(courseDeg);
+  return speedMps !== null && speedMps <= MOVING_ABOVE_MPS
+    ? {speedMps: 0, courseDeg: 0}
+    : null;
+}
+
+/** Keeps this share of a position's offset from the sample. */
+function pull(position: LatLon, toward: Sample, share: number): LatLon {
+  const kept = Math.min(
+    share,
+    (LEASH_ACCURACIES * toward.accuracyM) / (distanceM(toward, position) || 1),
+  );
   return {
-    east: speedMps * Math.sin(course),
-    north: speedMps * Math.cos(course),
+    lat: toward.lat + kept * (position.lat - toward.lat),
+    lon: toward.lon + kept * wrap180(position.lon - toward.lon),
   };
-}
-
-/** Dead reckoning from one sample to the next. Null without speed and course. */
-function carry(position: LatLon, from: Sample, to: Sample): LatLon | null {
-  const spanS = secondsBetween(from, to);
-  const after = velocityOf(to);
-  if (!after || spanS > SIGNAL_GAP_S) {
-    return null;
-  }
-  const before = velocityOf(from) ?? after;
-  const east = (before.east + after.east) / 2;
-  const north = (before.north + after.north) / 2;
-  return destination(
-    position,
-    toDegrees(Math.atan2(east, north)),
-    Math.hypot(east, north) * spanS,
-  );
-}
-
-function pull(position: LatLon, toward: Sample, spanS: number): LatLon {
-  const kept = Math.exp(-spanS / (PULL_S_PER_ACCURACY_M * toward.accuracyM));
-  return destination(
-    toward,
-    bearingDeg(toward, position),
-    Math.min(
-      distanceM(toward, position) * kept,
-      LEASH_ACCURACIES * toward.accuracyM,
-    ),
-  );
 }
 
 /** How far the third position is from where the first two point. */
@@ -94,28 +88,39 @@ const surpriseM = (first: LatLon, second: LatLon, third: LatLon) =>
 /**
  * A receiver's speed and course come from the Doppler shift and are far
  * steadier than its positions. So the place is carried forward by them and
- * pulled gently toward each fix. Without them it is the fix itself.
+ * pulled gently toward each fix. Without them it only evens out the scatter.
  */
-export function createSteadier() {
+export function createSteadier(first: Sample) {
   let earlier: Sample | null = null;
-  let last: Sample | null = null;
-  let position: LatLon | null = null;
+  let last = first;
+  let position: LatLon = first;
   let jitterM = 0;
   let jitterCount = 0;
+  let meanEastMps = 0;
+  let meanNorthMps = 0;
 
-  return function steady(sample: Sample): Place {
-    const accuracyM = Math.max(sample.accuracyM, MIN_ACCURACY_M);
-    const carried = last && position && carry(position, last, sample);
-    position =
-      last && carried
-        ? pull(carried, sample, secondsBetween(last, sample))
-        : sample;
-    if (
-      !carried &&
-      last &&
-      earlier &&
-      secondsBetween(earlier, sample) <= SIGNAL_GAP_S
-    ) {
+  function reckon(sample: Sample, spanS: number): LatLon | null {
+    const velocity = velocityOf(sample);
+    if (!velocity || spanS > SIGNAL_GAP_S) {
+      return null;
+    }
+    const {speedMps, courseDeg} = velocity;
+    const course = toRadians(courseDeg);
+    const weight = 1 - Math.exp(-spanS / STILLNESS_S);
+    meanEastMps += weight * (speedMps * Math.sin(course) - meanEastMps);
+    meanNorthMps += weight * (speedMps * Math.cos(course) - meanNorthMps);
+    if (Math.hypot(meanEastMps, meanNorthMps) < STILL_UNDER_MPS) {
+      return pull(position, sample, 1);
+    }
+    return pull(
+      destination(position, courseDeg, speedMps * spanS),
+      sample,
+      Math.exp(-spanS / (PULL_S_PER_ACCURACY_M * sample.accuracyM)),
+    );
+  }
+
+  function smooth(sample: Sample, spanS: number): LatLon {
+    if (earlier && secondsBetween(earlier, sample) <= SIGNAL_GAP_S) {
       // A sharp turn is a surprise too, but noise cannot be larger than this.
       const scatterM = Math.min(
         surpriseM(earlier, last, sample),
@@ -124,14 +129,19 @@ export function createSteadier() {
       jitterCount = Math.min(jitterCount + 1, JITTER_SAMPLES);
       jitterM += (scatterM - jitterM) / jitterCount;
     }
+    return pull(
+      position,
+      sample,
+      Math.exp(-spanS / (PULL_S_PER_JITTER_M * jitterM)),
+    );
+  }
+
+  return function steady(sample: Sample): Place {
+    const spanS = secondsBetween(last, sample);
+    const reckoned = reckon(sample, spanS);
+    position = reckoned ?? smooth(sample, spanS);
     earlier = last;
     last = sample;
-    return {
-      lat: position.lat,
-      lon: position.lon,
-      timeMs: sample.timeMs,
-      accuracyM,
-      jitterM: carried ? null : jitterM,
-    };
+    return placeOf(sample, position, reckoned ? null : jitterM);
   };
 }

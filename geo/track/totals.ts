@@ -17,9 +17,20 @@ export const addTotals = (
   maxSpeedMps: Math.max(first.maxSpeedMps, second.maxSpeedMps),
 });
 
-/** Over the elapsed time, rests included. Null for a route, which has no times. */
-export const averageSpeedMps = ({
+/** On a short track no speed may have settled, but the maximum is at least the average. */
+export const withDistance = (
+  {movingTimeS, elapsedS, maxSpeedMps}: Omit<TrackTotals, 'distanceM'>,
+  distanceM: number,
+): TrackTotals => ({
   distanceM,
+  movingTimeS,
   elapsedS,
-}: Pick<TrackTotals, 'distanceM' | 'elapsedS'>) =>
-  elapsedS > 0 ? distanceM / elapsedS : null;
+  maxSpeedMps: Math.max(maxSpeedMps, elapsedS > 0 ? distanceM / elapsedS : 0),
+});
+
+/** Over the elapsed time, rests included. Null where times are missing. */
+export function averageSpeedMps(totals: TrackTotals): number | null {
+  const speedMps = totals.distanceM / totals.elapsedS;
+  // An average above the maximum means that only part of the way was timed.
+  return speedMps <= totals.maxSpeedMps + 0.01 ? speedMps : null;
+}

@@ -4,12 +4,14 @@ import {startGuidance} from './guidanceActions';
 import {removeSharedFiles} from './jobActions';
 import {startPosition} from './positionActions';
 import {followPreferences} from './preferenceActions';
+import {startRecorder} from './recorderActions';
 import {loadLibrary, startStorage} from './storageActions';
 
 export const startApp = (): AppThunk<Promise<void>> => async dispatch => {
   await dispatch(startStorage());
   dispatch(startPosition());
   dispatch(startGuidance());
+  dispatch(startRecorder());
   await dispatch(followPreferences());
   dispatch(appReadied());
   dispatch(removeSharedFiles());

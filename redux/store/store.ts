@@ -13,6 +13,7 @@ import {jobSlice} from '../slices/jobSlice';
 import {messageSlice} from '../slices/messageSlice';
 import {positionSlice} from '../slices/positionSlice';
 import {receiverSlice} from '../slices/receiverSlice';
+import {recordingSlice} from '../slices/recordingSlice';
 import {settingsSlice} from '../slices/settingsSlice';
 import {storageSlice} from '../slices/storageSlice';
 import {trackSlice} from '../slices/trackSlice';
@@ -26,6 +27,7 @@ const reducer = combineSlices(
   messageSlice,
   positionSlice,
   receiverSlice,
+  recordingSlice,
   settingsSlice,
   storageSlice,
   trackSlice,

@@ -56,6 +56,7 @@ const GUARDS: Guards<Settings> = {
   keepScreenOn: isBoolean,
   welcomed: isBoolean,
   locationRefused: isBoolean,
+  backgroundOffered: isBoolean,
 };
 
 const NAMES = Object.keys(GUARDS) as (keyof Settings)[];

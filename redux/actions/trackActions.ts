@@ -1,0 +1,48 @@
+import type {Track} from '../../models/track';
+import {recordingChanged} from '../slices/recordingSlice';
+import {selectTrackById} from '../slices/trackSlice';
+import type {AppThunk} from '../store/store';
+import {deleteTrack, saveTrack} from './libraryActions';
+import {askToDelete} from './messageActions';
+
+/** The recorder holds the newest version of the open track, so changes go through it. */
+export const changeTrack =
+  (
+    id: string,
+    changes: Partial<Pick<Track, 'name' | 'shownOnMap' | 'state'>>,
+  ): AppThunk =>
+  (dispatch, getState, {recorder}) => {
+    const track =
+      recorder.track()?.id === id
+        ? recorder.amend(changes)
+        : selectTrackById(getState(), id);
+    if (track) {
+      dispatch(saveTrack({...track, ...changes}));
+    }
+  };
+
+export const discardRecording =
+  (): AppThunk =>
+  (dispatch, _getState, {recorder}) => {
+    recorder.discard();
+    dispatch(recordingChanged({trackId: null, countedAtMs: null}));
+  };
+
+/** True if the user agreed. */
+export const askToDeleteTrack =
+  ({id, name}: Track): AppThunk<Promise<boolean>> =>
+  async (dispatch, _getState, {recorder, i18n}) => {
+    const agreed = await dispatch(
+      askToDelete({
+        title: i18n.t('tracks.deleteTitle', {name}),
+        body: i18n.t('tracks.deleteBody'),
+      }),
+    );
+    if (agreed) {
+      if (recorder.track()?.id === id) {
+        dispatch(discardRecording());
+      }
+      dispatch(deleteTrack(id));
+    }
+    return agreed;
+  };

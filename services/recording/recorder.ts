@@ -1,0 +1,129 @@
+import {createNanoEvents} from 'nanoevents';
+import {createFixTracker} from '../../geo/track/fixTracker';
+import type {Track, TrackPoint} from '../../models/track';
+import type {PositionSource} from '../position/positionSource';
+import {isoTime} from '../storage/records';
+import type {TrackStore} from '../storage/trackStore';
+import type {Clock} from '../system/clock';
+
+interface RecorderEvents {
+  point(trackId: string, point: TrackPoint): void;
+}
+
+interface Recording {
+  track: Track;
+  lastPoint: TrackPoint | null;
+}
+
+const timeOf = (point: TrackPoint | null) =>
+  point?.timeMs == null ? null : isoTime(point.timeMs);
+
+export const finished = ({track, lastPoint}: Recording): Track => ({
+  ...track,
+  state: 'done',
+  endedAt: timeOf(lastPoint),
+});
+
+/** The stopwatch runs on from the last point by the phone's clock, signal or not. */
+export const stopwatchS = (
+  {elapsedS}: Track,
+  countedAtMs: number | null,
+  nowMs: number,
+) => elapsedS + Math.max(0, nowMs - (countedAtMs ?? nowMs)) / 1000;
+
+/**
+ * Adds fixes to the one open track, writing each point as it comes. It uses no
+ * timer, since Android stops them with the screen.
+ */
+export function createRecorder(
+  position: PositionSource,
+  trackStore: TrackStore,
+  clock: Clock,
+) {
+  const events = createNanoEvents<RecorderEvents>();
+  let open: Recording | null = null;
+  let countedAtMs: number | null = null;
+  let listening: {endSegment(): void; stop(): void} | null = null;
+
+  function listenFor(recording: Recording, intervalS: () => number) {
+    const tracker = createFixTracker({
+      intervalS,
+      totals: recording.track,
+      // If the last point could not be read, the count is above any segment so far.
+      segment: recording.lastPoint
+        ? recording.lastPoint.segment + 1
+        : recording.track.pointCount,
+      onPoint(point) {
+        const {track} = recording;
+        recording.lastPoint = point;
+        recording.track = {
+          ...track,
+          ...tracker.totals(),
+          startedAt: track.pointCount ? track.startedAt : timeOf(point),
+          pointCount: track.pointCount + 1,
+        };
+        countedAtMs = clock.nowMs();
+        trackStore.append(recording.track, point);
+        events.emit('point', track.id, point);
+      },
+    });
+    const unsubscribe = position.on('fix', tracker.add);
+    const release = position.hold();
+
+    return {
+      endSegment: tracker.endSegment,
+      stop() {
+        const shownS = stopwatchS(recording.track, countedAtMs, clock.nowMs());
+        unsubscribe();
+        release();
+        // A discarded track must not be written again.
+        if (recording !== open) {
+          return;
+        }
+        tracker.endSegment();
+        recording.track = {
+          ...recording.track,
+          elapsedS: Math.max(recording.track.elapsedS, shownS),
+        };
+        trackStore.save(recording.track);
+      },
+    };
+  }
+
+  function stopListening() {
+    const stopping = listening;
+    listening = null;
+    stopping?.stop();
+    countedAtMs = null;
+  }
+
+  return {
+    on: events.on.bind(events),
+    track: () => open?.track ?? null,
+    /** When the track's elapsed time was last right. Null while it is not running. */
+    countedAtMs: () => countedAtMs,
+    open(track: Track, lastPoint: TrackPoint | null) {
+      open = {track, lastPoint};
+    },
+    /** Each spell of listening is a new segment. */
+    listen(intervalS: () => number) {
+      listening ??= open && listenFor(open, intervalS);
+    },
+    stopListening,
+    endSegment: () => listening?.endSegment(),
+    /** Gives the changed track, for the caller to save. */
+    amend: (changes: Partial<Track>) =>
+      open && (open.track = {...open.track, ...changes}),
+    /** Gives the finished track, for the caller to save. */
+    finish() {
+      stopListening();
+      const track = open && finished(open);
+      open = null;
+      return track;
+    },
+    discard() {
+      open = null;
+      stopListening();
+    },
+  };
+}
