@@ -44,7 +44,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
       resolver: 'react-native-reanimated/jest/resolver',
-      setupFilesAfterEnv: ['<rootDir>/test/phone/support/setUp.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/phone/support/setUp.ts'],
       transform: {
         '^.+\\.(js|ts|tsx)$': [
           'babel-jest',
@@ -52,7 +52,7 @@ module.exports = {
         ],
       },
       moduleNameMapper: {
-        '\\.svg$': '<rootDir>/test/phone/support/drawing.js',
+        '\\.svg$': '<rootDir>/test/phone/support/drawing.ts',
         '^@gorhom/bottom-sheet$':
           '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
       },
