@@ -12,7 +12,7 @@ const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED =
   /^([1-9]\d{0,2}([ ',.٬])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
 
-const decimalMarkOf = (languageTag: string) =>
+export const decimalMarkOf = (languageTag: string) =>
   formatNumber(0, 1, languageTag).includes(',') ? ',' : '.';
 
 /**

@@ -7,6 +7,7 @@ export type Inspector = (
 ) => Promise<unknown>;
 
 const INSPECTORS: Record<string, () => Promise<{inspect: Inspector}>> = {
+  import: () => import('./import'),
   nmea: () => import('./nmea'),
   track: () => import('./track'),
 };

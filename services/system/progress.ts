@@ -9,3 +9,9 @@ export const stageOf =
   (progress: Progress, from: number, to: number): Progress =>
   fraction =>
     progress(from + fraction * (to - from));
+
+/** For work that is counted in items: call the result with each number done. */
+export function countingTo(total: number, progress: Progress) {
+  let done = 0;
+  return (count: number) => progress((done += count) / total);
+}

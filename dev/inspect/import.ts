@@ -1,0 +1,51 @@
+import {openAsBlob} from 'node:fs';
+import {basename} from 'node:path';
+import {noContents} from '../../formats/contents';
+import {
+  countWaypoints,
+  describeFailure,
+} from '../../services/files/importWording';
+import {stageImport} from '../../services/files/stageImport';
+import {createStorage} from '../../services/storage/storage';
+import {createTranslator} from '../../services/system/translator';
+import {createBlobFileSystem} from '../standIns/blobFileSystem';
+import type {Inspector} from './main';
+
+const nothing = async () => {};
+
+export const inspect: Inspector = async path => {
+  const fileSystem = createBlobFileSystem();
+  const file = fileSystem.lend(basename(path), await openAsBlob(path));
+  const storage = createStorage({
+    getAllKeys: async () => [],
+    getMany: async () => ({}),
+    setMany: nothing,
+    removeMany: nothing,
+  });
+  let added = noContents();
+  try {
+    await storage.library.add(async batch => {
+      added = await stageImport(
+        {...storage, fileSystem, clock: {nowMs: Date.now}},
+        file,
+        batch,
+        nothing,
+      );
+    });
+  } catch (error) {
+    const {title, body} = describeFailure(error, createTranslator().t);
+    throw new Error(`${title}\n${body}`);
+  }
+  return {
+    ...countWaypoints(added),
+    waypoints: added.waypoints,
+    tracks: added.tracks.map(({points, totals, ...track}) => ({
+      ...track,
+      points: points.length,
+      ...totals,
+    })),
+    remarks: Object.fromEntries(
+      Object.entries(added.remarks).map(([kind, {count}]) => [kind, count]),
+    ),
+  };
+};

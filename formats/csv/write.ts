@@ -1,0 +1,71 @@
+import Papa from 'papaparse';
+import {formatMgrs} from '../../geo/coordinates/mgrs';
+import {gridZoneName, onGrid} from '../../geo/coordinates/grid';
+import type {Waypoint} from '../../models/waypoint';
+import {roundTo} from '../../utils/numbers';
+import {decimalMarkOf} from '../../utils/typedNumber';
+import {FIX_TYPE_NAMES} from '../quality';
+import {tidyName, tidyText, writeDecimal} from '../values';
+import type {WaypointWriter} from '../writer';
+import {writeCellText} from './cellText';
+import {COLUMNS, HEADERS, type Column} from './headers';
+
+// Both are a tenth of a millimetre.
+const DEGREE_DECIMALS = 9;
+const DECIMALS = 4;
+// Without it, Excel reads the file in the system's old code page.
+const BYTE_ORDER_MARK = '\ufeff';
+
+function cellsOf(
+  waypoint: Waypoint,
+): Partial<Record<Column, string | number | null>> {
+  const {lat, lon, altitudeM, createdAt, quality} = waypoint;
+  const grid = onGrid(waypoint);
+  return {
+    ...quality,
+    name: writeCellText(waypoint.name, tidyName),
+    lat,
+    lon,
+    zone: grid && gridZoneName(grid),
+    hemisphere: grid && (grid.south ? 'S' : 'N'),
+    easting: grid?.eastingM,
+    northing: grid?.northingM,
+    coordinate: formatMgrs(waypoint),
+    altitudeM,
+    fixType: quality && FIX_TYPE_NAMES[quality.fixType],
+    fixTime: quality?.time,
+    createdAt,
+    symbol: writeCellText(waypoint.symbol, tidyName),
+    notes: writeCellText(waypoint.notes, tidyText),
+  };
+}
+
+/** Excel expects semicolons wherever the language has a decimal comma. */
+export function createCsvWriter(languageTag: string): WaypointWriter {
+  const decimalMark = decimalMarkOf(languageTag);
+  const delimiter = decimalMark === ',' ? ';' : ',';
+  // Quotes keep a cell whole in a spreadsheet that splits on the other delimiters too.
+  const quotes = (cell: string) =>
+    /[,;\t]/.test(cell) && !/^-?[\d,]+$/.test(cell);
+  const line = (cells: string[]) =>
+    `${Papa.unparse([cells], {delimiter, quotes})}\r\n`;
+
+  return {
+    mimeType: 'text/csv',
+    head: BYTE_ORDER_MARK + line(Object.values(HEADERS)),
+    waypoint(waypoint) {
+      const cells = cellsOf(waypoint);
+      return line(
+        COLUMNS.map(column => {
+          const cell = cells[column] ?? '';
+          const decimals =
+            column === 'lat' || column === 'lon' ? DEGREE_DECIMALS : DECIMALS;
+          return typeof cell === 'number'
+            ? writeDecimal(roundTo(cell, decimals)).replace('.', decimalMark)
+            : cell;
+        }),
+      );
+    },
+    tail: '',
+  };
+}

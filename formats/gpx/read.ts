@@ -1,0 +1,68 @@
+import {noContents, type FileContents, type FormatReader} from '../contents';
+import {Refusal} from '../refusal';
+import {Fields} from './fields';
+import {trackReader} from './readTrack';
+import {readWaypoint} from './readWaypoint';
+import {createTagNamer, type TagNamer} from './vocabulary';
+import {createXmlReader, type ElementReader} from './xmlSlices';
+
+const WAYPOINT_TAG = /<(?:\w{1,16}:)?wpt\s/g;
+const LONGEST_WAYPOINT_TAG = 22;
+
+function rootReader(contents: FileContents, nameOf: TagNamer): ElementReader {
+  const onWaypoint = (fields: Fields) => readWaypoint(contents, fields);
+  return {
+    child(tag, attributes) {
+      const name = nameOf(tag);
+      if (name === 'wpt') {
+        return new Fields(nameOf, attributes, onWaypoint);
+      }
+      return name === 'trk' || name === 'rte'
+        ? trackReader(contents, nameOf, name)
+        : undefined;
+    },
+  };
+}
+
+/** Reads GPX 1.0 and 1.1. */
+export function createGpxReader(): FormatReader {
+  const contents = noContents();
+  let hasRoot = false;
+  const xml = createXmlReader({
+    child(tag, attributes) {
+      if (hasRoot) {
+        throw new Refusal('brokenXml');
+      }
+      const nameOf = createTagNamer(tag, attributes);
+      if (nameOf(tag) !== 'gpx') {
+        throw new Refusal('notGpx');
+      }
+      hasRoot = true;
+      return rootReader(contents, nameOf);
+    },
+  });
+
+  return {
+    write: xml.write,
+    end() {
+      xml.end();
+      if (!hasRoot) {
+        throw new Refusal('notGpx');
+      }
+      return contents;
+    },
+  };
+}
+
+/** Keeps a running count without parsing, so that a file with too many is refused at once. */
+export function createWaypointTally() {
+  const countIn = (text: string) => text.match(WAYPOINT_TAG)?.length ?? 0;
+  let count = 0;
+  let overlap = '';
+  return (piece: string) => {
+    const text = overlap + piece;
+    count += text.includes('wpt') ? countIn(text) - countIn(overlap) : 0;
+    overlap = text.slice(-LONGEST_WAYPOINT_TAG);
+    return count;
+  };
+}

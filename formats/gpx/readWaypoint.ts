@@ -1,0 +1,71 @@
+import type {FixType} from '../../models/position';
+import {
+  addRemark,
+  addWaypoint,
+  validPosition,
+  type FileContents,
+} from '../contents';
+import {readFixType, readQuality, type QualityFigure} from '../quality';
+import {readDecimal, readIsoTime, tidyName, tidyText} from '../values';
+import {readExactText} from './exactText';
+import type {Fields} from './fields';
+
+const FIX_TYPES = new Map<string | undefined, FixType>([
+  ['2d', 'gps'],
+  ['3d', 'gps'],
+  ['dgps', 'dgps'],
+]);
+
+function qualityOf(
+  {texts, own}: Fields,
+  altitudeM: number | null,
+  createdAt: string | null,
+) {
+  const time = readIsoTime(own.fixTime) ?? createdAt;
+  if (time === null || !(own.fixType ?? texts.fix ?? texts.sat ?? texts.hdop)) {
+    return null;
+  }
+  const geoidM = readDecimal(texts.geoidheight);
+  const standard: Partial<Record<QualityFigure, number | null>> = {
+    satellitesUsed: readDecimal(texts.sat),
+    hdop: readDecimal(texts.hdop),
+    vdop: readDecimal(texts.vdop),
+    pdop: readDecimal(texts.pdop),
+    correctionAgeS: readDecimal(texts.ageofdgpsdata),
+    ellipsoidalHeightM:
+      altitudeM === null || geoidM === null ? null : altitudeM + geoidM,
+  };
+  return readQuality(
+    time,
+    readFixType(own.fixType) ?? FIX_TYPES.get(texts.fix?.trim()) ?? 'unknown',
+    name => readDecimal(own[name]) ?? standard[name] ?? null,
+  );
+}
+
+export function readWaypoint(contents: FileContents, fields: Fields) {
+  const {attributes, texts, own} = fields;
+  const name = readExactText(texts.name, own.name, tidyName);
+  const position = validPosition(
+    readDecimal(attributes.lat),
+    readDecimal(attributes.lon),
+  );
+  if (!position) {
+    addRemark(contents, 'invalidPosition', name);
+    return;
+  }
+  const altitudeM = readDecimal(texts.ele);
+  if (altitudeM === null && texts.ele?.trim()) {
+    addRemark(contents, 'unreadableAltitude', name);
+  }
+  const createdAt = readIsoTime(texts.time);
+  addWaypoint(contents, {
+    name,
+    lat: position.lat,
+    lon: position.lon,
+    altitudeM,
+    notes: readExactText(texts.desc, own.desc, tidyText),
+    symbol: readExactText(texts.sym, own.sym, tidyName),
+    createdAt,
+    quality: qualityOf(fields, altitudeM, createdAt),
+  });
+}

@@ -1,0 +1,51 @@
+import {Refusal} from '../refusal';
+
+// Longer than any text that is kept, so a cut never touches one.
+const SPLIT_ABOVE_LENGTH = 16 * 1024;
+const MAX_TAG_LENGTH = 512 * 1024;
+const LONGEST_ENTITY = 32;
+const WHOLE_TAG = /^<[^>"']*(?:(?:"[^"]*"|'[^']*')[^>"']*)*>/;
+
+type Cut = [ready: string, rest: string];
+
+const cutAt = (xml: string, index: number): Cut => [
+  xml.slice(0, index),
+  xml.slice(index),
+];
+
+/** For an embedded picture, say, which would hold the thread if it were read at once. */
+function cutLongRun(xml: string): Cut {
+  if (xml.startsWith('<')) {
+    const tag = WHOLE_TAG.exec(xml);
+    if (!tag && xml.length > MAX_TAG_LENGTH) {
+      throw new Refusal('brokenXml');
+    }
+    return cutAt(xml, tag?.[0].length ?? 0);
+  }
+  const entityStart = xml.indexOf('&', xml.length - LONGEST_ENTITY);
+  return cutAt(xml, entityStart < 0 ? xml.length : entityStart);
+}
+
+/** Cuts unfinished XML as late as it can without breaking a tag, entity, comment or CDATA. */
+export function cutXml(xml: string): Cut {
+  const sectionOpeners = /<!--|<!\[CDATA\[/g;
+  let sectionEnd = 0;
+  for (let found; (found = sectionOpeners.exec(xml));) {
+    const [opener] = found;
+    const closer = opener === '<!--' ? '-->' : ']]>';
+    const closerStart = xml.indexOf(closer, sectionOpeners.lastIndex);
+    if (closerStart < 0) {
+      return xml.length - found.index > SPLIT_ABOVE_LENGTH
+        ? [
+            xml.slice(0, -closer.length) + closer,
+            opener + xml.slice(-closer.length),
+          ]
+        : cutAt(xml, found.index);
+    }
+    sectionEnd = sectionOpeners.lastIndex = closerStart + closer.length;
+  }
+  const index = Math.max(sectionEnd, xml.lastIndexOf('<'));
+  return index === 0 && xml.length > SPLIT_ABOVE_LENGTH
+    ? cutLongRun(xml)
+    : cutAt(xml, index);
+}

@@ -1,0 +1,38 @@
+import type {FixType} from '../models/position';
+import type {FixQuality} from '../models/waypoint';
+
+/** As files name them, in every language. */
+export const FIX_TYPE_NAMES: Record<FixType, string> = {
+  none: 'None',
+  gps: 'GPS',
+  dgps: 'Differential',
+  rtkFixed: 'RTK Fixed',
+  rtkFloat: 'RTK Float',
+  unknown: 'Unknown',
+};
+
+const FIX_TYPES = Object.keys(FIX_TYPE_NAMES) as FixType[];
+
+export type QualityFigure = Exclude<keyof FixQuality, 'fixType' | 'time'>;
+
+export const readFixType = (name: string | undefined) =>
+  FIX_TYPES.find(type => FIX_TYPE_NAMES[type] === name);
+
+export const readQuality = (
+  time: string,
+  fixType: FixType,
+  figure: (name: QualityFigure) => number | null,
+): FixQuality => ({
+  time,
+  fixType,
+  hAccM: figure('hAccM'),
+  vAccM: figure('vAccM'),
+  hdop: figure('hdop'),
+  vdop: figure('vdop'),
+  pdop: figure('pdop'),
+  satellitesUsed: figure('satellitesUsed'),
+  ellipsoidalHeightM: figure('ellipsoidalHeightM'),
+  correctionAgeS: figure('correctionAgeS'),
+  antennaHeightM: figure('antennaHeightM') ?? 0,
+  fixCount: figure('fixCount') ?? 1,
+});

@@ -1,0 +1,70 @@
+import type {TrackPoint} from '../models/track';
+
+const DECIMAL = /^\s*[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?\s*$/i;
+const DATE_TIME =
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,3})?)?)\d* ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
+const MAY_BE_DECOMPOSED = /[\u0300-\u03ff\u0483-\uffff]/;
+
+/** Null unless it is a finite number. Some programs leak their language's decimal comma. */
+export function readDecimal(text: string | undefined): number | null {
+  if (text === undefined || !DECIMAL.test(text)) {
+    return null;
+  }
+  const value = Number(text.replace(',', '.'));
+  return Number.isFinite(value) ? value : null;
+}
+
+/** The fewest digits that read back as the same number, never with an exponent. */
+export function writeDecimal(value: number): string {
+  const text = String(value);
+  if (!text.includes('e')) {
+    return text;
+  }
+  const [digits = '', exponent] = text.split('e');
+  const decimals = (digits.split('.')[1]?.length ?? 0) - Number(exponent);
+  return decimals > 0
+    ? value.toFixed(Math.min(decimals, 100))
+    : BigInt(value).toString();
+}
+
+/** "16.37,48.21,171", as GeoJSON and KML both order a position. */
+export const lonLatAltitude = ({
+  lat,
+  lon,
+  altitudeM,
+}: Pick<TrackPoint, 'lat' | 'lon' | 'altitudeM'>) =>
+  (altitudeM === null ? [lon, lat] : [lon, lat, altitudeM])
+    .map(writeDecimal)
+    .join(',');
+
+/** ISO 8601. A time without a zone is UTC, where Date.parse would take the phone's zone. */
+export function readTimeMs(text: string | undefined): number | null {
+  const parts = text === undefined ? null : DATE_TIME.exec(text.trim());
+  if (!parts) {
+    return null;
+  }
+  const zone = parts[3] ? `${parts[3]}:${parts[4] ?? '00'}` : 'Z';
+  const timeMs = Date.parse(`${parts[1]}T${parts[2]}${zone}`);
+  return Number.isNaN(timeMs) ? null : timeMs;
+}
+
+export const isoTime = (timeMs: number | null) =>
+  timeMs === null ? null : new Date(timeMs).toISOString();
+
+export const readIsoTime = (text: string | undefined) =>
+  isoTime(readTimeMs(text));
+
+/** Evens out what differs between systems: outer spaces, line ends and how accents are stored. */
+export function tidyText(text: string): string {
+  const trimmed = text.trim();
+  const lines = trimmed.includes('\r')
+    ? trimmed.replace(/\r\n?/g, '\n')
+    : trimmed;
+  return MAY_BE_DECOMPOSED.test(lines) ? lines.normalize('NFC') : lines;
+}
+
+/** As `tidyText`, on one line. */
+export function tidyName(text: string): string {
+  const tidy = tidyText(text);
+  return tidy.includes('\n') ? tidy.replace(/\s+/g, ' ') : tidy;
+}

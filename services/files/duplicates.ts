@@ -1,0 +1,109 @@
+import {
+  addRemark,
+  isGivenName,
+  wholeName,
+  type FileContents,
+  type FileWaypoint,
+} from '../../formats/contents';
+import {wrap180} from '../../geo/angles';
+import {createPlaceIndex} from '../../geo/placeIndex';
+import type {TrackPoint} from '../../models/track';
+import type {Waypoint} from '../../models/waypoint';
+import {inGroups} from '../storage/groups';
+import type {TrackStore} from '../storage/trackStore';
+import {countingTo, type Progress} from '../system/progress';
+
+const SAME_PLACE_M = 1;
+const WAYPOINTS_PER_STEP = 200;
+const NO_NAME = '';
+
+/** Drops those with the name of a saved or earlier waypoint within 1 m. Two missing names match. */
+export async function dropDuplicateWaypoints(
+  contents: FileContents,
+  saved: readonly Waypoint[],
+  progress: Progress,
+): Promise<void> {
+  const incoming = contents.waypoints.splice(0);
+  const advance = countingTo(saved.length + incoming.length, progress);
+  const known = createPlaceIndex(SAME_PLACE_M);
+
+  function remember(waypoint: FileWaypoint) {
+    known.add(wholeName(waypoint), waypoint);
+    if (isGivenName(waypoint.name)) {
+      known.add(NO_NAME, waypoint);
+    }
+  }
+
+  for (const group of inGroups(saved, WAYPOINTS_PER_STEP)) {
+    group.forEach(remember);
+    await advance(group.length);
+  }
+  for (const group of inGroups(incoming, WAYPOINTS_PER_STEP)) {
+    for (const waypoint of group) {
+      const name = waypoint.nameless ? NO_NAME : wholeName(waypoint);
+      if (known.has(name, waypoint)) {
+        addRemark(contents, 'duplicate', name);
+      } else {
+        remember(waypoint);
+        contents.waypoints.push(waypoint);
+      }
+    }
+    await advance(group.length);
+  }
+}
+
+const pointKey = (point: TrackPoint | undefined) =>
+  point && `${point.lat} ${wrap180(point.lon)} ${point.timeMs}`;
+
+/** Drops those with the points of a saved track, whatever it has been renamed to. */
+export async function dropDuplicateTracks(
+  contents: FileContents,
+  trackStore: TrackStore,
+  progress: Progress,
+): Promise<void> {
+  const incoming = contents.tracks.splice(0);
+  const counts = new Set(incoming.map(({points}) => points.length));
+  const outline = (count: number, last: TrackPoint | undefined) =>
+    `${count} ${pointKey(last)}`;
+
+  // Only a track with the same length and end is read whole.
+  const idsByOutline = new Map<string, string[]>();
+  for (const {id, pointCount} of trackStore.all()) {
+    if (counts.has(pointCount)) {
+      const key = outline(
+        pointCount,
+        (await trackStore.readLastPoint(id)) ?? undefined,
+      );
+      idsByOutline.set(key, [...(idsByOutline.get(key) ?? []), id]);
+      await progress(0);
+    }
+  }
+
+  async function holds(id: string, points: TrackPoint[], fraction: number) {
+    let compared = 0;
+    for await (const chunk of trackStore.readPoints(id)) {
+      if (
+        chunk.some(point => pointKey(point) !== pointKey(points[compared++]))
+      ) {
+        return false;
+      }
+      await progress(fraction);
+    }
+    return compared === points.length;
+  }
+
+  for (const [index, track] of incoming.entries()) {
+    const {name, points} = track;
+    let isSaved = false;
+    for (const id of idsByOutline.get(outline(points.length, points.at(-1))) ??
+      []) {
+      isSaved ||= await holds(id, points, index / incoming.length);
+    }
+    if (isSaved) {
+      addRemark(contents, 'duplicateTrack', name);
+    } else {
+      contents.tracks.push(track);
+    }
+    await progress((index + 1) / incoming.length);
+  }
+}

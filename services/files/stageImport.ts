@@ -1,0 +1,109 @@
+import {shorten, type FileContents} from '../../formats/contents';
+import {MAX_WAYPOINTS, Refusal} from '../../formats/refusal';
+import {MAX_NAME_LENGTH} from '../../models/waypoint';
+import type {Runtime} from '../runtime';
+import type {Batch} from '../storage/batch';
+import {inGroups} from '../storage/groups';
+import {newId, newWaypoint} from '../storage/records';
+import {countingTo, stageOf, type Progress} from '../system/progress';
+import {dropDuplicateTracks, dropDuplicateWaypoints} from './duplicates';
+import type {PickedFile} from './exchange';
+import {readContents} from './readContents';
+
+const WAYPOINTS_PER_STEP = 100;
+const POINTS_PER_STEP = 1000;
+
+type Workshop = Pick<
+  Runtime,
+  'fileSystem' | 'waypointStore' | 'trackStore' | 'clock'
+>;
+
+function nameTracksAfterFile({tracks}: FileContents, fileName: string) {
+  const stem = fileName.replace(/(.)\.\w+$/, '$1') || 'GPX';
+  tracks.forEach((track, index) => {
+    const number = tracks.length > 1 ? ` ${index + 1}` : '';
+    track.name ||= shorten(stem, MAX_NAME_LENGTH - number.length) + number;
+  });
+}
+
+async function stage(
+  {waypoints, tracks}: FileContents,
+  batch: Batch,
+  now: string,
+  progress: Progress,
+) {
+  const advance = countingTo(
+    tracks.reduce((sum, {points}) => sum + points.length, waypoints.length),
+    progress,
+  );
+  for (const group of inGroups(waypoints, WAYPOINTS_PER_STEP)) {
+    await batch.addWaypoints(
+      group.map(
+        ({name, lat, lon, altitudeM, notes, symbol, quality, createdAt}) =>
+          newWaypoint(
+            {
+              name,
+              lat,
+              lon,
+              altitudeM,
+              notes,
+              symbol,
+              quality,
+              source: 'import',
+            },
+            createdAt ?? now,
+          ),
+      ),
+    );
+    await advance(group.length);
+  }
+  for (const {points, totals, ...track} of tracks) {
+    const staged = batch.openTrack();
+    for (const group of inGroups(points, POINTS_PER_STEP)) {
+      await staged.addPoints(group);
+      await advance(group.length);
+    }
+    await staged.finish({
+      ...track,
+      ...totals,
+      id: newId(),
+      state: 'done',
+      createdAt: now,
+      shownOnMap: false,
+    });
+  }
+}
+
+/** Puts what is new in a file into the batch, and gives that with the remarks on the rest. */
+export async function stageImport(
+  {fileSystem, waypointStore, trackStore, clock}: Workshop,
+  file: PickedFile,
+  batch: Batch,
+  progress: Progress,
+): Promise<FileContents> {
+  const contents = await readContents(
+    fileSystem,
+    file,
+    stageOf(progress, 0, 0.8),
+  );
+  const saved = waypointStore.all();
+  if (contents.waypoints.length > 0) {
+    await dropDuplicateWaypoints(contents, saved, stageOf(progress, 0.8, 0.85));
+  }
+  if (contents.waypoints.length > Math.max(0, MAX_WAYPOINTS - saved.length)) {
+    throw new Refusal('tooManyWaypoints');
+  }
+  await dropDuplicateTracks(
+    contents,
+    trackStore,
+    stageOf(progress, 0.85, 0.88),
+  );
+  nameTracksAfterFile(contents, file.name);
+  await stage(
+    contents,
+    batch,
+    new Date(clock.nowMs()).toISOString(),
+    stageOf(progress, 0.88, 1),
+  );
+  return contents;
+}
