@@ -8,6 +8,7 @@ export type Inspector = (
 
 const INSPECTORS: Record<string, () => Promise<{inspect: Inspector}>> = {
   import: () => import('./import'),
+  coordinates: () => import('./coordinates'),
   nmea: () => import('./nmea'),
   track: () => import('./track'),
 };

@@ -1,6 +1,6 @@
 import type {LatLon} from '../../models/position';
 import type {CoordinateFormat} from '../../models/settings';
-import {formatDegrees} from './degrees';
+import {formatDegrees} from './degrees/format';
 import {formatMgrs} from './mgrs';
 import {formatUtm} from './utm';
 

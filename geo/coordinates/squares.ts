@@ -1,11 +1,22 @@
 import {forward} from 'mgrs';
-import {unproject, type GridPoint} from './grid';
+import {
+  gridZoneOf,
+  MAX_NORTHING_M,
+  unproject,
+  type GridPoint,
+  type GridZone,
+  type Projection,
+} from './grid';
 
 export const SQUARE_M = 100_000;
 /** Row letters repeat every 2,000 km. */
 const ROW_COUNT = 20;
+const ROWS_TO_POLE = MAX_NORTHING_M / SQUARE_M;
 // One in each of the eight columns, all inside the zone at the equator.
 const COLUMN_EASTINGS_KM = [190, 250, 350, 450, 550, 650, 750, 810];
+
+// Keeps a corner on the equator or a central meridian to its own side.
+const INSET_M = 0.001;
 
 const lettersByZone = new Map<number, {columns: string; rows: string}>();
 
@@ -16,16 +27,16 @@ const lettersByZone = new Map<number, {columns: string; rows: string}>();
 function lettersOf(zone: number) {
   let letters = lettersByZone.get(zone);
   if (!letters) {
-    const squareAt = (eastingM: number, row: number) => {
+    const nameAt = (eastingM: number, row: number) => {
       const northingM = (row + 0.5) * SQUARE_M;
       const {lat, lon} = unproject({zone, south: false, eastingM, northingM});
       return forward([lon, lat], 0).slice(-2);
     };
     letters = {
-      columns: COLUMN_EASTINGS_KM.map(km => squareAt(km * 1000, 0)[0]).join(''),
+      columns: COLUMN_EASTINGS_KM.map(km => nameAt(km * 1000, 0)[0]).join(''),
       rows: Array.from(
         {length: ROW_COUNT},
-        (_, row) => squareAt(550_000, row)[1],
+        (_, row) => nameAt(550_000, row)[1],
       ).join(''),
     };
     lettersByZone.set(zone, letters);
@@ -41,3 +52,64 @@ export function squareName({zone, eastingM, northingM}: GridPoint): string {
     rows.charAt(Math.floor(northingM / SQUARE_M) % ROW_COUNT)
   );
 }
+
+/** A square is known by its south-west corner. */
+const squareAt = (
+  {zone, south}: Projection,
+  column: number,
+  row: number,
+): GridPoint => ({
+  zone,
+  south,
+  eastingM: (column + 1) * SQUARE_M,
+  northingM: row * SQUARE_M,
+});
+
+/** A name comes five times between the equator and a pole, or not at all. */
+export function squaresNamed(
+  projection: Projection,
+  name: string,
+): GridPoint[] {
+  const {columns, rows} = lettersOf(projection.zone);
+  const column = columns.indexOf(name.charAt(0));
+  const firstRow = rows.indexOf(name.charAt(1));
+  return column < 0 || firstRow < 0
+    ? []
+    : Array.from({length: ROWS_TO_POLE / ROW_COUNT}, (_, cycle) =>
+        squareAt(projection, column, firstRow + cycle * ROW_COUNT),
+      );
+}
+
+export function squaresWithin(point: GridPoint, reachM: number): GridPoint[] {
+  const firstRow = Math.max(
+    0,
+    Math.ceil((point.northingM - reachM) / SQUARE_M),
+  );
+  const endRow = Math.min(ROWS_TO_POLE, (point.northingM + reachM) / SQUARE_M);
+  const squares: GridPoint[] = [];
+  for (let row = firstRow; row < endRow; row++) {
+    squares.push(
+      ...COLUMN_EASTINGS_KM.map((_, column) => squareAt(point, column, row)),
+    );
+  }
+  return squares.filter(
+    ({eastingM, northingM}) =>
+      Math.hypot(eastingM - point.eastingM, northingM - point.northingM) <
+      reachM,
+  );
+}
+
+/** The grid zones that a square's four corners lie in. */
+export const gridZonesUnder = (corner: GridPoint, sizeM: number): GridZone[] =>
+  [INSET_M, sizeM - INSET_M].flatMap(eastM =>
+    [INSET_M, sizeM - INSET_M].flatMap(
+      northM =>
+        gridZoneOf(
+          unproject({
+            ...corner,
+            eastingM: corner.eastingM + eastM,
+            northingM: corner.northingM + northM,
+          }),
+        ) ?? [],
+    ),
+  );

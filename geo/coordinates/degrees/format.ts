@@ -1,8 +1,8 @@
-import type {LatLon} from '../../models/position';
+import type {LatLon} from '../../../models/position';
 
-const SIGNS = {DD: ['°'], DDM: ['°', '′'], DMS: ['°', '′', '″']};
-
-export type DegreeFormat = keyof typeof SIGNS;
+/** With one part, two and three. */
+export const DEGREE_FORMATS = ['DD', 'DDM', 'DMS'] as const;
+export const PART_SIGNS = ['°', '′', '″'];
 
 function formatAngle(
   angleDeg: number,
@@ -25,9 +25,11 @@ function formatAngle(
 }
 
 /** "48.249479° N 16.414501° E", "48°14.9687′ N …" or "48°14′58.12″ N …". */
-export const formatDegrees = (
+export function formatDegrees(
   {lat, lon}: LatLon,
-  format: DegreeFormat,
+  format: (typeof DEGREE_FORMATS)[number],
   decimals: number,
-) =>
-  `${formatAngle(lat, 'NS', SIGNS[format], decimals)} ${formatAngle(lon, 'EW', SIGNS[format], decimals)}`;
+): string {
+  const signs = PART_SIGNS.slice(0, DEGREE_FORMATS.indexOf(format) + 1);
+  return `${formatAngle(lat, 'NS', signs, decimals)} ${formatAngle(lon, 'EW', signs, decimals)}`;
+}

@@ -1,0 +1,74 @@
+import {refuse, type Refused} from './reading';
+
+const LINK = /\bgeo:[^\s<>]*,[^\s<>]+|\bhttps?:\/\/[^\s<>]+/gi;
+
+const PAIR = String.raw`(-?[\d.]+),[ +]?(-?[\d.]+)`;
+const parameter = (names: string) =>
+  new RegExp(`[?&](?:${names})=(?:loc:)?([^&#(]*)`);
+
+/**
+ * Where each kind of link keeps its position: a marked place first, then the
+ * centre of the view. Other sites are refused, since some put longitude first.
+ */
+const KINDS: {link: RegExp; places: RegExp[]}[] = [
+  {
+    link: /^geo:/i,
+    // Android writes geo:0,0?q=… for a labelled place or a search.
+    places: [
+      new RegExp(`[?&]q=(?:loc:)?${PAIR}`),
+      /^geo:(?![0.]+,[0.]+\?q=)([-+]?[\d.]+),([-+]?[\d.]+)(?:,-?[\d.]+)?(?!,?[\d.])/i,
+    ],
+  },
+  {
+    link: /^\w+:\/\/(?:www\.|maps\.)?google\./i,
+    places: [
+      /.*!3d(-?[\d.]+)!4d(-?[\d.]+)/,
+      parameter('q|query|destination|daddr'),
+      /\/maps\/(?:place|search)\/([^/?]+)/,
+      new RegExp(`/maps/@${PAIR}`),
+      parameter('ll|center'),
+    ],
+  },
+  {
+    link: /^\w+:\/\/maps\.apple\.com[/?]/i,
+    places: [parameter('coordinate|ll'), parameter('q|daddr')],
+  },
+  {
+    link: /^\w+:\/\/(?:www\.)?(?:openstreetmap\.org|osm\.org|osmand\.net)[/?]/i,
+    places: [
+      /^(?=.*[?&]m?lat=(-?[\d.]+)).*[?&]m?lon=(-?[\d.]+)/,
+      parameter('pin'),
+      /#(?:map=)?[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/,
+    ],
+  },
+];
+
+function decoded(link: string): string {
+  try {
+    return decodeURIComponent(link);
+  } catch {
+    return link;
+  }
+}
+
+function positionTextIn(encoded: string): string | Refused {
+  const link = decoded(encoded);
+  const [, datum] = /;crs=(?!wgs84\b)([\w-]+)/i.exec(link) ?? [];
+  if (datum) {
+    return refuse('otherDatum', datum);
+  }
+  const found = KINDS.find(kind => kind.link.test(link))
+    ?.places.map(place => place.exec(link))
+    .find(Boolean);
+  const text = found?.slice(1).join(', ').replace(/\+/g, ' ') ?? '';
+  // A comma in a link is never a decimal mark.
+  return /\d/.test(text)
+    ? text.replace(/,/g, ', ')
+    : refuse('linkWithoutPosition');
+}
+
+/** The position in each link of a message, as text, or why a link has none. */
+export const positionTextsInLinks = (message: string) =>
+  (message.match(LINK) ?? []).map(positionTextIn);
+
+export const withoutLinks = (message: string) => message.replace(LINK, ' ');
