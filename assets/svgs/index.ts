@@ -12,10 +12,13 @@ import CheckIcon from './check.svg';
 import ChevronDownIcon from './chevron-down.svg';
 import ChevronRightIcon from './chevron-right.svg';
 import CircleCheckIcon from './circle-check.svg';
+import CircleDotIcon from './circle-dot.svg';
 import CompassIcon from './compass.svg';
 import CrossIcon from './cross.svg';
 import CrosshairIcon from './crosshair.svg';
+import DownloadIcon from './download.svg';
 import DropletIcon from './droplet.svg';
+import EllipsisVerticalIcon from './ellipsis-vertical.svg';
 import EyeOffIcon from './eye-off.svg';
 import FishIcon from './fish.svg';
 import FlagIcon from './flag.svg';
@@ -30,17 +33,22 @@ import MapPinIcon from './map-pin.svg';
 import MapPinOffIcon from './map-pin-off.svg';
 import MountainIcon from './mountain.svg';
 import NavigationIcon from './navigation.svg';
+import PauseIcon from './pause.svg';
+import PencilIcon from './pencil.svg';
 import PlusIcon from './plus.svg';
 import RotateCcwIcon from './rotate-ccw.svg';
 import RouteIcon from './route.svg';
 import ScrollTextIcon from './scroll-text.svg';
 import SettingsIcon from './settings.svg';
+import Share2Icon from './share-2.svg';
 import ShieldCheckIcon from './shield-check.svg';
 import SmartphoneIcon from './smartphone.svg';
+import SquareIcon from './square.svg';
 import TargetIcon from './target.svg';
 import TentIcon from './tent.svg';
 import Trash2Icon from './trash-2.svg';
 import TriangleAlertIcon from './triangle-alert.svg';
+import Undo2Icon from './undo-2.svg';
 import WifiOffIcon from './wifi-off.svg';
 import XIcon from './x.svg';
 
@@ -59,10 +67,13 @@ export const ICONS = {
   'chevron-down': ChevronDownIcon,
   'chevron-right': ChevronRightIcon,
   'circle-check': CircleCheckIcon,
+  'circle-dot': CircleDotIcon,
   compass: CompassIcon,
   cross: CrossIcon,
   crosshair: CrosshairIcon,
+  download: DownloadIcon,
   droplet: DropletIcon,
+  'ellipsis-vertical': EllipsisVerticalIcon,
   'eye-off': EyeOffIcon,
   fish: FishIcon,
   flag: FlagIcon,
@@ -77,17 +88,22 @@ export const ICONS = {
   'map-pin-off': MapPinOffIcon,
   mountain: MountainIcon,
   navigation: NavigationIcon,
+  pause: PauseIcon,
+  pencil: PencilIcon,
   plus: PlusIcon,
   'rotate-ccw': RotateCcwIcon,
   route: RouteIcon,
   'scroll-text': ScrollTextIcon,
   settings: SettingsIcon,
+  'share-2': Share2Icon,
   'shield-check': ShieldCheckIcon,
   smartphone: SmartphoneIcon,
+  square: SquareIcon,
   target: TargetIcon,
   tent: TentIcon,
   'trash-2': Trash2Icon,
   'triangle-alert': TriangleAlertIcon,
+  'undo-2': Undo2Icon,
   'wifi-off': WifiOffIcon,
   x: XIcon,
 };

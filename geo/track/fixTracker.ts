@@ -5,7 +5,7 @@ import {createJumpFilter} from './jumpFilter';
 import {createOdometer} from './odometer';
 import type {Sample} from './sample';
 
-export const WORST_TRACK_ACCURACY_M = 50;
+const WORST_TRACK_ACCURACY_M = 50;
 /** Fixes are never evenly spaced, and one a moment early is not passed over. */
 const INTERVAL_SLACK_MS = 250;
 

@@ -6,6 +6,7 @@ import {recordingChanged} from '../slices/recordingSlice';
 import {selectTracks, tracksChanged} from '../slices/trackSlice';
 import type {AppThunk} from '../store/store';
 import {offerBackgroundAccess} from './backgroundActions';
+import {followTrack} from './guidanceActions';
 import {deleteTrack, libraryLoaded, saveTrack} from './libraryActions';
 import {askToChoose} from './messageActions';
 import {reportWrite} from './storageActions';
@@ -111,4 +112,11 @@ export const stopRecording =
       }
     }
     return dispatch(finishRecording());
+  };
+
+export const takeWayBack =
+  (trackId: string): AppThunk =>
+  dispatch => {
+    dispatch(publishRecording());
+    dispatch(followTrack(trackId, true));
   };

@@ -1,0 +1,77 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useFormat} from '../../context/FormatContext';
+import {averageSpeedMps} from '../../geo/track/totals';
+import type {Track} from '../../models/track';
+import {takeWayBack} from '../../redux/actions/recordingActions';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
+import {selectCurrentFix} from '../../redux/slices/positionSlice';
+import Button from '../common/Button';
+import Divider from '../common/Divider';
+import Figure from '../common/Figure';
+import FigureRow from '../common/FigureRow';
+import BackgroundWarning from './BackgroundWarning';
+import RecordingButtons from './RecordingButtons';
+import RecordingStatus from './RecordingStatus';
+import Stopwatch from './Stopwatch';
+
+const RecordingProgress = ({track}: {track: Track}) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const speedMps = useAppSelector(state => selectCurrentFix(state)?.speedMps);
+
+  const goBack = () => {
+    dispatch(takeWayBack(track.id));
+    navigation.navigate('Navigate');
+  };
+
+  return (
+    <>
+      <View style={styles.top}>
+        <View style={styles.readings}>
+          <RecordingStatus paused={track.state === 'paused'} />
+          <FigureRow>
+            <Figure
+              label={t('tracks.distance')}
+              quantity={format.distance(track.distanceM)}
+            />
+            <Stopwatch track={track} />
+          </FigureRow>
+        </View>
+        <RecordingButtons paused={track.state === 'paused'} />
+      </View>
+      <Divider />
+      <FigureRow>
+        <Figure label={t('tracks.speed')} quantity={format.speed(speedMps)} />
+        <Figure
+          label={t('tracks.average')}
+          quantity={format.speed(averageSpeedMps(track))}
+        />
+        <Figure
+          label={t('tracks.max')}
+          quantity={format.speed(track.elapsedS > 0 ? track.maxSpeedMps : null)}
+        />
+      </FigureRow>
+      {track.state === 'recording' && <BackgroundWarning />}
+      {track.distanceM > 0 && (
+        <Button
+          label={t('recording.wayBack')}
+          icon="undo-2"
+          kind="secondary"
+          onPress={goBack}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: {flexDirection: 'row', alignItems: 'flex-start', gap: 4, paddingTop: 4},
+  readings: {flex: 1, gap: 6},
+});
+
+export default RecordingProgress;

@@ -1,0 +1,56 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../context/ThemeContext';
+import {isGoodEnoughToTrack} from '../../geo/track/fixTracker';
+import {useAppSelector} from '../../redux/hooks/hooks';
+import {
+  selectCurrentFix,
+  selectStaleAgeS,
+} from '../../redux/slices/positionSlice';
+import type {RootState} from '../../redux/store/store';
+import AppText from '../common/AppText';
+
+const COLORS = {
+  recording: 'danger',
+  waiting: 'warning',
+  poorSignal: 'warning',
+  paused: 'muted',
+} as const;
+
+function selectReception(state: RootState) {
+  const fix = selectCurrentFix(state);
+  if (!fix || selectStaleAgeS(state) !== null) {
+    return 'waiting';
+  }
+  return isGoodEnoughToTrack(fix) ? 'recording' : 'poorSignal';
+}
+
+/** Says "Recording" only while points are really being kept. */
+const RecordingStatus = ({paused}: {paused: boolean}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const reception = useAppSelector(selectReception);
+  const status = paused ? 'paused' : reception;
+
+  return (
+    <View aria-live="polite" style={styles.row}>
+      <View style={[styles.dot, {backgroundColor: colors[COLORS[status]]}]} />
+      <AppText
+        variant="label"
+        weight="medium"
+        color={COLORS[status]}
+        style={styles.text}>
+        {t(`recording.${status}`)}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  dot: {width: 10, height: 10, borderRadius: 5},
+  text: {flexShrink: 1},
+});
+
+export default RecordingStatus;
