@@ -6,6 +6,7 @@ import LicencesScreen from '../screens/LicencesScreen';
 import ReceiverScreen from '../screens/ReceiverScreen';
 import NavigateScreen from '../screens/NavigateScreen';
 import StakeOutScreen from '../screens/StakeOutScreen';
+import SkyScreen from '../screens/SkyScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import {pausedWhileHidden} from './PausedWhileHidden';
 import type {StackRoutes} from './routes';
@@ -22,6 +23,7 @@ const RootNavigator = () => (
           <Stack.Screen name="Receiver" component={ReceiverScreen} />
           <Stack.Screen name="Navigate" component={NavigateScreen} />
           <Stack.Screen name="StakeOut" component={StakeOutScreen} />
+          <Stack.Screen name="Sky" component={SkyScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
         </Stack.Group>

@@ -1,14 +1,46 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import Card from '../components/common/Card';
+import Divider from '../components/common/Divider';
 import LocationBanner from '../components/common/LocationBanner';
 import Screen from '../components/common/Screen';
+import StorageBanner from '../components/common/StorageBanner';
+import AccuracyCard from '../components/dashboard/AccuracyCard';
+import ClockButton from '../components/dashboard/ClockButton';
+import FixTypeRow from '../components/dashboard/FixTypeRow';
+import FormatSwitch from '../components/dashboard/FormatSwitch';
+import MarkButtons from '../components/dashboard/MarkButtons';
+import MotionCard from '../components/dashboard/MotionCard';
+import PositionReadout from '../components/dashboard/PositionReadout';
+import SatellitesButton from '../components/dashboard/SatellitesButton';
+import SignalBadge from '../components/dashboard/SignalBadge';
+import SourceRows from '../components/dashboard/SourceRows';
+import ReceiverBanner from '../components/receiver/ReceiverBanner';
 
 const DashboardScreen = () => {
   const {t} = useTranslation();
 
   return (
-    <Screen title={t('tabs.Dashboard')}>
+    <Screen
+      title={t('tabs.Dashboard')}
+      description={<ClockButton />}
+      headerEnd={<SignalBadge />}
+      footer={<MarkButtons />}>
       <LocationBanner />
+      <ReceiverBanner />
+      <StorageBanner />
+      <Card>
+        <FormatSwitch />
+        <PositionReadout />
+      </Card>
+      <MotionCard />
+      <AccuracyCard />
+      <Card>
+        <SatellitesButton />
+        <Divider />
+        <FixTypeRow />
+        <SourceRows />
+      </Card>
     </Screen>
   );
 };

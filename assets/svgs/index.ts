@@ -2,6 +2,7 @@ import AnchorIcon from './anchor.svg';
 import ArchiveIcon from './archive.svg';
 import ArchiveRestoreIcon from './archive-restore.svg';
 import ArrowLeftIcon from './arrow-left.svg';
+import ArrowLeftRightIcon from './arrow-left-right.svg';
 import BabyIcon from './baby.svg';
 import BluetoothIcon from './bluetooth.svg';
 import BluetoothConnectedIcon from './bluetooth-connected.svg';
@@ -13,7 +14,9 @@ import ChevronDownIcon from './chevron-down.svg';
 import ChevronRightIcon from './chevron-right.svg';
 import CircleCheckIcon from './circle-check.svg';
 import CircleDotIcon from './circle-dot.svg';
+import ClockIcon from './clock.svg';
 import CompassIcon from './compass.svg';
+import CopyIcon from './copy.svg';
 import CrossIcon from './cross.svg';
 import CrosshairIcon from './crosshair.svg';
 import DownloadIcon from './download.svg';
@@ -24,6 +27,7 @@ import FishIcon from './fish.svg';
 import FlagIcon from './flag.svg';
 import GaugeIcon from './gauge.svg';
 import GlobeIcon from './globe.svg';
+import HistoryIcon from './history.svg';
 import HouseIcon from './house.svg';
 import InfinityIcon from './infinity.svg';
 import InfoIcon from './info.svg';
@@ -36,8 +40,12 @@ import NavigationIcon from './navigation.svg';
 import PauseIcon from './pause.svg';
 import PencilIcon from './pencil.svg';
 import PlusIcon from './plus.svg';
+import RadioIcon from './radio.svg';
 import RotateCcwIcon from './rotate-ccw.svg';
 import RouteIcon from './route.svg';
+import RulerIcon from './ruler.svg';
+import SatelliteIcon from './satellite.svg';
+import SatelliteDishIcon from './satellite-dish.svg';
 import ScrollTextIcon from './scroll-text.svg';
 import SettingsIcon from './settings.svg';
 import Share2Icon from './share-2.svg';
@@ -57,6 +65,7 @@ export const ICONS = {
   archive: ArchiveIcon,
   'archive-restore': ArchiveRestoreIcon,
   'arrow-left': ArrowLeftIcon,
+  'arrow-left-right': ArrowLeftRightIcon,
   baby: BabyIcon,
   bluetooth: BluetoothIcon,
   'bluetooth-connected': BluetoothConnectedIcon,
@@ -68,7 +77,9 @@ export const ICONS = {
   'chevron-right': ChevronRightIcon,
   'circle-check': CircleCheckIcon,
   'circle-dot': CircleDotIcon,
+  clock: ClockIcon,
   compass: CompassIcon,
+  copy: CopyIcon,
   cross: CrossIcon,
   crosshair: CrosshairIcon,
   download: DownloadIcon,
@@ -79,6 +90,7 @@ export const ICONS = {
   flag: FlagIcon,
   gauge: GaugeIcon,
   globe: GlobeIcon,
+  history: HistoryIcon,
   house: HouseIcon,
   infinity: InfinityIcon,
   info: InfoIcon,
@@ -91,8 +103,12 @@ export const ICONS = {
   pause: PauseIcon,
   pencil: PencilIcon,
   plus: PlusIcon,
+  radio: RadioIcon,
   'rotate-ccw': RotateCcwIcon,
   route: RouteIcon,
+  ruler: RulerIcon,
+  satellite: SatelliteIcon,
+  'satellite-dish': SatelliteDishIcon,
   'scroll-text': ScrollTextIcon,
   settings: SettingsIcon,
   'share-2': Share2Icon,

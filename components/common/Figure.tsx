@@ -1,20 +1,23 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {IconName} from '../../assets/svgs';
 import type {ColorName} from '../../context/ThemeContext';
 import {UNKNOWN, type Quantity} from '../../utils/formatter';
 import AppText from './AppText';
+import Icon from './Icon';
 import QuantityText from './QuantityText';
 
 interface FigureProps {
   label: string;
+  labelIcon?: IconName;
   quantity: Quantity;
   note?: string;
   color?: ColorName;
 }
 
 /** A labelled reading, which a screen reader takes as one item. */
-const Figure = ({label, quantity, note, color}: FigureProps) => {
+const Figure = ({label, labelIcon, quantity, note, color}: FigureProps) => {
   const {t} = useTranslation();
   const spoken =
     quantity === UNKNOWN ? t('common.notAvailable') : quantity.text;
@@ -25,9 +28,12 @@ const Figure = ({label, quantity, note, color}: FigureProps) => {
       role="group"
       aria-label={`${label}: ${spoken}${note ? `, ${note}` : ''}`}
       style={styles.figure}>
-      <AppText variant="caption" color="muted">
-        {label}
-      </AppText>
+      <View style={styles.labelLine}>
+        <AppText variant="caption" color="muted" style={styles.label}>
+          {label}
+        </AppText>
+        {labelIcon && <Icon name={labelIcon} size={13} />}
+      </View>
       <QuantityText quantity={quantity} color={color} />
       {note !== undefined && (
         <AppText variant="tiny" color="muted">
@@ -40,6 +46,8 @@ const Figure = ({label, quantity, note, color}: FigureProps) => {
 
 const styles = StyleSheet.create({
   figure: {gap: 2},
+  labelLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  label: {flexShrink: 1},
 });
 
 export default Figure;

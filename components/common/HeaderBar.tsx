@@ -9,7 +9,7 @@ import ContentColumn from './ContentColumn';
 import IconButton from './IconButton';
 
 // The bar does not scroll, so its text must leave room for the screen.
-const MAX_TEXT_SCALE = 1.4;
+export const MAX_HEADER_TEXT_SCALE = 1.4;
 
 export interface HeaderBarProps {
   title: string;
@@ -44,14 +44,14 @@ const HeaderBar = ({title, description, back, headerEnd}: HeaderBarProps) => {
             variant="title"
             color="onHeader"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
             {title}
           </AppText>
           {typeof description === 'string' ? (
             <AppText
               variant="label"
               color="onHeader"
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+              maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
               {description}
             </AppText>
           ) : (

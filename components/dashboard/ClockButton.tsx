@@ -1,0 +1,53 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useFormat} from '../../context/FormatContext';
+import {useNowMs} from '../../context/useNowMs';
+import {useAppDispatch, useSetting} from '../../redux/hooks/hooks';
+import {settingsChanged} from '../../redux/slices/settingsSlice';
+import AppText from '../common/AppText';
+import {MAX_HEADER_TEXT_SCALE} from '../common/HeaderBar';
+import Icon from '../common/Icon';
+import Touchable from '../common/Touchable';
+
+/** The time under the title. A tap switches between local time and UTC. */
+const ClockButton = () => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const utc = useSetting('timeMode') === 'utc';
+  const time = useFormat().time(useNowMs());
+
+  return (
+    <Touchable
+      aria-label={t(utc ? 'dashboard.showLocal' : 'dashboard.showUtc', {time})}
+      onPress={() =>
+        dispatch(settingsChanged({timeMode: utc ? 'local' : 'utc'}))
+      }
+      style={styles.button}>
+      <AppText
+        variant="label"
+        color="onHeader"
+        maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+        style={styles.time}>
+        {time}
+      </AppText>
+      <Icon name="arrow-left-right" size={13} color="onHeader" />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The target reaches up over the title, so that the bar is no taller for it.
+  button: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: -31,
+    paddingTop: 31,
+  },
+  time: {flexShrink: 1},
+});
+
+export default ClockButton;

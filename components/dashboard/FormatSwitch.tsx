@@ -1,0 +1,24 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {COORDINATE_FORMATS} from '../../models/settings';
+import {useAppDispatch, useSetting} from '../../redux/hooks/hooks';
+import {settingsChanged} from '../../redux/slices/settingsSlice';
+import Segmented from '../common/Segmented';
+
+const OPTIONS = COORDINATE_FORMATS.map(value => ({value, label: value}));
+
+const FormatSwitch = () => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+
+  return (
+    <Segmented
+      label={t('dashboard.format')}
+      options={OPTIONS}
+      value={useSetting('coordFormat')}
+      onChange={coordFormat => dispatch(settingsChanged({coordFormat}))}
+    />
+  );
+};
+
+export default FormatSwitch;

@@ -1,0 +1,39 @@
+import React, {useState} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import type {ColorName} from '../../context/ThemeContext';
+import AppText from '../common/AppText';
+
+const FONT_SIZE = {least: 15, most: 32};
+/** Of the font size. Rubik's tabular digits are this wide, and the rest no wider on average. */
+const CHARACTER_WIDTH = 0.6;
+
+/** Breaks before the longitude, or before a northing that has centimetres. */
+export const inTwoLines = (coordinate: string) =>
+  coordinate.replace(/([°′″] [NS]|\d{6}\.\d+) /, '$1\n');
+
+interface LargeCoordinateProps {
+  text: string;
+  color?: ColorName;
+}
+
+/** As large as its width allows. With large system text it wraps, and is never cut. */
+const LargeCoordinate = ({text, color}: LargeCoordinateProps) => {
+  const {fontScale} = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const shown = inTwoLines(text);
+  const longest = Math.max(...shown.split('\n').map(line => line.length));
+  const fitting = width / (longest * CHARACTER_WIDTH * fontScale);
+  const fontSize = Math.max(FONT_SIZE.least, Math.min(FONT_SIZE.most, fitting));
+
+  return (
+    // A hidden screen is laid out with no width.
+    <View
+      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
+      <AppText ltr weight="medium" color={color} style={{fontSize}}>
+        {shown}
+      </AppText>
+    </View>
+  );
+};
+
+export default LargeCoordinate;

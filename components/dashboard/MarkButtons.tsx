@@ -1,0 +1,54 @@
+import React, {useTransition} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {SIZES} from '../../context/ThemeContext';
+import {markPosition} from '../../redux/actions/waypointActions';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
+import {selectSignalState} from '../../redux/slices/positionSlice';
+import Button from '../common/Button';
+
+/** The two ways to save where one stands: at once, or averaged. */
+const MarkButtons = () => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const noFix = useAppSelector(selectSignalState) === 'noFix';
+  const [marking, startMarking] = useTransition();
+
+  const mark = () =>
+    startMarking(async () => {
+      const waypoint = await dispatch(markPosition());
+      if (waypoint) {
+        navigation.navigate('WaypointEdit', {id: waypoint.id});
+      }
+    });
+
+  return (
+    <View style={styles.row}>
+      <Button
+        kind="secondary"
+        label={t('dashboard.average')}
+        disabled={noFix}
+        onPress={() => navigation.navigate('Average')}
+        style={styles.quiet}
+      />
+      <Button
+        icon="plus"
+        label={t('dashboard.waypoint')}
+        aria-label={`+ ${t('dashboard.waypoint')}`}
+        disabled={noFix || marking}
+        onPress={mark}
+        style={styles.main}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SIZES.gap},
+  quiet: {flexGrow: 1, maxWidth: '100%'},
+  main: {flexGrow: 5, maxWidth: '100%'},
+});
+
+export default MarkButtons;

@@ -1,0 +1,66 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import {isSurveyGrade} from '../../geo/accuracy';
+import {useAppSelector, useSetting} from '../../redux/hooks/hooks';
+import {selectDeclinationDeg} from '../../redux/slices/positionSlice';
+import Card from '../common/Card';
+import Figure from '../common/Figure';
+import FigureRow from '../common/FigureRow';
+import Touchable from '../common/Touchable';
+import Caveat from './Caveat';
+import {useShownFix} from './useShownFix';
+
+const MotionCard = () => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const antennaHeightM = useSetting('antennaHeightM');
+  const declinationDeg = useAppSelector(selectDeclinationDeg);
+  const {last, current, color} = useShownFix();
+  const [onEllipsoid, setOnEllipsoid] = useState(false);
+
+  const heightM =
+    (onEllipsoid ? last?.ellipsoidalHeightM : last?.altitudeM) ?? null;
+  const groundM = heightM === null ? null : heightM - antennaHeightM;
+
+  return (
+    <Card>
+      <FigureRow>
+        <Touchable
+          accessibilityHint={t('dashboard.heightHint')}
+          onPress={() => setOnEllipsoid(!onEllipsoid)}>
+          <Figure
+            label={t('dashboard.altitude')}
+            labelIcon="arrow-left-right"
+            quantity={format.length(groundM, isSurveyGrade(last) ? 2 : 1)}
+            note={t(
+              onEllipsoid
+                ? 'dashboard.aboveEllipsoid'
+                : 'dashboard.aboveSeaLevel',
+            )}
+            color={color}
+          />
+        </Touchable>
+        <Figure
+          label={t('dashboard.speed')}
+          quantity={format.speed(current?.speedMps)}
+        />
+        <Figure
+          label={t('dashboard.course')}
+          quantity={format.direction(current?.courseDeg, declinationDeg)}
+        />
+      </FigureRow>
+      {antennaHeightM > 0 && (
+        <Caveat
+          icon="ruler"
+          tone="accent"
+          text={t('dashboard.antennaApplied', {
+            height: format.length(antennaHeightM, 3).text,
+          })}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default MotionCard;

@@ -1,0 +1,121 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useFormat} from '../../context/FormatContext';
+import {useCoordinateText} from '../../context/useCoordinateText';
+import {isSurveyGrade} from '../../geo/accuracy';
+import {formatCoordinate} from '../../geo/coordinates/format';
+import {copyText, sharePosition} from '../../redux/actions/shareActions';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useSetting,
+} from '../../redux/hooks/hooks';
+import {selectSignalState} from '../../redux/slices/positionSlice';
+import AppText from '../common/AppText';
+import IconButton from '../common/IconButton';
+import Touchable from '../common/Touchable';
+import Caveat from './Caveat';
+import LargeCoordinate, {inTwoLines} from './LargeCoordinate';
+import NoPosition from './NoPosition';
+import {useShownFix} from './useShownFix';
+
+/** The position in the chosen format, and in small type as degrees or a grid reference too. */
+const PositionReadout = () => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const coordinateText = useCoordinateText();
+  const chosen = useSetting('coordFormat');
+  const rough = useAppSelector(selectSignalState) === 'searching';
+  const {last, current, ageS, color} = useShownFix();
+
+  if (!last) {
+    return <NoPosition />;
+  }
+  const precise = isSurveyGrade(last);
+  const onGrid = chosen === 'UTM' || chosen === 'MGRS';
+  const second = formatCoordinate(last, onGrid ? 'DD' : 'MGRS', {precise});
+  const copyable = formatCoordinate(last, chosen, {precise}) ?? second;
+  const copy = (text: string | null) => text && dispatch(copyText(text));
+  const openRadio = () => navigation.navigate('Radio');
+
+  return (
+    <>
+      {ageS !== null && (
+        <Caveat
+          icon="history"
+          text={t(current ? 'dashboard.stale' : 'dashboard.lost', {
+            age: format.duration(ageS).text,
+          })}
+        />
+      )}
+      {rough && (
+        <Caveat
+          icon="triangle-alert"
+          text={t('dashboard.rough', {
+            accuracy: format.accuracy(last.hAccM).text,
+          })}
+        />
+      )}
+      <View>
+        <Touchable
+          accessibilityHint={t('dashboard.coordinateHint')}
+          onPress={openRadio}
+          onLongPress={() => copy(copyable)}
+          style={styles.coordinate}>
+          <LargeCoordinate
+            text={coordinateText(last, {precise})}
+            color={color}
+          />
+        </Touchable>
+        <View style={styles.lastLine}>
+          {second !== null && (
+            <AppText
+              ltr
+              variant="caption"
+              color="muted"
+              onLongPress={() => copy(second)}
+              style={styles.second}>
+              {inTwoLines(second)}
+            </AppText>
+          )}
+          <View style={styles.buttons}>
+            <IconButton
+              icon="copy"
+              label={t('dashboard.copy')}
+              onPress={() => copy(copyable)}
+            />
+            <IconButton
+              icon="share-2"
+              label={t('dashboard.share')}
+              disabled={!current}
+              onPress={() => dispatch(sharePosition())}
+            />
+            <IconButton
+              icon="radio"
+              label={t('dashboard.radio')}
+              onPress={openRadio}
+            />
+          </View>
+        </View>
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  coordinate: {justifyContent: 'center'},
+  lastLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginBottom: -10,
+    marginEnd: -14,
+  },
+  second: {alignSelf: 'center', maxWidth: '100%'},
+  buttons: {flexDirection: 'row', marginStart: 'auto'},
+});
+
+export default PositionReadout;

@@ -1,0 +1,78 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useFormat} from '../../context/FormatContext';
+import {themedStyles} from '../../context/ThemeContext';
+import {useAppSelector} from '../../redux/hooks/hooks';
+import {
+  selectCurrentFix,
+  selectSignalState,
+  selectStaleAgeS,
+} from '../../redux/slices/positionSlice';
+import AppText from '../common/AppText';
+import {MAX_HEADER_TEXT_SCALE} from '../common/HeaderBar';
+
+/** The signal state, with the fix type while it is live and its age once it is not. */
+const SignalBadge = () => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const signal = useAppSelector(selectSignalState);
+  const ageS = useAppSelector(selectStaleAgeS);
+  const fixType = useAppSelector(state => selectCurrentFix(state)?.fixType);
+
+  const parts: string[] = [t(`signal.${signal}`)];
+  if (fixType && ageS !== null) {
+    parts.push(t('signal.ago', {age: format.duration(ageS).text}));
+  } else if (fixType && fixType !== 'unknown' && signal !== 'searching') {
+    parts.push(t(`fixType.${fixType}`));
+  }
+  const state = parts.join(' · ');
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('signal.label', {state})}
+      style={styles.badge}>
+      <View
+        style={[
+          styles.light,
+          signal === '3D' && ageS === null && styles.good,
+          signal === 'noFix' && styles.out,
+        ]}
+      />
+      <AppText
+        variant="caption"
+        weight="medium"
+        maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+        style={styles.text}>
+        {state}
+      </AppText>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  badge: {
+    maxWidth: '48%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 8,
+    paddingHorizontal: 10,
+    borderRadius: 16,
+    backgroundColor: colors.card,
+  },
+  light: {
+    width: 10,
+    height: 10,
+    borderRadius: 5,
+    backgroundColor: colors.warning,
+  },
+  good: {backgroundColor: colors.good},
+  out: {backgroundColor: colors.danger},
+  text: {flexShrink: 1},
+}));
+
+export default SignalBadge;

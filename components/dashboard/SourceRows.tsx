@@ -1,0 +1,33 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import {useAppSelector} from '../../redux/hooks/hooks';
+import {selectSourceName} from '../../redux/slices/receiverSlice';
+import DetailRow from '../common/DetailRow';
+import {useShownFix} from './useShownFix';
+
+const SourceRows = () => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const receiverName = useAppSelector(selectSourceName);
+  const {current, ageS} = useShownFix();
+  const correctionAgeS =
+    current && ageS === null ? current.correctionAgeS : null;
+
+  return (
+    <>
+      <DetailRow
+        label={t('dashboard.source')}
+        value={receiverName ?? t('dashboard.thisPhone')}
+      />
+      {(receiverName !== null || correctionAgeS !== null) && (
+        <DetailRow
+          label={t('dashboard.correctionAge')}
+          value={format.duration(correctionAgeS).text}
+        />
+      )}
+    </>
+  );
+};
+
+export default SourceRows;

@@ -1,0 +1,15 @@
+import {useAppSelector} from '../../redux/hooks/hooks';
+import {
+  selectCurrentFix,
+  selectLastFix,
+  selectStaleAgeS,
+} from '../../redux/slices/positionSlice';
+
+/** The last fix however old, the same while it is current, and the ink for its age. */
+export function useShownFix() {
+  const last = useAppSelector(selectLastFix);
+  const current = useAppSelector(selectCurrentFix);
+  const ageS = useAppSelector(selectStaleAgeS);
+  const color = ageS === null ? undefined : ('muted' as const);
+  return {last, current, ageS, color};
+}

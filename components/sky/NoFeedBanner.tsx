@@ -1,0 +1,33 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useIsListening} from '../../context/useIsListening';
+import {useAppSelector} from '../../redux/hooks/hooks';
+import {
+  selectSignalState,
+  selectStaleAgeS,
+} from '../../redux/slices/positionSlice';
+import Banner from '../common/Banner';
+
+/** Only a good fix that comes with no satellites shows that the device does not report them. */
+const NoFeedBanner = () => {
+  const {t} = useTranslation();
+  const listening = useIsListening();
+  const hasGoodFix = useAppSelector(
+    state =>
+      ['2D', '3D'].includes(selectSignalState(state)) &&
+      selectStaleAgeS(state) === null,
+  );
+
+  return (
+    listening && (
+      <Banner
+        icon="info"
+        tone="accent"
+        title={t('sky.noData')}
+        hint={t(hasGoodFix ? 'sky.notReported' : 'sky.notYet')}
+      />
+    )
+  );
+};
+
+export default NoFeedBanner;

@@ -1,0 +1,61 @@
+import React, {type ReactNode} from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
+
+interface TableRowProps extends ViewProps {
+  name: ReactNode;
+  elevation: ReactNode;
+  azimuth: ReactNode;
+  strength: ReactNode;
+  used: ReactNode;
+}
+
+/** The satellite table's columns. With large text the name takes a line of its own. */
+const TableRow = ({
+  name,
+  elevation,
+  azimuth,
+  strength,
+  used,
+  style,
+  ...props
+}: TableRowProps) => {
+  const {fontScale} = useWindowDimensions();
+
+  return (
+    <View {...props} style={[styles.row, style]}>
+      <View style={[styles.name, {flexBasis: 92 * fontScale}]}>{name}</View>
+      <View style={[styles.figures, {flexBasis: 160 * fontScale}]}>
+        <View style={styles.angle}>{elevation}</View>
+        <View style={styles.angle}>{azimuth}</View>
+        <View style={styles.strength}>{strength}</View>
+        <View style={styles.used}>{used}</View>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: 9,
+  },
+  name: {flexGrow: 1},
+  figures: {
+    flexGrow: 5,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  angle: {flex: 4},
+  strength: {flex: 5, flexDirection: 'row', alignItems: 'center', gap: 4},
+  used: {flex: 3.5, alignItems: 'flex-end'},
+});
+
+export default TableRow;
