@@ -1,16 +1,10 @@
 import {mergeSignals, satelliteKey} from '../../geo/satellites';
-import {CONSTELLATIONS, type SatelliteStatus} from '../../models/position';
-import {identify, type System} from './numbering';
+import type {SatelliteStatus} from '../../models/position';
 import type {SkyPage, UsedIds} from './sentences';
+import {usedKeys} from './usedSatellites';
 
 /** More GSA sentences than any receiver sends for one fix. */
 const MAX_USED_LISTS = 32;
-
-const keysOf = (system: System | null, ids: number[]) =>
-  ids.flatMap(id => {
-    const satellite = identify(system, id);
-    return satellite ? satelliteKey(satellite) : [];
-  });
 
 /**
  * Gathers the sky from GSV and GSA. A receiver sends a group of pages for each
@@ -42,37 +36,6 @@ export function createSkyGatherer() {
     changed = true;
   }
 
-  /**
-   * Before NMEA 4.10 a `GNGSA` does not say whose numbers it lists. They are
-   * of the system that has most of them in view, and of each system in turn.
-   */
-  function likeliestSystem(ids: number[], taken: Set<System>): System {
-    const inView = new Set(allSignals().map(satelliteKey));
-    const scores = CONSTELLATIONS.map(
-      system =>
-        ids.filter(id => {
-          const satellite = identify(system, id);
-          return (
-            satellite &&
-            (system === 'GPS' || satellite.constellation === system) &&
-            inView.has(satelliteKey(satellite))
-          );
-        }).length - (taken.has(system) ? 0.5 : 0),
-    );
-    const likeliest = CONSTELLATIONS[scores.indexOf(Math.max(...scores))]!;
-    taken.add(likeliest);
-    return likeliest;
-  }
-
-  function usedKeys(): Set<number> {
-    const taken = new Set<System>();
-    return new Set(
-      used.lists.flatMap(({system, ids}) =>
-        keysOf(system ?? likeliestSystem(ids, taken), ids),
-      ),
-    );
-  }
-
   return {
     addPage(page: SkyPage) {
       // Trimble numbers the pages of all its talkers as one group.
@@ -100,7 +63,7 @@ export function createSkyGatherer() {
         used.lists.push(list);
       }
     },
-    usedCount: () => usedKeys().size,
+    usedCount: () => usedKeys(used.lists, allSignals).size,
     /** Gives the sky if this epoch brought news of it. */
     endEpoch(): SatelliteStatus[] | null {
       epoch++;
@@ -108,7 +71,7 @@ export function createSkyGatherer() {
         return null;
       }
       changed = false;
-      const keys = usedKeys();
+      const keys = usedKeys(used.lists, allSignals);
       const sky = mergeSignals(allSignals());
       for (const satellite of sky) {
         satellite.usedInFix = keys.has(satelliteKey(satellite));

@@ -8,6 +8,7 @@ import {
   compassChecked,
   fixAged,
   fixReceived,
+  fixSetAside,
   satellitesChanged,
   selectLastFix,
   selectSatellites,
@@ -27,22 +28,27 @@ const feedStore =
     const lastSky = createLatest<SatelliteStatus[]>(clock, SKY_LIFETIME_S);
     let rest: (() => void) | null = null;
 
-    function age() {
-      if (selectLastFix(getState()) && lastFix.ageS() >= STALE_AFTER_S) {
+    function refresh(waking = false) {
+      if (
+        selectLastFix(getState()) &&
+        (waking || lastFix.ageS() >= STALE_AFTER_S)
+      ) {
         dispatch(fixAged(lastFix.ageS()));
       }
-      if (selectSatellites(getState()) && !lastSky.get()) {
-        dispatch(satellitesChanged(null));
+      const sky = lastSky.get();
+      if (sky !== selectSatellites(getState())) {
+        dispatch(satellitesChanged(sky));
       }
     }
 
     function wake() {
-      age();
-      const timer = setInterval(age, AGEING_INTERVAL_MS);
+      refresh(true);
+      const timer = setInterval(() => refresh(), AGEING_INTERVAL_MS);
       const release = position.hold();
       return () => {
         clearInterval(timer);
         release();
+        dispatch(fixSetAside());
       };
     }
 
@@ -58,12 +64,11 @@ const feedStore =
     position.on('fix', fix => {
       lastFix.set(fix);
       dispatch(fixReceived({fix, declinationDeg: position.declinationDeg()}));
-      age();
+      refresh();
     });
     position.on('satellites', sky => {
       lastSky.set(sky);
-      dispatch(satellitesChanged(sky));
-      age();
+      refresh();
     });
     visibility.onChange(follow);
     follow(visibility.isVisible());

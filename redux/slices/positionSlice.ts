@@ -3,11 +3,12 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type {
-  Fix,
-  LocationAccess,
-  SatelliteStatus,
-  SignalState,
+import {
+  NO_STATUS,
+  type Fix,
+  type LocationAccess,
+  type SatelliteStatus,
+  type SignalState,
 } from '../../models/position';
 import {LOST_AFTER_S, STALE_AFTER_S} from '../../services/position/freshness';
 
@@ -22,6 +23,8 @@ interface PositionState {
   fix: Fix | null;
   /** Null while the fix is fresh. */
   staleAgeS: number | null;
+  /** From when the app is hidden until the fix has been aged or replaced. */
+  ageUnknown: boolean;
   /** East is positive. */
   declinationDeg: number | null;
   /** Null without a live status feed. */
@@ -34,12 +37,14 @@ const initialState: PositionState = {
   hasCompass: true,
   fix: null,
   staleAgeS: null,
+  ageUnknown: false,
   declinationDeg: null,
   satellites: null,
 };
 
 const isStale = (state: PositionState) => state.staleAgeS !== null;
-const isLost = (state: PositionState) => (state.staleAgeS ?? 0) >= LOST_AFTER_S;
+const isLost = (state: PositionState) =>
+  state.ageUnknown || (state.staleAgeS ?? 0) >= LOST_AFTER_S;
 
 const currentFix = createSelector(
   [(state: PositionState) => state.fix, isStale, isLost],
@@ -47,12 +52,13 @@ const currentFix = createSelector(
     if (!fix || lost) {
       return null;
     }
-    const speedMps = stale ? null : fix.speedMps;
-    return {
-      ...fix,
-      speedMps,
-      courseDeg: (speedMps ?? 0) > COURSE_ABOVE_MPS ? fix.courseDeg : null,
-    };
+    if (stale) {
+      const {dimension} = fix;
+      return {...fix, ...NO_STATUS, dimension, speedMps: null, courseDeg: null};
+    }
+    return (fix.speedMps ?? 0) > COURSE_ABOVE_MPS
+      ? fix
+      : {...fix, courseDeg: null};
   },
 );
 
@@ -85,7 +91,6 @@ export const positionSlice = createSlice({
     sourceSwitched: state => {
       state.fix = null;
       state.staleAgeS = null;
-      state.satellites = null;
     },
     fixReceived: (
       state,
@@ -94,9 +99,17 @@ export const positionSlice = createSlice({
       ...state,
       ...payload,
       staleAgeS: null,
+      ageUnknown: false,
     }),
     fixAged: (state, {payload: ageS}: PayloadAction<number>) => {
       state.staleAgeS = ageS >= STALE_AFTER_S ? Math.floor(ageS) : null;
+      state.ageUnknown = false;
+    },
+    /** The picture that the app leaves is the first one seen on return, however much later. */
+    fixSetAside: state => {
+      state.ageUnknown = true;
+      state.staleAgeS = null;
+      state.satellites = null;
     },
     satellitesChanged: (
       state,
@@ -128,6 +141,7 @@ export const {
   sourceSwitched,
   fixReceived,
   fixAged,
+  fixSetAside,
   satellitesChanged,
 } = positionSlice.actions;
 export const {

@@ -6,26 +6,19 @@ import type {Fix} from '../../models/position';
  * after the moment it takes to load the geoid for a new latitude.
  */
 export function createAltitudeQueue(onFix: (fix: Fix) => void) {
-  const waiting: Fix[] = [];
-
-  async function drain() {
-    for (let fix = waiting[0]; fix; fix = waiting[0]) {
-      // A position is still worth having with its altitude unknown.
-      await loadGeoid(fix).catch(() => {});
-      do {
-        onFix(withEgm96Altitude(waiting.shift()!));
-      } while (waiting[0] && isReady(waiting[0]));
-    }
-  }
+  let waitingCount = 0;
+  let loaded = Promise.resolve();
 
   return (fix: Fix) => {
-    if (waiting.length === 0 && isReady(fix)) {
-      onFix(withEgm96Altitude(fix));
-    } else if (waiting.push(fix) === 1) {
-      drain();
+    if (waitingCount === 0 && geoidHeightM(fix) !== null) {
+      return onFix(withEgm96Altitude(fix));
     }
+    waitingCount++;
+    // A position is still worth having with its altitude unknown.
+    loaded = loaded.then(() => loadGeoid(fix)).catch(() => {});
+    loaded.then(() => {
+      waitingCount--;
+      onFix(withEgm96Altitude(fix));
+    });
   };
 }
-
-const isReady = (fix: Fix) =>
-  fix.ellipsoidalHeightM === null || geoidHeightM(fix) !== null;

@@ -75,6 +75,7 @@ export function createSwitchedSource(
     switchTo(next) {
       receiverSubscriptions.forEach(unsubscribe => unsubscribe());
       declination.set(null);
+      events.emit('satellites', null);
       receiver = next;
       receiverSubscriptions = [
         next.on('fix', fix => {

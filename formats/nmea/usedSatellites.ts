@@ -1,0 +1,41 @@
+import {satelliteKey} from '../../geo/satellites';
+import {CONSTELLATIONS, type SatelliteStatus} from '../../models/position';
+import {identify, type System} from './numbering';
+import type {UsedIds} from './sentences';
+
+const satellitesOf = (system: System, ids: number[]) =>
+  ids.map(id => identify(system, id)).filter(satellite => satellite !== null);
+
+/**
+ * The keys of the satellites that one epoch's GSA sentences list. Before NMEA
+ * 4.10 a `GNGSA` does not say whose numbers it has. They are taken for the
+ * system with most of them in view and, among equals, the next in turn.
+ */
+export function usedKeys(
+  lists: UsedIds[],
+  signalsInView: () => SatelliteStatus[],
+): Set<number> {
+  const taken = new Set<string | undefined>();
+  let inView: Set<number> | undefined;
+
+  function likeliestSatellites(ids: number[]) {
+    const keys = (inView ??= new Set(signalsInView().map(satelliteKey)));
+    const readings = CONSTELLATIONS.map(system => satellitesOf(system, ids));
+    const scores = readings.map(
+      reading =>
+        reading.filter(satellite => keys.has(satelliteKey(satellite))).length -
+        (taken.has(reading[0]?.constellation) ? 0.5 : 0),
+    );
+    const likeliest = readings[scores.indexOf(Math.max(...scores))] ?? [];
+    taken.add(likeliest[0]?.constellation);
+    return likeliest;
+  }
+
+  return new Set(
+    lists
+      .flatMap(({system, ids}) =>
+        system ? satellitesOf(system, ids) : likeliestSatellites(ids),
+      )
+      .map(satelliteKey),
+  );
+}

@@ -1,0 +1,83 @@
+import {expect, test, type App} from '../support/app';
+
+async function openReceiverScreen(app: App) {
+  await app.goTo('Settings');
+  await app.button(new RegExp(app.t('settings.receiver'))).click();
+}
+
+async function connect(app: App) {
+  await openReceiverScreen(app);
+  await app.button(/RTK Rover/).click();
+  await expect(app.text('Connected')).toBeVisible();
+}
+
+test('a receiver replaces the phone, is remembered, and can be given up', async ({
+  app,
+  panel,
+}) => {
+  await app.open();
+  await expect(panel.switchedOn).toContainText('Location');
+  await expect(panel.requests('Bluetooth')).toHaveCount(0);
+
+  await connect(app);
+  await expect(app.figure('Fix type')).toContainText('RTK Fixed');
+  await expect(app.figure('Horizontal accuracy')).toContainText('±0.0');
+  await expect(app.figure('Age of corrections')).toContainText(/\d\ss/);
+  await expect(panel.switchedOn).toHaveText('On: Receiver link');
+  await panel.choose('Receiver fix', 'RTK Float');
+  await expect(app.figure('Fix type')).toContainText('RTK Float');
+
+  await app.restart();
+  await openReceiverScreen(app);
+  await expect(app.text('Connected')).toBeVisible();
+  await app.button('Disconnect and use this phone').click();
+  await expect(app.heading('This phone')).toBeVisible();
+  await app.back();
+  await expect(panel.switchedOn).toHaveText('On: Location');
+});
+
+test('a lost link is announced and regained without the phone stepping in', async ({
+  app,
+  panel,
+}) => {
+  await app.open();
+  await connect(app);
+  await app.back();
+  await app.goTo('Compass');
+
+  await panel.toggle('Receiver in range', false);
+  await expect(app.text('No link to the receiver')).toBeVisible();
+  await expect(panel.requests('Vibration')).toHaveCount(1);
+  await expect(panel.switchedOn).not.toContainText('Location');
+
+  await app.button('Check receiver').click();
+  await expect(app.text(/keeps trying/)).toBeVisible();
+  await panel.toggle('Receiver in range', true);
+  await expect(app.figure('Fix type')).toContainText('RTK Fixed');
+});
+
+test('each reason for finding no receiver has its remedy', async ({
+  app,
+  panel,
+}) => {
+  await panel.choose('Bluetooth', 'Denied');
+  await panel.toggle('Receiver in range', false);
+  await app.open();
+  await openReceiverScreen(app);
+  await app.button('Open settings').click();
+  await expect(panel.requests('app settings')).toHaveCount(1);
+
+  await panel.choose('Bluetooth', 'Off');
+  await app.button('Try again').click();
+  await expect(app.heading('Bluetooth is off')).toBeVisible();
+
+  await panel.choose('Bluetooth', 'On');
+  await app.button('Try again').click();
+  await expect(app.heading('No receivers found')).toBeVisible({
+    timeout: 60_000,
+  });
+
+  await panel.choose('Bluetooth', 'Unsupported');
+  await app.button('Search again').click();
+  await expect(app.heading('No Bluetooth LE')).toBeVisible();
+});

@@ -1,0 +1,230 @@
+import {
+  selectCurrentFix,
+  selectLastFix,
+  selectSatellites,
+  selectSignalState,
+  selectStaleAgeS,
+} from '../../../redux/slices/positionSlice';
+import {gga, GSA, nmea, rmc} from '../../support/nmea';
+import {pass, positionedApp} from '../../support/positionedApp';
+
+const NOW = '2027-01-07T12:00:00.000Z';
+const NO_FEED = {
+  fixType: 'unknown',
+  hdop: null,
+  vdop: null,
+  pdop: null,
+  satellitesUsed: null,
+};
+
+const signal = (constellationType, svid, more) => ({
+  constellationType,
+  svid,
+  elevationDeg: 40,
+  azimuthDeg: 80,
+  cn0DbHz: 30,
+  usedInFix: false,
+  ...more,
+});
+
+let app;
+
+function sendAndroidStatus() {
+  [gga('120000', 2), GSA, rmc('120000')].forEach(body =>
+    app.sensors.emit('nmea', nmea(body)),
+  );
+  app.sensors.emit('signals', [
+    signal(2, 123, {elevationDeg: 0, azimuthDeg: 0, cn0DbHz: 0}),
+    signal(1, 5, {usedInFix: true}),
+    signal(6, 5),
+    signal(1, 5, {cn0DbHz: 44}),
+    signal(0, 1),
+  ]);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({now: Date.parse(NOW)});
+  app = await positionedApp();
+});
+afterEach(() => jest.useRealTimers());
+
+test("an iPhone's fix has a sea-level height and no status", () => {
+  app.locate();
+  expect(app.read(selectCurrentFix)).toMatchObject({
+    ...NO_FEED,
+    altitudeM: expect.closeTo(200, 0),
+    ellipsoidalHeightM: 245,
+    time: NOW,
+  });
+  expect(app.read(selectSatellites)).toBeNull();
+});
+
+test("Android's fix takes its quality from NMEA, and signals become satellites", () => {
+  sendAndroidStatus();
+  app.locate();
+  expect(app.read(selectCurrentFix)).toMatchObject({
+    fixType: 'dgps',
+    hdop: 0.9,
+    vdop: 1.2,
+    pdop: 1.5,
+    satellitesUsed: 1,
+  });
+  expect(app.read(selectSatellites)).toMatchObject([
+    {constellation: 'GPS', svid: 5, cn0DbHz: 44, usedInFix: true},
+    {constellation: 'Galileo', svid: 5, usedInFix: false},
+    {constellation: 'SBAS', elevationDeg: null, cn0DbHz: null},
+  ]);
+});
+
+test('status and sky expire with their feeds while fixes go on', async () => {
+  sendAndroidStatus();
+  await pass(5);
+  app.locate();
+  expect(app.read(selectCurrentFix)).toMatchObject(NO_FEED);
+  await pass(7);
+  expect(app.read(selectSatellites)).toBeNull();
+});
+
+test("a mock fix is never paired with the phone's own status or sky", () => {
+  sendAndroidStatus();
+  app.locate({mocked: true});
+  sendAndroidStatus();
+  expect(app.read(selectCurrentFix)).toMatchObject(NO_FEED);
+  expect(app.read(selectSatellites)).toBeNull();
+});
+
+test.each([
+  [{}, '3D'],
+  [{vAccM: null}, '2D'],
+  [{ellipsoidalHeightM: null}, '2D'],
+  [{hAccM: 101}, 'searching'],
+  [{lat: 0, lon: 0}, '3D'],
+  [{lat: 0, lon: 0, hAccM: null}, 'noFix'],
+  [{lat: 0, lon: 0, hAccM: 0}, 'noFix'],
+  [{lat: NaN}, 'noFix'],
+])('a location with %j is %s', async (changes, state) => {
+  app.locate(changes);
+  await pass();
+  expect(app.read(selectSignalState)).toBe(state);
+});
+
+test('invalid values are null, and there is no course at a standstill', () => {
+  app.locate({ellipsoidalHeightM: NaN, speedMps: -1, speedAccMps: -1});
+  expect(app.read(selectCurrentFix)).toMatchObject({
+    altitudeM: null,
+    vAccM: null,
+    speedMps: null,
+    speedAccMps: null,
+  });
+  app.locate({speedMps: 0.5});
+  expect(app.read(selectCurrentFix).courseDeg).toBeNull();
+});
+
+test('fixes keep their order while the geoid loads', async () => {
+  const heard = [];
+  app.runtime.position.on('fix', fix =>
+    heard.push([fix.lat, fix.altitudeM !== null]),
+  );
+  [49.9, 50.1, 49.8].forEach(lat => app.locate({lat}));
+  await pass();
+  expect(heard).toEqual([
+    [49.9, true],
+    [50.1, true],
+    [49.8, true],
+  ]);
+});
+
+test('a date 1,024 weeks behind is mended, and an old log replays as live', () => {
+  app.locate({timeMs: Date.parse('2007-05-24T12:00:00Z')});
+  expect(app.read(selectCurrentFix).time).toBe(NOW);
+  app.locate({timeMs: Date.parse('2007-04-08T09:53:04Z')});
+  expect(app.read(selectCurrentFix).time).toBe('2007-04-08T09:53:04.000Z');
+  expect(app.read(selectStaleAgeS)).toBeNull();
+});
+
+test('a fix is stale after 5 s and lost after 30 s', async () => {
+  sendAndroidStatus();
+  app.locate();
+  await pass(4);
+  expect(app.read(selectStaleAgeS)).toBeNull();
+  await pass(1);
+  expect(app.read(selectStaleAgeS)).toBe(5);
+  expect(app.read(selectCurrentFix)).toMatchObject({
+    ...NO_FEED,
+    speedMps: null,
+    courseDeg: null,
+  });
+  await pass(25);
+  expect(app.read(selectCurrentFix)).toBeNull();
+  expect(app.read(selectLastFix).lat).toBe(48.25);
+});
+
+test('nothing is left looking current for the return from sleep', () => {
+  sendAndroidStatus();
+  app.locate();
+  app.visibility.set(false);
+  expect(app.read(selectCurrentFix)).toBeNull();
+
+  jest.setSystemTime(Date.now() + 3_600_000);
+  app.visibility.set(true);
+  expect(app.read(selectCurrentFix)).toBeNull();
+  expect(app.read(selectStaleAgeS)).toBe(3600);
+  expect(app.read(selectSatellites)).toBeNull();
+});
+
+test('a glance at another app costs neither the fix nor the sky', () => {
+  sendAndroidStatus();
+  app.locate();
+  app.visibility.set(false);
+  app.visibility.set(true);
+  expect(app.read(selectCurrentFix).speedMps).toBe(1.4);
+  expect(app.read(selectSatellites)).toHaveLength(3);
+});
+
+test.each([3, 20, 86_400])(
+  'a clock set back %d s does not keep a fix fresh',
+  async seconds => {
+    app.locate();
+    await pass(20);
+    jest.setSystemTime(Date.now() - seconds * 1000);
+    await pass(10);
+    expect(app.read(selectCurrentFix)).toBeNull();
+  },
+);
+
+test('the receiver runs only while the app is visible or held', () => {
+  const release = app.runtime.position.hold();
+  app.visibility.set(false);
+  app.locate();
+  expect(app.read(selectCurrentFix)).not.toBeNull();
+  expect(app.sensors.stopLocation).not.toHaveBeenCalled();
+
+  release();
+  release();
+  expect(app.sensors.stopLocation).toHaveBeenCalledTimes(1);
+  app.visibility.set(true);
+  expect(app.sensors.startLocation).toHaveBeenCalledTimes(2);
+});
+
+test('the compass runs only while held, and knows true north only with a fix', async () => {
+  const {position} = app.runtime;
+  const heard = [];
+  const turn = () =>
+    app.sensors.emit('heading', {magneticDeg: 358, errorDeg: 5});
+  position.on('heading', heading => heard.push(heading.trueDeg));
+  expect(app.sensors.startHeading).not.toHaveBeenCalled();
+
+  const releases = [position.holdHeading(), position.holdHeading()];
+  turn();
+  app.locate();
+  turn();
+  releases[0]();
+  await pass(30);
+  turn();
+  releases[1]();
+  turn();
+
+  expect(heard).toEqual([null, expect.closeTo(3.4, 0), null]);
+  expect(app.sensors.startHeading).toHaveBeenCalledTimes(1);
+  expect(app.sensors.stopHeading).toHaveBeenCalledTimes(1);
+});
