@@ -2,10 +2,9 @@ import type {TrackPoint, TrackTotals} from '../../models/track';
 import {distanceM} from '../sphere';
 import {createJumpFilter} from './jumpFilter';
 import {createOdometer} from './odometer';
+import {ASSUMED_ACCURACY_M} from './sample';
 import {addTotals, NO_TOTALS, withDistance} from './totals';
 
-/** Files seldom state an accuracy. This is a phone's under open sky. */
-const ASSUMED_ACCURACY_M = 5;
 /** With fewer points than this, noise cannot be told from the way. */
 const MIN_POINTS_TO_FILTER = 20;
 /** Route planners make times up. With fewer believable points than this, they have. */

@@ -9,6 +9,9 @@ export interface Sample extends LatLon {
   courseDeg: number | null;
 }
 
+/** Files seldom state an accuracy. This is a phone's under open sky. */
+export const ASSUMED_ACCURACY_M = 5;
+
 export const MOVING_ABOVE_MPS = 0.5;
 
 /** Past this, a fix's speed and course say little about the way since the last one. */

@@ -3,7 +3,7 @@ import {recordingChanged} from '../slices/recordingSlice';
 import {selectTrackById} from '../slices/trackSlice';
 import type {AppThunk} from '../store/store';
 import {deleteTrack, saveTrack} from './libraryActions';
-import {askToDelete} from './messageActions';
+import {askToChoose, askToDelete} from './messageActions';
 
 /** The recorder holds the newest version of the open track, so changes go through it. */
 export const changeTrack =
@@ -21,6 +21,23 @@ export const changeTrack =
     }
   };
 
+export const askToRenameTrack =
+  (id: string, name: string): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {i18n}) => {
+    const answer = await dispatch(
+      askToChoose({
+        title: i18n.t('tracks.renameTo', {name}),
+        choices: [
+          {id: 'rename', label: i18n.t('tracks.rename')},
+          {id: 'cancel', label: i18n.t('common.cancel'), kind: 'secondary'},
+        ],
+      }),
+    );
+    if (answer === 'rename') {
+      dispatch(changeTrack(id, {name}));
+    }
+  };
+
 export const discardRecording =
   (): AppThunk =>
   (dispatch, _getState, {recorder}) => {
@@ -28,9 +45,8 @@ export const discardRecording =
     dispatch(recordingChanged({trackId: null, countedAtMs: null}));
   };
 
-/** True if the user agreed. */
 export const askToDeleteTrack =
-  ({id, name}: Track): AppThunk<Promise<boolean>> =>
+  ({id, name}: Track): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {recorder, i18n}) => {
     const agreed = await dispatch(
       askToDelete({
@@ -44,5 +60,4 @@ export const askToDeleteTrack =
       }
       dispatch(deleteTrack(id));
     }
-    return agreed;
   };

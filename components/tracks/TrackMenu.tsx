@@ -1,0 +1,65 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Track} from '../../models/track';
+import {exportTrack, type TrackFormat} from '../../redux/actions/fileActions';
+import {askToDeleteTrack} from '../../redux/actions/trackActions';
+import {useAppDispatch} from '../../redux/hooks/hooks';
+import type {AppThunk} from '../../redux/store/store';
+import ActionRow from '../common/ActionRow';
+import Sheet from '../common/Sheet';
+import RenameSheet from './RenameSheet';
+
+const FORMAT_NAMES: [TrackFormat, string][] = [
+  ['gpx', 'GPX'],
+  ['geojson', 'GeoJSON'],
+  ['kml', 'KML'],
+];
+
+interface TrackMenuProps {
+  track: Track;
+  onClose(): void;
+}
+
+const TrackMenu = ({track, onClose}: TrackMenuProps) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const [renaming, setRenaming] = useState(false);
+
+  if (renaming) {
+    return <RenameSheet track={track} onClose={onClose} />;
+  }
+  const closeAnd = (action: AppThunk<unknown>) => () => {
+    onClose();
+    dispatch(action);
+  };
+
+  return (
+    <Sheet title={track.name} onClose={onClose}>
+      <View>
+        <ActionRow
+          icon="pencil"
+          label={t('tracks.rename')}
+          onPress={() => setRenaming(true)}
+        />
+        {FORMAT_NAMES.map(([format, name]) => (
+          <ActionRow
+            key={format}
+            icon="share-2"
+            label={t('tracks.exportAs', {format: name})}
+            disabled={track.pointCount === 0}
+            onPress={closeAnd(exportTrack(track.id, format))}
+          />
+        ))}
+        <ActionRow
+          icon="trash-2"
+          label={t('common.delete')}
+          danger
+          onPress={closeAnd(askToDeleteTrack(track))}
+        />
+      </View>
+    </Sheet>
+  );
+};
+
+export default TrackMenu;

@@ -1,0 +1,86 @@
+import React, {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useFormat} from '../../context/FormatContext';
+import {SIZES} from '../../context/ThemeContext';
+import type {Track} from '../../models/track';
+import {askToDeleteTrack} from '../../redux/actions/trackActions';
+import {useAppDispatch} from '../../redux/hooks/hooks';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import IconBadge from '../common/IconBadge';
+import IconButton from '../common/IconButton';
+import SwipeToDelete from '../common/SwipeToDelete';
+import Touchable from '../common/Touchable';
+import {useTrackCaption} from './useTrackCaption';
+
+interface TrackRowProps {
+  track: Track;
+  onMenu(track: Track): void;
+}
+
+const TrackRow = ({track, onMenu}: TrackRowProps) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const caption = useTrackCaption(track);
+
+  const open = () =>
+    track.state === 'done'
+      ? navigation.navigate('TrackSummary', {id: track.id})
+      : navigation.navigate('Tabs', {screen: 'Map'});
+
+  return (
+    <SwipeToDelete onDelete={() => dispatch(askToDeleteTrack(track))}>
+      <Card style={styles.card}>
+        <Touchable onPress={open} style={styles.main}>
+          <IconBadge name={track.shownOnMap ? 'map' : 'route'} />
+          <View style={styles.texts}>
+            <View style={styles.line}>
+              <AppText weight="medium" numberOfLines={2} style={styles.name}>
+                {track.name}
+              </AppText>
+              <AppText weight="medium">
+                {format.distance(track.distanceM).text}
+              </AppText>
+            </View>
+            <AppText
+              variant="caption"
+              color={track.state === 'recording' ? 'danger' : 'muted'}>
+              {caption}
+            </AppText>
+          </View>
+        </Touchable>
+        <IconButton
+          icon="ellipsis-vertical"
+          label={t('tracks.options', {name: track.name})}
+          onPress={() => onMenu(track)}
+        />
+      </Card>
+    </SwipeToDelete>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', padding: 0, gap: 0},
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SIZES.gap,
+    paddingVertical: SIZES.gap,
+    paddingStart: SIZES.gap,
+  },
+  texts: {flex: 1, gap: 2},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SIZES.gap,
+  },
+  name: {maxWidth: '100%'},
+});
+
+export default memo(TrackRow);
