@@ -1,8 +1,10 @@
 import {readFile} from 'node:fs/promises';
+import {resolve} from 'node:path';
 import {transformAsync} from '@babel/core';
 import {transform as svgToJsx} from '@svgr/core';
 import react from '@vitejs/plugin-react';
 import {defineConfig, transformWithOxc, type Plugin} from 'vite';
+import {buildMapPage} from './scripts/mapPage';
 
 // React Native libraries keep their browser code in ".web" files.
 const extensions = [
@@ -64,9 +66,23 @@ const worklets = (): Plugin => ({
   },
 });
 
+/** Rebuilds the map page when its source changes, which Vite then reloads. */
+const freshMapPage = (): Plugin => ({
+  name: 'fresh-map-page',
+  buildStart: buildMapPage,
+  configureServer({watcher}) {
+    watcher.add(resolve('map-page')).on('change', path => {
+      if (path.startsWith(resolve('map-page'))) {
+        // esbuild has printed what is wrong.
+        buildMapPage().catch(() => {});
+      }
+    });
+  },
+});
+
 export default defineConfig(({mode}) => ({
   root: 'dev',
-  plugins: [svgComponents(), react(), worklets()],
+  plugins: [freshMapPage(), svgComponents(), react(), worklets()],
   define: {__DEV__: String(mode !== 'production'), global: 'globalThis'},
   resolve: {
     extensions,

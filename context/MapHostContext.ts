@@ -10,6 +10,8 @@ export interface MapHostProps {
   /** For screen readers. */
   label: string;
   onMessage(message: string): void;
+  /** The page's renderer has died, and this host can show nothing more. */
+  onGone(): void;
 }
 
 /** Shows the map page, fills its parent, and carries messages both ways. */

@@ -13,6 +13,7 @@ import {keyValueStore} from './standIns/keyValueStore';
 import IframeMapHost from './standIns/map/IframeMapHost';
 import {permissions} from './standIns/permissions';
 import {sensors} from './standIns/sensors';
+import {tileSource} from './standIns/tileSource';
 import {switches} from './world/switches';
 import {startTime} from './world/time';
 
@@ -27,7 +28,7 @@ const {runtime, store} = launch({
   keyValueStore,
   fileSystem,
   exchange,
-  tileSource: null,
+  tileSource: mapKey ? tileSource : null,
   addressLookup: mapKey ? addressLookup : null,
 });
 startTime();

@@ -1,4 +1,4 @@
-import React, {useImperativeHandle, useReducer, useRef, useState} from 'react';
+import React, {useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {WebView} from 'react-native-webview';
 import type {MapHostProps} from '../context/MapHostContext';
@@ -17,11 +17,9 @@ const loadPage = () => ({
 const isThePage = ({url}: {url: string}) =>
   url === PAGE_URL || url === 'about:blank';
 
-const WebViewMapHost = ({ref, label, onMessage}: MapHostProps) => {
+const WebViewMapHost = ({ref, label, onMessage, onGone}: MapHostProps) => {
   const webView = useRef<WebView>(null);
   const [source] = useState(loadPage);
-  // A view whose renderer died cannot be used again. The new page asks for its state.
-  const [generation, replaceView] = useReducer(count => count + 1, 0);
 
   useImperativeHandle(
     ref,
@@ -33,15 +31,14 @@ const WebViewMapHost = ({ref, label, onMessage}: MapHostProps) => {
 
   return (
     <WebView
-      key={generation}
       ref={webView}
       aria-label={label}
       source={source}
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={isThePage}
       onMessage={({nativeEvent}) => onMessage(nativeEvent.data)}
-      onRenderProcessGone={replaceView}
-      onContentProcessDidTerminate={replaceView}
+      onRenderProcessGone={onGone}
+      onContentProcessDidTerminate={onGone}
       setBuiltInZoomControls={false}
       scrollEnabled={false}
       bounces={false}

@@ -1,8 +1,4 @@
-// The page's build brings these files in as text.
-declare module '*.svg' {
-  const markup: string;
-  export default markup;
-}
+// What scripts/mapPage.ts supplies when it bundles the page.
 
 declare module '*/maplibre-gl-worker.mjs' {
   const script: string;
@@ -10,3 +6,6 @@ declare module '*/maplibre-gl-worker.mjs' {
 }
 
 declare module '*.css';
+
+/** The SVG markup of each waypoint symbol. */
+declare const SYMBOL_DRAWINGS: Record<string, string>;

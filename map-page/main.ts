@@ -1,9 +1,80 @@
-import {Map as MapLibre, setWorkerUrl} from 'maplibre-gl';
-import 'maplibre-gl/dist/maplibre-gl.css';
+import {setWorkerUrl, type Map as MapLibre} from 'maplibre-gl';
 import workerScript from 'maplibre-gl/dist/maplibre-gl-worker.mjs' with {type: 'text'};
+import type {Handlers, MapCommand, MapCommands} from '../models/mapMessages';
+import {listenToApp, tellApp} from './bridge';
+import {createCamera} from './camera';
+import {createMap} from './createMap';
+import {listenToGestures} from './gestures';
+import {addGrid} from './layers/grid';
+import {addMeasure} from './layers/measure';
+import {addPins} from './layers/pins';
+import {addPosition} from './layers/position';
+import {addRasters} from './layers/rasters';
+import {addTracks} from './layers/tracks';
+import {addWorld} from './layers/world';
+import {reportViewport} from './viewport';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import './page.css';
+
+type Start = MapCommands['start'];
+type Commands = Omit<MapCommands, 'start'>;
+
+function furnish(map: MapLibre, start: Start): Handlers<Commands> {
+  const {theme} = start;
+  const camera = createCamera(map, start.camera !== null);
+  // From the bottom up.
+  addWorld(map, theme);
+  addGrid(map, theme);
+  const rasters = addRasters(map, theme);
+  const tracks = addTracks(map, theme);
+  const position = addPosition(map, theme);
+  const measure = addMeasure(map, theme);
+  const pins = addPins(map, theme, position.leadTo);
+  listenToGestures(map, pins, camera);
+  reportViewport(map);
+
+  return {
+    ...camera.commands,
+    ...rasters,
+    ...measure,
+    setPosition(command) {
+      position.setPosition(command);
+      camera.keepUpWith(command.position);
+    },
+    setHeading: position.setHeading,
+    setPins(command) {
+      pins.setPins(command);
+      camera.offer(command.changed);
+    },
+    setTarget: pins.setTarget,
+    setTrack(command) {
+      tracks.setTrack(command);
+      camera.offer(command.added.map(([lat, lon]) => ({lat, lon})));
+    },
+    removeTrack: tracks.removeTrack,
+  };
+}
+
+const obey = <Type extends keyof Commands>(
+  handlers: Handlers<Commands>,
+  command: {type: Type} & Commands[Type],
+) => handlers[command.type](command);
+
+let begin: (start: Start) => void;
+
+const furnished = new Promise<Start>(resolve => (begin = resolve)).then(
+  async start => {
+    const map = await createMap(start);
+    return map && furnish(map, start);
+  },
+);
 
 setWorkerUrl(
   URL.createObjectURL(new Blob([workerScript], {type: 'text/javascript'})),
 );
-
-export const map = new MapLibre({container: 'map'});
+listenToApp((command: MapCommand) =>
+  command.type === 'start'
+    ? begin(command)
+    : furnished.then(handlers => handlers && obey(handlers, command)),
+);
+addEventListener('load', () => tellApp({type: 'ready'}));

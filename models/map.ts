@@ -1,3 +1,5 @@
+import type {LatLon} from './position';
+
 export const MAP_MODES = [
   'standard',
   'satellite',
@@ -6,3 +8,42 @@ export const MAP_MODES = [
 ] as const;
 
 export type MapMode = (typeof MAP_MODES)[number];
+
+/** A tile of the Web Mercator pyramid. */
+export interface TileId {
+  z: number;
+  x: number;
+  y: number;
+}
+
+/** In degrees. `east` passes 180 for an area across the antimeridian. */
+export interface Bounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+/** What a map file covers. */
+export interface MapCoverage {
+  bounds: Bounds;
+  minZoom: number;
+  maxZoom: number;
+}
+
+/** A raster PMTiles file that the user has imported. */
+export interface OwnMap extends MapCoverage {
+  id: string;
+  name: string;
+  sizeBytes: number;
+  shown: boolean;
+}
+
+export type FollowMode = 'free' | 'northUp' | 'courseUp';
+
+export const MEASURE_MODES = ['distance', 'area'] as const;
+
+export interface Measurement {
+  mode: (typeof MEASURE_MODES)[number];
+  vertices: LatLon[];
+}

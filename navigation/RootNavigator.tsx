@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSetting} from '../redux/hooks/hooks';
 import AboutScreen from '../screens/AboutScreen';
 import LicencesScreen from '../screens/LicencesScreen';
+import OfflineMapsScreen from '../screens/OfflineMapsScreen';
 import ReceiverScreen from '../screens/ReceiverScreen';
 import NavigateScreen from '../screens/NavigateScreen';
 import StakeOutScreen from '../screens/StakeOutScreen';
@@ -25,6 +26,7 @@ const RootNavigator = () => (
           <Stack.Screen name="StakeOut" component={StakeOutScreen} />
           <Stack.Screen name="Sky" component={SkyScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
         </Stack.Group>
       </>

@@ -1,16 +1,46 @@
-import React from 'react';
-import {useTranslation} from 'react-i18next';
+import React, {useState} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import LocationBanner from '../components/common/LocationBanner';
-import Screen from '../components/common/Screen';
+import StorageBanner from '../components/common/StorageBanner';
+import LiveMap from '../components/map/LiveMap';
+import MapSheet from '../components/map/MapSheet';
+import MeasurePanel from '../components/measure/MeasurePanel';
+import {useMeasuring} from '../components/measure/useMeasuring';
+import ReceiverBanner from '../components/receiver/ReceiverBanner';
+import RecordingPanel from '../components/recording/RecordingPanel';
+import {themedStyles} from '../context/ThemeContext';
 
 const MapScreen = () => {
-  const {t} = useTranslation();
+  const styles = useStyles();
+  const {top} = useSafeAreaInsets();
+  const measuring = useMeasuring();
+  const [sheetHeight, setSheetHeight] = useState(0);
 
   return (
-    <Screen title={t('tabs.Map')}>
-      <LocationBanner />
-    </Screen>
+    <View style={styles.screen}>
+      <View style={[styles.behindStatusBar, {height: top}]} />
+      <LiveMap measuring={measuring} bottomInset={sheetHeight} />
+      <MapSheet onCover={setSheetHeight}>
+        {measuring.open ? (
+          <MeasurePanel measuring={measuring} />
+        ) : (
+          <>
+            <LocationBanner />
+            <ReceiverBanner />
+            <StorageBanner />
+            <RecordingPanel />
+          </>
+        )}
+      </MapSheet>
+    </View>
   );
 };
+
+const useStyles = themedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.page},
+  // The clock is light, and no tile can be trusted to be dark.
+  behindStatusBar: {backgroundColor: colors.headerTop},
+}));
 
 export default MapScreen;

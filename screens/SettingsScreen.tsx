@@ -5,6 +5,7 @@ import Card from '../components/common/Card';
 import LocationBanner from '../components/common/LocationBanner';
 import Screen from '../components/common/Screen';
 import StorageBanner from '../components/common/StorageBanner';
+import TileCacheRow from '../components/map/TileCacheRow';
 import DataCard from '../components/settings/DataCard';
 import DisplayCard from '../components/settings/DisplayCard';
 import FieldWorkCard from '../components/settings/FieldWorkCard';
@@ -31,6 +32,7 @@ const SettingsScreen = ({navigation}: TabScreen<'Settings'>) => {
           label={t('settings.offlineMaps')}
           onPress={() => navigation.navigate('OfflineMaps')}
         />
+        <TileCacheRow />
         <SettingSwitch name="addressLookup" />
         <SettingSwitch name="workOffline" />
       </Card>

@@ -1,6 +1,18 @@
 import {createHash} from 'node:crypto';
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import {build} from 'esbuild';
+import {symbolIcon} from '../components/common/symbolIcons';
+import {WAYPOINT_SYMBOLS} from '../models/waypoint';
+
+const readSymbolDrawings = async () =>
+  Object.fromEntries(
+    await Promise.all(
+      WAYPOINT_SYMBOLS.map(async symbol => [
+        symbol,
+        await readFile(`assets/svgs/${symbolIcon(symbol)}.svg`, 'utf8'),
+      ]),
+    ),
+  );
 
 /** Bundles map-page/ into one HTML string, which needs no file and no network. */
 export async function buildMapPage() {
@@ -10,7 +22,8 @@ export async function buildMapPage() {
     minify: true,
     format: 'iife',
     target: ['chrome91', 'ios15.1'],
-    loader: {'.svg': 'text'},
+    loader: {'.ttf': 'dataurl'},
+    define: {SYMBOL_DRAWINGS: JSON.stringify(await readSymbolDrawings())},
     outdir: 'generated',
     write: false,
   });

@@ -1,4 +1,6 @@
 import {createLookupLimit} from './address/lookupLimit';
+import {createOwnMapStore} from './map/ownMapStore';
+import {createTileCache} from './map/tileCache';
 import {createPhoneReceiver} from './position/phoneReceiver';
 import {createSwitchedSource} from './position/switchedSource';
 import {createExternalReceiver} from './receiver/externalReceiver';
@@ -23,6 +25,8 @@ export function createRuntime(services: Services) {
       services.clock,
     ),
     phoneReceiver: createPhoneReceiver(services.sensors, services.clock),
+    tileCache: createTileCache(services.fileSystem, services.clock),
+    ownMapStore: createOwnMapStore(services.fileSystem, storage.valueStore),
   };
 }
 

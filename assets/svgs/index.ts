@@ -15,6 +15,7 @@ import ChevronRightIcon from './chevron-right.svg';
 import CircleCheckIcon from './circle-check.svg';
 import CircleDotIcon from './circle-dot.svg';
 import ClockIcon from './clock.svg';
+import CloudOffIcon from './cloud-off.svg';
 import CompassIcon from './compass.svg';
 import CopyIcon from './copy.svg';
 import CrossIcon from './cross.svg';
@@ -22,7 +23,9 @@ import CrosshairIcon from './crosshair.svg';
 import DownloadIcon from './download.svg';
 import DropletIcon from './droplet.svg';
 import EllipsisVerticalIcon from './ellipsis-vertical.svg';
+import EraserIcon from './eraser.svg';
 import EyeOffIcon from './eye-off.svg';
+import FileDownIcon from './file-down.svg';
 import FishIcon from './fish.svg';
 import FlagIcon from './flag.svg';
 import GaugeIcon from './gauge.svg';
@@ -31,12 +34,17 @@ import HistoryIcon from './history.svg';
 import HouseIcon from './house.svg';
 import InfinityIcon from './infinity.svg';
 import InfoIcon from './info.svg';
+import LayersIcon from './layers.svg';
+import LocateIcon from './locate.svg';
 import LocateFixedIcon from './locate-fixed.svg';
 import MapIcon from './map.svg';
 import MapPinIcon from './map-pin.svg';
 import MapPinOffIcon from './map-pin-off.svg';
+import MapPinPlusIcon from './map-pin-plus.svg';
+import MinusIcon from './minus.svg';
 import MountainIcon from './mountain.svg';
 import NavigationIcon from './navigation.svg';
+import Navigation2Icon from './navigation-2.svg';
 import PauseIcon from './pause.svg';
 import PencilIcon from './pencil.svg';
 import PlusIcon from './plus.svg';
@@ -46,6 +54,7 @@ import RouteIcon from './route.svg';
 import RulerIcon from './ruler.svg';
 import SatelliteIcon from './satellite.svg';
 import SatelliteDishIcon from './satellite-dish.svg';
+import ScanIcon from './scan.svg';
 import ScrollTextIcon from './scroll-text.svg';
 import SettingsIcon from './settings.svg';
 import Share2Icon from './share-2.svg';
@@ -78,6 +87,7 @@ export const ICONS = {
   'circle-check': CircleCheckIcon,
   'circle-dot': CircleDotIcon,
   clock: ClockIcon,
+  'cloud-off': CloudOffIcon,
   compass: CompassIcon,
   copy: CopyIcon,
   cross: CrossIcon,
@@ -85,7 +95,9 @@ export const ICONS = {
   download: DownloadIcon,
   droplet: DropletIcon,
   'ellipsis-vertical': EllipsisVerticalIcon,
+  eraser: EraserIcon,
   'eye-off': EyeOffIcon,
+  'file-down': FileDownIcon,
   fish: FishIcon,
   flag: FlagIcon,
   gauge: GaugeIcon,
@@ -94,12 +106,17 @@ export const ICONS = {
   house: HouseIcon,
   infinity: InfinityIcon,
   info: InfoIcon,
+  layers: LayersIcon,
+  locate: LocateIcon,
   'locate-fixed': LocateFixedIcon,
   map: MapIcon,
   'map-pin': MapPinIcon,
   'map-pin-off': MapPinOffIcon,
+  'map-pin-plus': MapPinPlusIcon,
+  minus: MinusIcon,
   mountain: MountainIcon,
   navigation: NavigationIcon,
+  'navigation-2': Navigation2Icon,
   pause: PauseIcon,
   pencil: PencilIcon,
   plus: PlusIcon,
@@ -109,6 +126,7 @@ export const ICONS = {
   ruler: RulerIcon,
   satellite: SatelliteIcon,
   'satellite-dish': SatelliteDishIcon,
+  scan: ScanIcon,
   'scroll-text': ScrollTextIcon,
   settings: SettingsIcon,
   'share-2': Share2Icon,

@@ -9,7 +9,7 @@ import {SIZES, themedStyles} from '../../context/ThemeContext';
 import AppText from './AppText';
 import ContentColumn from './ContentColumn';
 import IconButton from './IconButton';
-import {SheetBackground, SheetHandle} from './SheetChrome';
+import {SHEET_CHROME} from './SheetChrome';
 
 interface SheetProps {
   title: string;
@@ -47,15 +47,11 @@ const Sheet = ({title, onClose, children}: PropsWithChildren<SheetProps>) => {
           style={styles.scrim}
         />
         <BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
+          {...SHEET_CHROME}
           enablePanDownToClose
           animationConfigs={SLIDE}
           topInset={top + SIZES.gap}
           keyboardBlurBehavior="restore"
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
           onClose={onClose}>
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <ContentColumn style={{paddingBottom: bottom + SIZES.padding}}>

@@ -3,13 +3,23 @@ import {View} from 'react-native';
 import type {BottomSheetBackgroundProps} from '@gorhom/bottom-sheet';
 import {themedStyles} from '../../context/ThemeContext';
 
-// These replace the library's own, which announce themselves in English.
+/** With its margins. */
+export const SHEET_HANDLE_HEIGHT = 18;
 
-export const SheetBackground = ({style}: BottomSheetBackgroundProps) => (
+const SheetBackground = ({style}: BottomSheetBackgroundProps) => (
   <View style={[style, useStyles().background]} />
 );
 
-export const SheetHandle = () => <View style={useStyles().handle} />;
+const SheetHandle = () => <View style={useStyles().handle} />;
+
+/** Props that replace the library's own parts, which announce themselves in English. */
+export const SHEET_CHROME = {
+  accessible: false,
+  accessibilityRole: 'none',
+  accessibilityLabel: null,
+  backgroundComponent: SheetBackground,
+  handleComponent: SheetHandle,
+} as const;
 
 const useStyles = themedStyles(colors => ({
   background: {

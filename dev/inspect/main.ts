@@ -9,6 +9,7 @@ export type Inspector = (
 const INSPECTORS: Record<string, () => Promise<{inspect: Inspector}>> = {
   import: () => import('./import'),
   coordinates: () => import('./coordinates'),
+  measure: () => import('./measure'),
   nmea: () => import('./nmea'),
   track: () => import('./track'),
 };

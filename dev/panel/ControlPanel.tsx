@@ -1,5 +1,6 @@
 import React, {useState} from 'react';
 import type {AppStore} from '../../redux/store/store';
+import {rendererDeaths} from '../standIns/map/pages';
 import {Choice, CommandForm, Section, Toggle} from './controls';
 import MovementSection from './MovementSection';
 import RequestsSection from './RequestsSection';
@@ -79,13 +80,22 @@ const ControlPanel = ({store}: {store: AppStore}) => {
               options={{On: 'on', Slow: 'slow', Off: 'off'}}
             />
             <Toggle name="mapKey" label="Map key" />
+            <Choice
+              name="mapPage"
+              label="Map page"
+              options={{Full: 'full', 'Grid only': 'grid'}}
+            />
             <Toggle name="failReads" label="Reads fail" />
             <Toggle name="failWrites" label="Writes fail" />
             <small>
-              The map key, and whether there is a compass, are read at launch.
+              The map’s key and page, and whether there is a compass, are read
+              at launch.
             </small>
             <CommandForm
-              commands={{'Restart the app': () => location.reload()}}
+              commands={{
+                'Restart the app': () => location.reload(),
+                'Kill the map page': () => rendererDeaths.set({}),
+              }}
             />
           </Section>
           <RequestsSection />

@@ -2,6 +2,7 @@ import {appReadied} from '../slices/appSlice';
 import type {AppThunk} from '../store/store';
 import {startGuidance} from './guidanceActions';
 import {removeSharedFiles} from './jobActions';
+import {clearTilesWithAllData} from './mapActions';
 import {startPosition} from './positionActions';
 import {followPreferences} from './preferenceActions';
 import {startRecorder} from './recorderActions';
@@ -12,6 +13,7 @@ export const startApp = (): AppThunk<Promise<void>> => async dispatch => {
   dispatch(startPosition());
   dispatch(startGuidance());
   dispatch(startRecorder());
+  dispatch(clearTilesWithAllData());
   await dispatch(followPreferences());
   dispatch(appReadied());
   dispatch(removeSharedFiles());

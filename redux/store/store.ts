@@ -11,6 +11,7 @@ import {appSlice} from '../slices/appSlice';
 import {guidanceSlice} from '../slices/guidanceSlice';
 import {jobSlice} from '../slices/jobSlice';
 import {messageSlice} from '../slices/messageSlice';
+import {ownMapSlice} from '../slices/ownMapSlice';
 import {positionSlice} from '../slices/positionSlice';
 import {receiverSlice} from '../slices/receiverSlice';
 import {recordingSlice} from '../slices/recordingSlice';
@@ -25,6 +26,7 @@ const reducer = combineSlices(
   guidanceSlice,
   jobSlice,
   messageSlice,
+  ownMapSlice,
   positionSlice,
   receiverSlice,
   recordingSlice,

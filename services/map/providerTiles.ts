@@ -1,25 +1,28 @@
 import {toBase64} from '@exodus/bytes/base64.js';
 import axios from 'axios';
 import {tileUrl, type ProviderAccount} from './provider';
-import type {TileSource} from './tileSource';
+import {TileRefused, type TileSource} from './tileSource';
 
 export const createProviderTiles = (
   account: ProviderAccount,
   timeoutMs = 15_000,
 ): TileSource => ({
   async fetchTile(tile, signal) {
-    const {data, headers} = await axios.get<ArrayBuffer>(
+    const {status, headers, data} = await axios.get<ArrayBuffer>(
       tileUrl(account, tile),
       {
         signal,
         timeout: timeoutMs,
         responseType: 'arraybuffer',
-        // A refused key is answered with a picture too.
-        validateStatus: status => status === 200,
+        validateStatus: null,
       },
     );
-    if (!String(headers['content-type']).startsWith('image/')) {
-      throw new Error('The reply is not a picture');
+    // A refused key is answered with a picture too.
+    if (
+      status !== 200 ||
+      !String(headers['content-type']).startsWith('image/')
+    ) {
+      throw new TileRefused();
     }
     return toBase64(new Uint8Array(data));
   },

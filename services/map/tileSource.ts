@@ -1,11 +1,11 @@
-import type {MapMode} from '../../models/map';
+import type {MapMode, TileId} from '../../models/map';
 
-export interface TileAddress {
+export interface TileAddress extends TileId {
   mode: MapMode;
-  z: number;
-  x: number;
-  y: number;
 }
+
+/** The provider was reached, but gave no tile. */
+export class TileRefused extends Error {}
 
 export interface TileSource {
   /** The picture as base64. Rejects on anything but a whole status 200 reply. */

@@ -6,10 +6,11 @@ import React, {
   useState,
 } from 'react';
 import type {MapHostProps} from '../../../context/MapHostContext';
+import {loadPage, rendererDeaths} from './pages';
 
 const FILL = {flex: 1, width: '100%', border: 0};
 
-const IframeMapHost = ({ref, label, onMessage}: MapHostProps) => {
+const IframeMapHost = ({ref, label, onMessage, onGone}: MapHostProps) => {
   const frame = useRef<HTMLIFrameElement>(null);
   const [html, setHtml] = useState<string>();
   const receive = useEffectEvent(({source, data}: MessageEvent<string>) => {
@@ -27,10 +28,10 @@ const IframeMapHost = ({ref, label, onMessage}: MapHostProps) => {
     [],
   );
 
+  useEffect(() => rendererDeaths.onChange(onGone), [onGone]);
+
   useEffect(() => {
-    import('../../../generated/mapPage.json').then(page =>
-      setHtml(page.default),
-    );
+    loadPage().then(setHtml);
     const listener = (event: MessageEvent<string>) => receive(event);
     addEventListener('message', listener);
     return () => removeEventListener('message', listener);

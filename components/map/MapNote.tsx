@@ -1,0 +1,49 @@
+import React from 'react';
+import {View} from 'react-native';
+import type {IconName} from '../../assets/svgs';
+import {SIZES, themedStyles, type ColorName} from '../../context/ThemeContext';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+
+/** Text over the map grows only so far, or it would hide what it is about. */
+export const MAX_MAP_TEXT_SCALE = 1.4;
+
+interface MapNoteProps {
+  icon: IconName;
+  text: string;
+  color?: ColorName;
+}
+
+const MapNote = ({icon, text, color = 'text'}: MapNoteProps) => {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.note}>
+      <Icon name={icon} size={16} color={color} />
+      <AppText
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}
+        style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    maxWidth: '100%',
+    paddingHorizontal: SIZES.gap,
+    paddingVertical: 8,
+    borderRadius: SIZES.radius,
+    backgroundColor: colors.card,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
+  },
+  text: {flexShrink: 1},
+}));
+
+export default MapNote;

@@ -1,0 +1,55 @@
+import React, {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useMapHost, type MapHostHandle} from '../../context/MapHostContext';
+import {useTheme} from '../../context/ThemeContext';
+import {useIsOnScreen} from '../../context/useIsOnScreen';
+import type {MapLink} from '../../services/map/mapLink';
+import {useMapEvent, useMapState} from './useMapLink';
+
+/** Keeps a page alive while it is on screen, in the present theme and language. */
+const MapPage = ({link}: {link: MapLink}) => {
+  const {
+    t,
+    i18n: {language},
+  } = useTranslation();
+  const {name, colors} = useTheme();
+  const Host = useMapHost();
+  const host = useRef<MapHostHandle>(null);
+  const onScreen = useIsOnScreen();
+  const gone = useMapState(link, ({status}) => status === 'gone');
+  const label = t('tabs.Map');
+
+  useMapEvent(link, 'ready', () =>
+    link.send({
+      type: 'start',
+      theme: {name, colors},
+      language,
+      label,
+      camera: link.getState().viewport,
+    }),
+  );
+
+  // A page is made for one theme and language.
+  useEffect(() => link.lose, [link, name, language]);
+
+  useEffect(() => {
+    if (gone && onScreen) {
+      link.awaitNewPage();
+    }
+  }, [gone, onScreen, link]);
+
+  return (
+    !gone && (
+      <Host
+        ref={host}
+        label={label}
+        onMessage={message =>
+          link.receive(message, reply => host.current?.postMessage(reply))
+        }
+        onGone={link.lose}
+      />
+    )
+  );
+};
+
+export default MapPage;

@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {useHeadingValue} from '../../../context/useHeading';
+import {nextArrowReference} from '../../../geo/guidance/leg';
+import {useAppSelector} from '../../../redux/hooks/hooks';
+import {
+  selectCurrentFix,
+  selectLastFix,
+  selectStaleAgeS,
+} from '../../../redux/slices/positionSlice';
+import type {MapLink} from '../../../services/map/mapLink';
+import {useMapCommand} from '../useMapLink';
+
+/** Finer turns cannot be seen on the dot, and would only keep the page busy. */
+const HEADING_STEP_DEG = 4;
+
+const PositionFeed = ({link}: {link: MapLink}) => {
+  const {t} = useTranslation();
+  const lastFix = useAppSelector(selectLastFix);
+  const currentFix = useAppSelector(selectCurrentFix);
+  const live = useAppSelector(state => selectStaleAgeS(state) === null);
+  const compassDeg = useHeadingValue(heading =>
+    typeof heading?.trueDeg === 'number'
+      ? Math.round(heading.trueDeg / HEADING_STEP_DEG) * HEADING_STEP_DEG
+      : null,
+  );
+  const courseDeg = currentFix?.courseDeg ?? null;
+  const brisk =
+    currentFix && nextArrowReference('course', currentFix) === 'course';
+
+  useMapCommand(link, {
+    type: 'setPosition',
+    position: lastFix && {
+      lat: lastFix.lat,
+      lon: lastFix.lon,
+      accuracyM: lastFix.hAccM,
+      courseDeg,
+      live,
+      label: t(live ? 'map.myPosition' : 'map.lastPosition'),
+    },
+  });
+  useMapCommand(link, {
+    type: 'setHeading',
+    trueDeg: brisk ? courseDeg : (compassDeg ?? courseDeg),
+  });
+
+  return null;
+};
+
+export default PositionFeed;

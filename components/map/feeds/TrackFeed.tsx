@@ -1,0 +1,41 @@
+import {useEffect} from 'react';
+import {useRuntime} from '../../../context/RuntimeContext';
+import {useAppDispatch, useSetting} from '../../../redux/hooks/hooks';
+import {toastShown} from '../../../redux/slices/messageSlice';
+import type {MapLink} from '../../../services/map/mapLink';
+import {feedTrack, type TrackLine} from '../../../services/map/trackFeed';
+import {useSendToPage} from '../useMapLink';
+
+/** Keeps one track on the map for as long as it is mounted. */
+const TrackFeed = ({
+  link,
+  trackId,
+  role,
+  pointCount,
+}: TrackLine & {link: MapLink}) => {
+  const runtime = useRuntime();
+  const dispatch = useAppDispatch();
+  const intervalS = useSetting('trackIntervalS');
+  const send = useSendToPage(link);
+
+  useEffect(() => {
+    if (send) {
+      const {caughtUp, remove} = feedTrack(
+        runtime,
+        send,
+        {trackId, role, pointCount},
+        intervalS,
+      );
+      caughtUp.catch(() =>
+        dispatch(
+          toastShown({kind: 'error', text: runtime.i18n.t('map.trackUnread')}),
+        ),
+      );
+      return remove;
+    }
+  }, [runtime, dispatch, send, trackId, role, pointCount, intervalS]);
+
+  return null;
+};
+
+export default TrackFeed;

@@ -1,0 +1,4 @@
+export const createCanvas = (width: number, height: number) =>
+  Object.assign(document.createElement('canvas'), {width, height}).getContext(
+    '2d',
+  )!;

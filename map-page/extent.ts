@@ -1,0 +1,37 @@
+import {wrap360} from '../geo/angles';
+import type {Bounds} from '../models/map';
+import type {LatLon} from '../models/position';
+
+/** Web Mercator ends here. */
+const MAX_LAT = 85.05;
+
+export const clampLat = (lat: number) =>
+  Math.max(-MAX_LAT, Math.min(MAX_LAT, lat));
+
+const span = () => ({min: Infinity, max: -Infinity});
+
+function stretch(range: ReturnType<typeof span>, value: number) {
+  range.min = Math.min(range.min, value);
+  range.max = Math.max(range.max, value);
+}
+
+/** Gives the box round all points so far, across the antimeridian if that is narrower. */
+export function createExtent() {
+  const lats = span();
+  const signedLons = span();
+  const eastwardLons = span();
+
+  return (points: LatLon[]): Bounds => {
+    for (const {lat, lon} of points) {
+      stretch(lats, clampLat(lat));
+      stretch(signedLons, lon);
+      stretch(eastwardLons, wrap360(lon));
+    }
+    const signedWidth = signedLons.max - signedLons.min;
+    const lons =
+      signedWidth > Math.max(180, eastwardLons.max - eastwardLons.min)
+        ? eastwardLons
+        : signedLons;
+    return {west: lons.min, south: lats.min, east: lons.max, north: lats.max};
+  };
+}

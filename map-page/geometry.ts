@@ -1,0 +1,56 @@
+import type {Feature, Geometry, Position} from 'geojson';
+import {wrap180} from '../geo/angles';
+import {bearingDeg, destination, distanceM} from '../geo/sphere';
+import type {LatLon} from '../models/position';
+
+/** Up to this length, a great circle looks straight on the map. */
+const STRAIGHT_M = 25_000;
+
+export const feature = (
+  geometry: Geometry,
+  properties: Feature['properties'] = {},
+): Feature => ({type: 'Feature', geometry, properties});
+
+export const point = ({lat, lon}: LatLon): Geometry => ({
+  type: 'Point',
+  coordinates: [lon, lat],
+});
+
+/** Lets longitudes run past ±180°, so that a line takes the short way across. */
+export function unwrapped(positions: Position[]): Position[] {
+  let lastLon = positions[0]?.[0] ?? 0;
+  return positions.map(([lon = 0, lat = 0]) => {
+    lastLon += wrap180(lon - lastLon);
+    return [lastLon, lat];
+  });
+}
+
+/** Along great circles, which is what the app measures and steers by. */
+export function path(points: LatLon[]): Position[] {
+  const positions: Position[] = [];
+  points.forEach((to, index) => {
+    const from = points[index - 1] ?? to;
+    const legM = distanceM(from, to);
+    for (let alongM = STRAIGHT_M; alongM < legM; alongM += STRAIGHT_M) {
+      const {lat, lon} = destination(from, bearingDeg(from, to), alongM);
+      positions.push([lon, lat]);
+    }
+    positions.push([to.lon, to.lat]);
+  });
+  return unwrapped(positions);
+}
+
+export const line = (points: LatLon[]): Geometry => ({
+  type: 'LineString',
+  coordinates: path(points),
+});
+
+export const closed = (corners: LatLon[]) => [
+  ...corners,
+  ...corners.slice(0, 1),
+];
+
+export const polygon = (corners: LatLon[]): Geometry => ({
+  type: 'Polygon',
+  coordinates: [path(closed(corners))],
+});

@@ -1,0 +1,64 @@
+import type {LngLat, Map as MapLibre} from 'maplibre-gl';
+import {wrap180} from '../geo/angles';
+import {tellApp} from './bridge';
+import type {Camera} from './camera';
+import type {Pins} from './layers/pins';
+
+/** How many points a finger may slip in a tap or a long press. */
+export const TAP_SLOP = 8;
+const LONG_PRESS_MS = 550;
+
+export const toLatLon = ({lat, lng}: LngLat) => ({lat, lon: wrap180(lng)});
+
+export function listenToGestures(map: MapLibre, pins: Pins, camera: Camera) {
+  const fingers = new Set<number>();
+  let press: {x: number; y: number; timer: number} | undefined;
+  let longPressed = false;
+
+  const cancelPress = () => clearTimeout(press?.timer);
+
+  function lift({pointerId}: PointerEvent) {
+    cancelPress();
+    fingers.delete(pointerId);
+    camera.hold(fingers.size > 0);
+  }
+
+  addEventListener('pointerdown', event => {
+    const {x, y, pointerId, isPrimary} = event;
+    cancelPress();
+    if (isPrimary) {
+      fingers.clear();
+      longPressed = false;
+      const timer = window.setTimeout(() => {
+        longPressed = true;
+        // Another screen opens under the finger, so its lifting is never heard.
+        lift(event);
+        tellApp({type: 'longPress', point: toLatLon(map.unproject([x, y]))});
+      }, LONG_PRESS_MS);
+      press = {x, y, timer};
+    }
+    fingers.add(pointerId);
+    camera.hold(true);
+  });
+  addEventListener('pointermove', ({x, y}) => {
+    if (press && Math.hypot(x - press.x, y - press.y) > TAP_SLOP) {
+      cancelPress();
+    }
+  });
+  addEventListener('pointerup', lift);
+  addEventListener('pointercancel', lift);
+  addEventListener('contextmenu', event => event.preventDefault());
+
+  map.on('click', async ({point, lngLat}) => {
+    if (longPressed) {
+      return;
+    }
+    const pinId = pins.pinAt(point);
+    const cluster = pinId === null && pins.clusterAt(point);
+    if (cluster) {
+      camera.zoomInto(cluster.centre, await cluster.partingZoom);
+    } else {
+      tellApp({type: 'tap', point: toLatLon(lngLat), pinId});
+    }
+  });
+}

@@ -1,0 +1,48 @@
+import type {Map as MapLibre} from 'maplibre-gl';
+import type {MapTheme} from '../../models/mapMessages';
+import {DEFAULT_SYMBOL, drawnSymbol} from '../../models/waypoint';
+import {createCanvas} from '../canvas';
+
+/** In points. The tip is at the middle of the lower edge. */
+export const PIN_SIZE = {width: 32, height: 42};
+const PIN_SHAPE = 'M16 41C11 33 1 26 1 16a15 15 0 0 1 30 0c0 10-10 17-15 25z';
+const PIXEL_RATIO = 3;
+
+type PinColor = 'action' | 'danger';
+
+export const pinImageId = (symbol: string, color: PinColor) =>
+  `${drawnSymbol(symbol)} ${color}`;
+
+async function drawPin(symbol: string, fill: string, ink: string) {
+  const width = PIN_SIZE.width * PIXEL_RATIO;
+  const height = PIN_SIZE.height * PIXEL_RATIO;
+  const context = createCanvas(width, height);
+  const shape = new Path2D(PIN_SHAPE);
+  context.scale(PIXEL_RATIO, PIXEL_RATIO);
+  Object.assign(context, {fillStyle: fill, strokeStyle: ink, lineWidth: 1.5});
+  context.fill(shape);
+  context.stroke(shape);
+
+  if (symbol === DEFAULT_SYMBOL) {
+    context.fillStyle = ink;
+    context.arc(16, 16, 5, 0, 2 * Math.PI);
+    context.fill();
+  } else {
+    const drawing = new Image();
+    const markup = SYMBOL_DRAWINGS[symbol]!.replaceAll('currentColor', ink);
+    drawing.src = `data:image/svg+xml,${encodeURIComponent(markup)}`;
+    await drawing.decode();
+    context.drawImage(drawing, 7, 7, 18, 18);
+  }
+  return context.getImageData(0, 0, width, height);
+}
+
+/** Draws each kind of pin when the map first needs it. */
+export const supplyPinImages = (map: MapLibre, {colors}: MapTheme) =>
+  map.setMissingStyleImageResolver(async id => {
+    const [symbol, color] = id.split(' ') as [string, PinColor];
+    const image = await drawPin(symbol, colors[color], colors.onAction);
+    if (!map.hasImage(id)) {
+      map.addImage(id, image, {pixelRatio: PIXEL_RATIO});
+    }
+  });

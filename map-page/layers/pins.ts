@@ -1,0 +1,152 @@
+import type {Point as GeoJsonPoint} from 'geojson';
+import throttle from 'lodash.throttle';
+import type {MapGeoJSONFeature, Map as MapLibre, Point} from 'maplibre-gl';
+import {wrap180} from '../../geo/angles';
+import type {MapCommands, MapTheme, Pin} from '../../models/mapMessages';
+import {feature, point} from '../geometry';
+import {addOverlay, type OverlayLayer} from './overlay';
+import {PIN_SIZE, pinImageId, supplyPinImages} from './pinImages';
+
+/** Round a pin or cluster, which makes it a 48-point target. */
+const REACH_POINTS = 10;
+const REDRAW_EVERY_MS = 300;
+const FONT = {'text-font': ['Rubik'], 'text-size': 13};
+
+const pinLayer = ({colors}: MapTheme): OverlayLayer => ({
+  type: 'symbol',
+  filter: ['has', 'pinId'],
+  layout: {
+    ...FONT,
+    'icon-image': ['get', 'image'],
+    'icon-anchor': 'bottom',
+    'icon-allow-overlap': true,
+    'text-field': ['get', 'name'],
+    'text-anchor': 'top',
+    'text-offset': [0, 0.4],
+    'text-optional': true,
+  },
+  paint: {
+    'text-color': colors.text,
+    'text-halo-color': colors.card,
+    'text-halo-width': 1.5,
+  },
+});
+
+const clusterLayers = ({colors}: MapTheme): Record<string, OverlayLayer> => ({
+  cluster: {
+    type: 'circle',
+    filter: ['has', 'point_count'],
+    paint: {
+      'circle-radius': [
+        'step',
+        ['get', 'point_count'],
+        15,
+        100,
+        18,
+        1000,
+        21,
+        10_000,
+        26,
+      ],
+      'circle-color': colors.action,
+      'circle-stroke-width': 2,
+      'circle-stroke-color': colors.onAction,
+    },
+  },
+  clusterCount: {
+    type: 'symbol',
+    filter: ['has', 'point_count'],
+    layout: {
+      ...FONT,
+      'text-field': ['to-string', ['get', 'point_count']],
+      'text-allow-overlap': true,
+    },
+    paint: {'text-color': colors.onAction},
+  },
+});
+
+export function addPins(
+  map: MapLibre,
+  theme: MapTheme,
+  onTarget: (target: Pin | undefined) => void,
+) {
+  const pins = new Map<string, Pin>();
+  let targetId: string | null = null;
+  supplyPinImages(map, theme);
+  const clustered = addOverlay(
+    map,
+    'pins',
+    {...clusterLayers(theme), pin: pinLayer(theme)},
+    {cluster: true, clusterRadius: 44, clusterMaxZoom: 19},
+  );
+  // The target never disappears into a cluster.
+  const apart = addOverlay(map, 'target', {target: pinLayer(theme)});
+
+  const toFeature = (pin: Pin) =>
+    feature(point(pin), {
+      pinId: pin.id,
+      name: pin.name,
+      image: pinImageId(pin.symbol, pin.id === targetId ? 'danger' : 'action'),
+    });
+
+  // A large library comes in many messages, and each redraw clusters all of it.
+  const redraw = throttle(() => {
+    const target = pins.get(targetId ?? '');
+    clustered.draw(
+      [...pins.values()].filter(pin => pin !== target).map(toFeature),
+    );
+    apart.draw(target ? [toFeature(target)] : []);
+    onTarget(target);
+  }, REDRAW_EVERY_MS);
+
+  /** In the copy of the world that is in view. */
+  function placeOf({geometry}: MapGeoJSONFeature) {
+    const [lon = 0, lat = 0] = (geometry as GeoJsonPoint).coordinates;
+    const {lng} = map.getCenter();
+    return {lat, lon: lng + wrap180(lon - lng)};
+  }
+
+  function nearest({x, y}: Point, layers: string[], heightPoints: number) {
+    const gap = (candidate: MapGeoJSONFeature) => {
+      const foot = map.project(placeOf(candidate));
+      return Math.hypot(foot.x - x, foot.y - heightPoints / 2 - y);
+    };
+    return map
+      .queryRenderedFeatures(
+        [
+          [x - REACH_POINTS, y - REACH_POINTS],
+          [x + REACH_POINTS, y + REACH_POINTS],
+        ],
+        {layers},
+      )
+      .sort((a, b) => gap(a) - gap(b))[0];
+  }
+
+  return {
+    setPins({changed, removedIds}: MapCommands['setPins']) {
+      removedIds.forEach(id => pins.delete(id));
+      changed.forEach(pin => pins.set(pin.id, pin));
+      redraw();
+    },
+    setTarget({pinId}: MapCommands['setTarget']) {
+      targetId = pinId;
+      redraw();
+    },
+    pinAt: (tap: Point): string | null =>
+      nearest(tap, ['pin', 'target'], PIN_SIZE.height)?.properties.pinId ??
+      null,
+    clusterAt(tap: Point) {
+      const cluster = nearest(tap, ['cluster'], 0);
+      return (
+        cluster && {
+          centre: placeOf(cluster),
+          partingZoom: clustered.source.getClusterExpansionZoom(
+            cluster.properties.cluster_id,
+          ),
+        }
+      );
+    },
+  };
+}
+
+export type Pins = ReturnType<typeof addPins>;

@@ -1,0 +1,40 @@
+import throttle from 'lodash.throttle';
+import type {Map as MapLibre} from 'maplibre-gl';
+import {toRadians} from '../geo/angles';
+import {EARTH_RADIUS_M} from '../geo/sphere';
+import {tellApp} from './bridge';
+import {toLatLon} from './gestures';
+import {PROVIDER_PYRAMID} from './layers/rasters';
+
+const WORLD_POINTS_AT_ZOOM_0 = 512;
+const REPORT_EVERY_MS = 200;
+
+export const lonDegreesPerPoint = (map: MapLibre) =>
+  360 / (WORLD_POINTS_AT_ZOOM_0 * 2 ** map.getZoom());
+
+/** Calls back soon, and then a few times a second while the map moves. */
+export function whileMoving(map: MapLibre, onView: () => void) {
+  const soon = throttle(onView, REPORT_EVERY_MS, {leading: false});
+  map.on('move', soon);
+  soon();
+}
+
+export const reportViewport = (map: MapLibre) =>
+  whileMoving(map, () => {
+    const centre = toLatLon(map.getCenter());
+    tellApp({
+      type: 'viewChanged',
+      viewport: {
+        centre,
+        zoom: map.getZoom(),
+        bearingDeg: map.getBearing(),
+        metresPerPoint:
+          toRadians(lonDegreesPerPoint(map)) *
+          EARTH_RADIUS_M *
+          Math.cos(toRadians(centre.lat)),
+        tiles: map
+          .coveringTiles({...PROVIDER_PYRAMID, roundZoom: true})
+          .map(({canonical: {z, x, y}}) => ({z, x, y})),
+      },
+    });
+  });

@@ -1,0 +1,107 @@
+import type {FollowMode, MapMode, Measurement, OwnMap, TileId} from './map';
+import type {LatLon} from './position';
+import type {Waypoint} from './waypoint';
+
+export interface MapTheme {
+  name: 'light' | 'dark' | 'night';
+  colors: Record<
+    | 'page'
+    | 'card'
+    | 'line'
+    | 'outline'
+    | 'text'
+    | 'accent'
+    | 'tint'
+    | 'action'
+    | 'onAction'
+    | 'danger'
+    | 'warning',
+    string
+  >;
+}
+
+export interface MapCamera {
+  centre: LatLon;
+  zoom: number;
+  bearingDeg: number;
+}
+
+export interface MapViewport extends MapCamera {
+  metresPerPoint: number;
+  /** The provider's tiles that would fill it. */
+  tiles: TileId[];
+}
+
+export interface MapPosition extends LatLon {
+  accuracyM: number | null;
+  courseDeg: number | null;
+  live: boolean;
+  /** For screen readers. */
+  label: string;
+}
+
+export type Pin = Pick<Waypoint, 'id' | 'name' | 'symbol' | 'lat' | 'lon'>;
+
+export type LineRole = 'recording' | 'followed' | 'saved';
+
+export type LinePoint = [lat: number, lon: number, segment: number];
+
+/** Whose tiles: the provider's in one mode, or those of a map file. */
+export type TileLayer = {mode: MapMode} | {ownMapId: string};
+
+/** From the app to the page. Pictures are base64. */
+export interface MapCommands {
+  /** The page holds all other commands back until it has had this one. */
+  start: {
+    theme: MapTheme;
+    language: string;
+    label: string;
+    camera: MapCamera | null;
+  };
+  setMode: {mode: MapMode};
+  setOwnMaps: {maps: OwnMap[]};
+  /** How many points of the page a sheet covers. */
+  setInset: {bottom: number};
+  setPosition: {position: MapPosition | null};
+  setHeading: {trueDeg: number | null};
+  setFollow: {follow: FollowMode};
+  turnNorthUp: object;
+  zoomBy: {levels: number};
+  show: {points: LatLon[]};
+  /** Only what differs from the pins that the page has. */
+  setPins: {changed: Pin[]; removedIds: string[]};
+  setTarget: {pinId: string | null};
+  /** Adds points to the end of a line, which begins with its first use. */
+  setTrack: {lineId: string; role: LineRole; added: LinePoint[]};
+  removeTrack: {lineId: string};
+  setMeasure: {measurement: Measurement | null; filled: boolean};
+  tileRead: {requestId: number; picture: string | null};
+  tileDownloaded: {mode: MapMode; tile: TileId; picture: string};
+}
+
+/** From the page to the app. */
+export interface MapEvents {
+  /** A new, empty page is listening. */
+  ready: object;
+  /** The web view has no WebGL2. */
+  unsupported: object;
+  graphicsLost: object;
+  viewChanged: {viewport: MapViewport};
+  /** The user has moved the map away from what it followed. */
+  panned: object;
+  tap: {point: LatLon; pinId: string | null};
+  longPress: {point: LatLon};
+  /** Answered from the phone's own files at once, never from the network. */
+  readTile: {requestId: number; layer: TileLayer; tile: TileId};
+}
+
+type MessageOf<Payloads> = {
+  [Type in keyof Payloads]: {type: Type} & Payloads[Type];
+}[keyof Payloads];
+
+export type MapCommand = MessageOf<MapCommands>;
+export type MapEvent = MessageOf<MapEvents>;
+
+export type Handlers<Payloads> = {
+  [Type in keyof Payloads]: (payload: Payloads[Type]) => void;
+};

@@ -1,0 +1,63 @@
+import {createNanoEvents} from 'nanoevents';
+import type {
+  Handlers,
+  MapCommand,
+  MapEvent,
+  MapEvents,
+  MapViewport,
+} from '../../models/mapMessages';
+
+/** Sends to one page, and does nothing once that page is gone. */
+export type SendToPage = (command: MapCommand) => void;
+
+export interface MapLinkState {
+  status: 'loading' | 'ready' | 'gone' | 'unsupported';
+  send: SendToPage | null;
+  /** Outlives the page, so that the next one opens on the same place. */
+  viewport: MapViewport | null;
+}
+
+/** The app's end of the conversation with a map page. */
+export function createMapLink() {
+  const changes = createNanoEvents<{change(): void}>();
+  const events = createNanoEvents<Handlers<MapEvents>>();
+  let state: MapLinkState = {status: 'gone', send: null, viewport: null};
+
+  function change(changed: Partial<MapLinkState>) {
+    state = {...state, ...changed};
+    changes.emit('change');
+  }
+
+  const lose = () => change({status: 'gone', send: null});
+
+  events.on('graphicsLost', lose);
+  events.on('unsupported', () => change({status: 'unsupported', send: null}));
+  events.on('viewChanged', ({viewport}) => change({viewport}));
+
+  return {
+    getState: () => state,
+    subscribe: (listener: () => void) => changes.on('change', listener),
+    on: <Type extends keyof MapEvents>(
+      type: Type,
+      listener: (event: MapEvents[Type]) => void,
+    ) => events.on(type, listener as Handlers<MapEvents>[Type]),
+    /** Dropped while there is no page. */
+    send: (command: MapCommand) => state.send?.(command),
+    lose,
+    awaitNewPage: () => change({status: 'loading'}),
+    receive(message: string, reply: (message: string) => void) {
+      const event: MapEvent = JSON.parse(message);
+      if (event.type === 'ready') {
+        const send: SendToPage = command => {
+          if (state.send === send) {
+            reply(JSON.stringify(command));
+          }
+        };
+        change({status: 'ready', send});
+      }
+      events.emit(event.type, event);
+    },
+  };
+}
+
+export type MapLink = ReturnType<typeof createMapLink>;

@@ -1,0 +1,101 @@
+import {toBase64} from '@exodus/bytes/base64.js';
+import type {PMTiles} from 'pmtiles';
+import {
+  isBoolean,
+  isCount,
+  isNumber,
+  isText,
+  listOf,
+  shapeOf,
+} from '../../formats/json';
+import type {Bounds, OwnMap, TileId} from '../../models/map';
+import type {PickedFile} from '../files/exchange';
+import type {FileEntry, FileSystem} from '../files/fileSystem';
+import {newId} from '../storage/records';
+import type {ValueStore} from '../storage/valueStore';
+import {openArchive, readCoverage} from './mapArchive';
+
+const LIST_NAME = 'ownMaps';
+
+const isList = listOf(
+  shapeOf<OwnMap>({
+    id: isText,
+    name: isText,
+    sizeBytes: isCount,
+    shown: isBoolean,
+    minZoom: isCount,
+    maxZoom: isCount,
+    bounds: shapeOf<Bounds>({
+      west: isNumber,
+      south: isNumber,
+      east: isNumber,
+      north: isNumber,
+    }),
+  }),
+);
+
+/** The user's map files, each named by its id, and the list that describes them. */
+export function createOwnMapStore(
+  fileSystem: FileSystem,
+  valueStore: ValueStore,
+) {
+  const folder = `${fileSystem.dataFolder}/maps`;
+  const archives = new Map<string, PMTiles>();
+  const pathOf = (id: string) => `${folder}/${id}`;
+
+  const describe = ({name: id, sizeBytes}: FileEntry, name: string) =>
+    readCoverage(fileSystem, {path: pathOf(id), sizeBytes}).then(
+      (coverage): OwnMap[] => [{...coverage, id, name, sizeBytes, shown: true}],
+      () => [],
+    );
+
+  return {
+    /** The files decide what exists. One that the list lacks is given `spareName`. */
+    async load(spareName: string): Promise<OwnMap[]> {
+      const stored = await valueStore.read(LIST_NAME);
+      const listed = isList(stored) ? stored : [];
+      const files = await fileSystem.list(folder);
+      const unlisted = await Promise.all(
+        files
+          .filter(file => !listed.some(({id}) => id === file.name))
+          .map(file => describe(file, spareName)),
+      );
+      return [
+        ...listed.filter(({id}) => files.some(file => file.name === id)),
+        ...unlisted.flat(),
+      ];
+    },
+
+    saveList: (maps: OwnMap[]) => valueStore.write(LIST_NAME, maps),
+
+    async addFile(file: PickedFile): Promise<OwnMap> {
+      const coverage = await readCoverage(fileSystem, file);
+      const id = newId();
+      await fileSystem.makeFolder(folder);
+      await fileSystem.move(file.path, pathOf(id));
+      const name = file.name.replace(/(.)\.pmtiles$/i, '$1');
+      return {...coverage, id, name, sizeBytes: file.sizeBytes, shown: true};
+    },
+
+    async removeFile(id: string) {
+      await fileSystem.remove(pathOf(id));
+      archives.delete(id);
+    },
+
+    /** As base64, or null where the map has none. */
+    async readTile({id, sizeBytes}: OwnMap, {z, x, y}: TileId) {
+      const archive =
+        archives.get(id) ??
+        openArchive(fileSystem, {path: pathOf(id), sizeBytes});
+      archives.set(id, archive);
+      try {
+        const tile = await archive.getZxy(z, x, y);
+        return tile ? toBase64(new Uint8Array(tile.data)) : null;
+      } catch (error) {
+        // An archive would remember the failed read for good.
+        archives.delete(id);
+        throw error;
+      }
+    },
+  };
+}

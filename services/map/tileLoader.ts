@@ -1,0 +1,102 @@
+import {tileKey, withCoarserTiles} from '../../geo/tiles';
+import type {MapMode, TileId} from '../../models/map';
+import type {TileCache} from './tileCache';
+import {TileRefused, type TileSource} from './tileSource';
+
+const REFRESH_AFTER_MS = 14 * 24 * 3600_000;
+const RETRY_AFTER_MS = {offline: 5000, refused: 60_000};
+
+/** Why part of the view has no tile at all. */
+export type TileGap = 'notAsked' | 'offline' | 'refused';
+
+interface TileLoaderOptions {
+  mode: MapMode;
+  cache: TileCache;
+  /** Null when nothing may be requested. */
+  source: TileSource | null;
+  onDownloaded(tile: TileId, picture: string): void;
+  onGap(gap: TileGap | null): void;
+}
+
+interface Job {
+  tile: TileId;
+  controller: AbortController;
+  retry?: ReturnType<typeof setTimeout>;
+  /** Unset until the first attempt is over. */
+  gap?: TileGap | null;
+}
+
+/** Downloads the tiles in view that are missing or old, for as long as they are in view. */
+export function createTileLoader({
+  mode,
+  cache,
+  source,
+  onDownloaded,
+  onGap,
+}: TileLoaderOptions) {
+  const jobs = new Map<string, Job>();
+
+  async function download({
+    tile,
+    controller: {signal},
+  }: Job): Promise<TileGap | null> {
+    if (!source || signal.aborted) {
+      return 'notAsked';
+    }
+    try {
+      const picture = await source.fetchTile({...tile, mode}, signal);
+      if (!signal.aborted) {
+        // A full disk must not keep a tile off the screen.
+        cache.save(tileKey(mode, tile), picture).catch(() => {});
+        onDownloaded(tile, picture);
+      }
+      return null;
+    } catch (error) {
+      return error instanceof TileRefused ? 'refused' : 'offline';
+    }
+  }
+
+  function reportGap() {
+    const gaps = Array.from(jobs.values(), job => job.gap);
+    const gap = gaps.find(Boolean);
+    if (gap || !gaps.includes(undefined)) {
+      onGap(gap ?? null);
+    }
+  }
+
+  async function attempt(job: Job) {
+    const agesMs = await Promise.all(
+      withCoarserTiles(job.tile).map(tile => cache.ageMs(tileKey(mode, tile))),
+    );
+    const fresh = (agesMs[0] ?? Infinity) < REFRESH_AFTER_MS;
+    const failure = fresh ? null : await download(job);
+    if (job.controller.signal.aborted) {
+      return;
+    }
+    job.gap = agesMs.every(ageMs => ageMs === null) ? failure : null;
+    reportGap();
+    if (failure && failure !== 'notAsked') {
+      job.retry = setTimeout(() => attempt(job), RETRY_AFTER_MS[failure]);
+    }
+  }
+
+  /** With no tiles, it stops all its work. */
+  return function load(tilesInView: TileId[]) {
+    const wanted = new Map(
+      tilesInView.map(tile => [tileKey(mode, tile), tile]),
+    );
+    jobs.forEach(({controller, retry}, key) => {
+      if (!wanted.delete(key)) {
+        controller.abort();
+        clearTimeout(retry);
+        jobs.delete(key);
+      }
+    });
+    wanted.forEach((tile, key) => {
+      const job = {tile, controller: new AbortController()};
+      jobs.set(key, job);
+      attempt(job);
+    });
+    reportGap();
+  };
+}

@@ -1,0 +1,19 @@
+import {roundDownToStep} from '../geo/roundSteps';
+import type {UnitSystem} from '../models/settings';
+import {LONG_UNIT, SHORT_UNIT} from './units';
+
+/** The longest round distance, in the user's units, that is no longer than the limit. */
+export function scaleLength(limitM: number, units: UnitSystem) {
+  const fewestLong = units === 'nautical' ? 0.1 : 1;
+  const unit =
+    limitM >= fewestLong * LONG_UNIT[units].size
+      ? LONG_UNIT[units]
+      : SHORT_UNIT[units];
+  const count = roundDownToStep(limitM / unit.size);
+  return {
+    count,
+    decimals: Math.max(0, -Math.floor(Math.log10(count))),
+    unitName: unit.name,
+    lengthM: count * unit.size,
+  };
+}
