@@ -8,6 +8,7 @@ import ReceiverScreen from '../screens/ReceiverScreen';
 import NavigateScreen from '../screens/NavigateScreen';
 import StakeOutScreen from '../screens/StakeOutScreen';
 import SkyScreen from '../screens/SkyScreen';
+import TrackSummaryScreen from '../screens/TrackSummaryScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import {pausedWhileHidden} from './PausedWhileHidden';
 import type {StackRoutes} from './routes';
@@ -25,6 +26,7 @@ const RootNavigator = () => (
           <Stack.Screen name="Navigate" component={NavigateScreen} />
           <Stack.Screen name="StakeOut" component={StakeOutScreen} />
           <Stack.Screen name="Sky" component={SkyScreen} />
+          <Stack.Screen name="TrackSummary" component={TrackSummaryScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />

@@ -1,8 +1,10 @@
 import type {TrackPoint} from '../../models/track';
 import {ASSUMED_ACCURACY_M} from './sample';
 
-/** A receiver's heights wander about twice as far as its stated horizontal accuracy. */
-const WANDER_ACCURACIES = 2;
+/** How far a receiver's smoothed heights wander, in its horizontal accuracies. */
+const WANDER_ACCURACIES = 3.5;
+/** Less than for a phone, since a file's heights are often a barometer's. */
+const ASSUMED_TURN_M = 10;
 const MIN_TURN_M = 0.3;
 /** A route's heights come from a terrain model, and do not wander. */
 const ROUTE_TURN_M = 2;
@@ -63,7 +65,12 @@ export function createClimbMeter() {
         heightM +=
           (altitudeM - heightM) *
           (1 - Math.exp(-spanS / (SMOOTHING_S_PER_ACCURACY_M * accuracyM)));
-        reach(heightM, Math.max(WANDER_ACCURACIES * accuracyM, MIN_TURN_M));
+        reach(
+          heightM,
+          point.accuracyM
+            ? Math.max(WANDER_ACCURACIES * accuracyM, MIN_TURN_M)
+            : ASSUMED_TURN_M,
+        );
       }
       climb.highestM = Math.max(climb.highestM, heightM);
       last = point;

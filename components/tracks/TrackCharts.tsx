@@ -1,0 +1,83 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import type {Track} from '../../models/track';
+import {useSetting} from '../../redux/hooks/hooks';
+import {formatStopwatch} from '../../utils/dates';
+import {SHORT_UNIT, SPEED_UNIT} from '../../utils/units';
+import AppText from '../common/AppText';
+import Banner from '../common/Banner';
+import Figure from '../common/Figure';
+import FigureRow from '../common/FigureRow';
+import ProfileChart from './ProfileChart';
+import {useTrackProfile} from './useTrackProfile';
+
+/** On a finer scale, a level walk's noise would look like hills. */
+const MIN_HEIGHT_RANGE_M = 30;
+const MIN_SPEED_RANGE_MPS = 1;
+
+const TrackCharts = ({track}: {track: Track}) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const units = useSetting('units');
+  const {profile, retry} = useTrackProfile(track);
+
+  if (profile === 'reading') {
+    return <AppText color="muted">{t('tracks.reading')}</AppText>;
+  }
+  if (profile === 'failed') {
+    return (
+      <Banner
+        tone="danger"
+        title={t('tracks.unreadable')}
+        action={{label: t('tracks.retry'), onPress: retry}}
+      />
+    );
+  }
+  const {climb, heightsM, speedsMps} = profile;
+
+  return (
+    <>
+      {climb ? (
+        <FigureRow>
+          <Figure
+            label={t('tracks.ascent')}
+            quantity={format.length(climb.ascentM, 0)}
+          />
+          <Figure
+            label={t('tracks.descent')}
+            quantity={format.length(climb.descentM, 0)}
+          />
+          <Figure
+            label={t('tracks.highest')}
+            quantity={format.length(climb.highestM, 0)}
+          />
+        </FigureRow>
+      ) : (
+        <AppText color="muted">{t('tracks.noHeights')}</AppText>
+      )}
+      {heightsM.length > 0 && (
+        <ProfileChart
+          title={t('tracks.elevation')}
+          values={heightsM}
+          unit={SHORT_UNIT[units]}
+          floor={Math.min(...heightsM)}
+          minRange={MIN_HEIGHT_RANGE_M}
+          labelAt={share => format.distance(share * track.distanceM).text}
+        />
+      )}
+      {speedsMps.length > 0 && (
+        <ProfileChart
+          title={t('tracks.speed')}
+          values={speedsMps}
+          unit={SPEED_UNIT[units]}
+          floor={0}
+          minRange={MIN_SPEED_RANGE_MPS}
+          labelAt={share => formatStopwatch(share * track.elapsedS)}
+        />
+      )}
+    </>
+  );
+};
+
+export default TrackCharts;

@@ -1,0 +1,61 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import {averageSpeedMps} from '../../geo/track/totals';
+import type {Track} from '../../models/track';
+import {formatStopwatch} from '../../utils/dates';
+import {quantity} from '../../utils/formatter';
+import Figure from '../common/Figure';
+import FigureRow from '../common/FigureRow';
+
+const TrackFigures = ({track}: {track: Track}) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const averageMps = averageSpeedMps(track);
+  const distance = (
+    <Figure
+      label={t('tracks.distance')}
+      quantity={format.distance(track.distanceM)}
+    />
+  );
+  const points = (
+    <Figure
+      label={t('tracks.points')}
+      quantity={format.number(track.pointCount)}
+    />
+  );
+
+  return averageMps === null ? (
+    <FigureRow>
+      {distance}
+      {points}
+    </FigureRow>
+  ) : (
+    <>
+      <FigureRow>
+        {distance}
+        <Figure
+          label={t('tracks.elapsed')}
+          quantity={quantity(formatStopwatch(track.elapsedS))}
+        />
+        <Figure
+          label={t('tracks.moving')}
+          quantity={quantity(formatStopwatch(track.movingTimeS))}
+        />
+      </FigureRow>
+      <FigureRow>
+        <Figure
+          label={t('tracks.average')}
+          quantity={format.speed(averageMps)}
+        />
+        <Figure
+          label={t('tracks.max')}
+          quantity={format.speed(track.maxSpeedMps)}
+        />
+        {points}
+      </FigureRow>
+    </>
+  );
+};
+
+export default TrackFigures;
