@@ -5,7 +5,7 @@ import type {LatLon} from '../models/position';
 import {tellApp} from './bridge';
 import {createExtent} from './extent';
 
-const WALKING_ZOOM = 15.5;
+const WALKING_ZOOM = 15;
 const CLOSEST_FRAMING_ZOOM = 20;
 /** Of the clear part of the map, on each side of what is framed. */
 const FRAME_MARGIN = 0.18;

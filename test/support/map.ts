@@ -1,0 +1,109 @@
+import {expect, type App} from './app';
+
+/** In points from the middle of the uncovered map: right, then down. */
+export type Spot = [x: number, y: number];
+
+const EDGE_MARGIN = 12;
+const PIN_HEAD_HEIGHT = 24;
+
+/** Works the map that is in front by what it shows: its scale bar and its pixels. */
+export function driveMap(app: App) {
+  const page = app.phone.page();
+  const view = app.phone
+    .locator('iframe:not([aria-hidden=true] *)')
+    .filter({visible: true});
+  const scale = app.byRole(
+    'img',
+    new RegExp(`^${app.t('map.scale', {distance: '.+'})}$`),
+  );
+  const frame = view.contentFrame();
+
+  async function onScreen([x, y]: Spot): Promise<Spot> {
+    await expect(scale).toBeVisible();
+    const zoomIn = app.button(app.t('map.zoomIn'));
+    // Waits until the sheet has stopped moving it.
+    await zoomIn.hover();
+    const whole = (await view.boundingBox())!;
+    const button = (await zoomIn.boundingBox())!;
+    const bottom = button.y + button.height + EDGE_MARGIN;
+    return [whole.x + whole.width / 2 + x, (whole.y + bottom) / 2 + y];
+  }
+
+  const tap = async (spot: Spot) => page.mouse.click(...(await onScreen(spot)));
+
+  /** The colours in a square round a spot, such as "#02727e". */
+  async function colorsAt(spot: Spot, size = 1) {
+    const [x, y] = await onScreen(spot);
+    const picture = await page.screenshot({
+      clip: {x: x - size / 2, y: y - size / 2, width: size, height: size},
+    });
+    return page.evaluate(async base64 => {
+      const bitmap = await createImageBitmap(
+        await (await fetch(`data:image/png;base64,${base64}`)).blob(),
+      );
+      const context = new OffscreenCanvas(
+        bitmap.width,
+        bitmap.height,
+      ).getContext('2d')!;
+      context.drawImage(bitmap, 0, 0);
+      const pixels = new DataView(
+        context.getImageData(0, 0, bitmap.width, bitmap.height).data.buffer,
+      );
+      const colors = new Set<string>();
+      for (let offset = 0; offset < pixels.byteLength; offset += 4) {
+        colors.add(
+          `#${pixels.getUint32(offset).toString(16).padStart(8, '0').slice(0, 6)}`,
+        );
+      }
+      return [...colors];
+    }, picture.toString('base64'));
+  }
+
+  return {
+    frame,
+    scale,
+    position: frame.getByRole('img', {name: app.t('map.myPosition')}),
+    colorsAt,
+    tap,
+    /** The spot is where the pin stands. */
+    tapPin: ([x, y]: Spot) => tap([x, y - PIN_HEAD_HEIGHT]),
+
+    /** Waits for a colour to appear round a spot. */
+    shows: (color: string, spot: Spot, size?: number) =>
+      expect.poll(() => colorsAt(spot, size)).toContain(color),
+
+    async open() {
+      await app.goTo('Map');
+      await expect(scale).toBeVisible();
+    },
+
+    /** By the scale bar, which must be in metres, with north up. */
+    async spotAt(eastM: number, northM: number): Promise<Spot> {
+      await expect(scale).toHaveAccessibleName(/\d\sm$/);
+      const barM = Number(
+        (await scale.getAttribute('aria-label'))!.match(/[\d.]+/),
+      );
+      const pointsPerM = (await scale.boundingBox())!.width / barM;
+      return [eastM * pointsPerM, -northM * pointsPerM];
+    },
+
+    /** Keeps the finger down until `outcome` has come. */
+    async longPress(spot: Spot, outcome: () => Promise<unknown>) {
+      await page.mouse.move(...(await onScreen(spot)));
+      await page.mouse.down();
+      await outcome();
+      await page.mouse.up();
+    },
+
+    async drag(from: Spot, to: Spot) {
+      const end = await onScreen(to);
+      await page.mouse.move(...(await onScreen(from)));
+      // Sent together, so that a slow machine does not make a long press of it.
+      await Promise.all([
+        page.mouse.down(),
+        page.mouse.move(...end, {steps: 4}),
+      ]);
+      await page.mouse.up();
+    },
+  };
+}
