@@ -16,9 +16,13 @@ import SatellitesButton from '../components/dashboard/SatellitesButton';
 import SignalBadge from '../components/dashboard/SignalBadge';
 import SourceRows from '../components/dashboard/SourceRows';
 import ReceiverBanner from '../components/receiver/ReceiverBanner';
+import {useAppSelector} from '../redux/hooks/hooks';
+import {selectSourceName} from '../redux/slices/receiverSlice';
 
 const DashboardScreen = () => {
   const {t} = useTranslation();
+  // An external receiver's name and corrections must show without scrolling.
+  const external = useAppSelector(selectSourceName) !== null;
 
   return (
     <Screen
@@ -32,6 +36,12 @@ const DashboardScreen = () => {
       <Card>
         <FormatSwitch />
         <PositionReadout />
+        {external && (
+          <>
+            <Divider />
+            <SourceRows />
+          </>
+        )}
       </Card>
       <MotionCard />
       <AccuracyCard />
@@ -39,7 +49,7 @@ const DashboardScreen = () => {
         <SatellitesButton />
         <Divider />
         <FixTypeRow />
-        <SourceRows />
+        {!external && <SourceRows />}
       </Card>
     </Screen>
   );

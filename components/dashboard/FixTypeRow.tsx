@@ -10,7 +10,7 @@ const FixTypeRow = () => {
   const fixType = stale ? 'unknown' : (current?.fixType ?? 'none');
 
   return (
-    <DetailRow label={t('dashboard.fixType')} value={t(`fixType.${fixType}`)} />
+    <DetailRow label={t('receiver.fixType')} value={t(`fixType.${fixType}`)} />
   );
 };
 

@@ -1,5 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
 import {isSurveyGrade} from '../../geo/accuracy';
 import {useAppSelector, useSetting} from '../../redux/hooks/hooks';
@@ -8,7 +9,7 @@ import Card from '../common/Card';
 import Figure from '../common/Figure';
 import FigureRow from '../common/FigureRow';
 import Touchable from '../common/Touchable';
-import Caveat from './Caveat';
+import AntennaCaveat from './AntennaCaveat';
 import {useShownFix} from './useShownFix';
 
 const MotionCard = () => {
@@ -28,7 +29,8 @@ const MotionCard = () => {
       <FigureRow>
         <Touchable
           accessibilityHint={t('dashboard.heightHint')}
-          onPress={() => setOnEllipsoid(!onEllipsoid)}>
+          onPress={() => setOnEllipsoid(!onEllipsoid)}
+          style={styles.altitude}>
           <Figure
             label={t('dashboard.altitude')}
             labelIcon="arrow-left-right"
@@ -50,17 +52,13 @@ const MotionCard = () => {
           quantity={format.direction(current?.courseDeg, declinationDeg)}
         />
       </FigureRow>
-      {antennaHeightM > 0 && (
-        <Caveat
-          icon="ruler"
-          tone="accent"
-          text={t('dashboard.antennaApplied', {
-            height: format.length(antennaHeightM, 3).text,
-          })}
-        />
-      )}
+      <AntennaCaveat />
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  altitude: {paddingEnd: 8},
+});
 
 export default MotionCard;

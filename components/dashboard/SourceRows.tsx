@@ -18,11 +18,11 @@ const SourceRows = () => {
     <>
       <DetailRow
         label={t('dashboard.source')}
-        value={receiverName ?? t('dashboard.thisPhone')}
+        value={receiverName ?? t('receiver.phone')}
       />
       {(receiverName !== null || correctionAgeS !== null) && (
         <DetailRow
-          label={t('dashboard.correctionAge')}
+          label={t('receiver.correctionAge')}
           value={format.duration(correctionAgeS).text}
         />
       )}

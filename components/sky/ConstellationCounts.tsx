@@ -62,7 +62,6 @@ const ConstellationCounts = ({
 const useStyles = themedStyles(colors => ({
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   chip: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,

@@ -2,6 +2,7 @@ import React, {useState} from 'react';
 import type {AppStore} from '../../redux/store/store';
 import {rendererDeaths} from '../standIns/map/pages';
 import {Choice, CommandForm, Section, Toggle} from './controls';
+import FilesSection from './FilesSection';
 import MovementSection from './MovementSection';
 import RequestsSection from './RequestsSection';
 import ScenarioSection from './ScenarioSection';
@@ -28,6 +29,7 @@ const ControlPanel = ({store}: {store: AppStore}) => {
         <div>
           <ScenarioSection />
           <MovementSection store={store} />
+          <FilesSection store={store} />
         </div>
         <div>
           <Section title="Permissions">

@@ -1,16 +1,18 @@
 import React from 'react';
 import {wrap360} from '../../geo/angles';
 import {formatCoordinate} from '../../geo/coordinates/format';
+import {parseCoordinate} from '../../geo/coordinates/parse';
 import {loadGeoid} from '../../geo/heights';
 import {destination, distanceM} from '../../geo/sphere';
 import type {LatLon} from '../../models/position';
 import {selectTarget} from '../../redux/slices/waypointSlice';
 import type {AppStore} from '../../redux/store/store';
+import {stopReplay} from '../world/replay';
+import {skipOneSecond} from '../world/time';
 import {
   changeWalker,
   currentWalker,
   shownWalker,
-  standAt,
   type Walker,
 } from '../world/walker';
 import {CommandForm, Section, useObserved} from './controls';
@@ -23,11 +25,23 @@ function numberIn(text: string) {
 }
 
 function positionIn(text: string): LatLon {
-  const [lat = '', lon = ''] = text.split(',');
-  return {lat: numberIn(lat), lon: numberIn(lon)};
+  const {position} = parseCoordinate(text, currentWalker());
+  if (!position) {
+    throw new Error(`“${text}” is not a position.`);
+  }
+  return {lat: position.lat, lon: position.lon};
 }
 
-const walkTo = ({lat, lon}: LatLon) => changeWalker({goal: {lat, lon}});
+function walkTo({lat, lon}: LatLon) {
+  stopReplay();
+  changeWalker({goal: {lat, lon}});
+}
+
+function standAt(place: Partial<Walker>) {
+  stopReplay();
+  changeWalker({...place, goal: null});
+  skipOneSecond();
+}
 
 function activityOf(walker: Walker) {
   if (walker.goal === 'roam') {

@@ -69,6 +69,11 @@
     font: 13px Rubik-Regular;
   }
 
+  [type='file'] {
+    width: 90px;
+    color: transparent;
+  }
+
   select {
     width: 124px;
   }

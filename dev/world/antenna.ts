@@ -1,9 +1,9 @@
 import {toDegrees, toRadians, wrap360} from '../../geo/angles';
 import {geoidHeightM, loadGeoid} from '../../geo/heights';
 import {destination} from '../../geo/sphere';
-import type {SatelliteStatus} from '../../models/position';
+import type {LatLon, SatelliteStatus} from '../../models/position';
 import type {RawLocation} from '../../services/position/phoneSensors';
-import {positionSentences, skySentences, type Measurement} from './nmeaWriter';
+import {positionSentences, skySentences} from './nmeaWriter';
 import {gaussian, seededRandom, wanderingError} from './noise';
 import type {Reception, Solution} from './scenarios';
 import {skyAt} from './sky';
@@ -19,6 +19,34 @@ export interface Epoch {
 
 const ERROR_MEMORY_S = 60;
 
+/** Null for a moment after a long jump, while that part of the geoid loads. */
+export function geoidAt(place: LatLon) {
+  loadGeoid(place);
+  return geoidHeightM(place);
+}
+
+/** A location with the status feeds that go with it. */
+export function epochOf(
+  timeMs: number,
+  location: RawLocation | null,
+  {solution, satellitesInView}: Reception,
+): Epoch {
+  if (satellitesInView === null) {
+    return {location, satellites: null, sentences: []};
+  }
+  const satellites = skyAt(timeMs, satellitesInView, solution !== null);
+  const measurement = location &&
+    solution && {location, solution, geoidM: geoidAt(location) ?? 0};
+  return {
+    location,
+    satellites,
+    sentences: [
+      ...positionSentences(timeMs, measurement, satellites),
+      ...(timeMs % 1000 === 0 ? skySentences(solution, satellites) : []),
+    ],
+  };
+}
+
 /** Measures the walker every `periodS`, with errors of its own. */
 export function createAntenna(seed: number, periodS: number) {
   const random = seededRandom(seed);
@@ -26,11 +54,10 @@ export function createAntenna(seed: number, periodS: number) {
   const east = wanderingError(random, ERROR_MEMORY_S);
   const up = wanderingError(random, ERROR_MEMORY_S);
 
-  function measure(timeMs: number, solution: Solution): Measurement | null {
+  function measure(timeMs: number, solution: Solution): RawLocation | null {
     const walker = currentWalker();
-    const geoidM = geoidHeightM(walker);
+    const geoidM = geoidAt(walker);
     if (geoidM === null) {
-      loadGeoid(walker);
       return null;
     }
     const {hAccM, vAccM} = solution;
@@ -42,7 +69,7 @@ export function createAntenna(seed: number, periodS: number) {
       speedMps * along(toRadians(walker.headingDeg)) +
       share * speedAccMps * gaussian(random);
     const [eastMps, northMps] = [velocity(Math.sin), velocity(Math.cos)];
-    const location = {
+    return {
       ...destination(
         destination(walker, 0, share * hAccM * north(periodS)),
         90,
@@ -62,23 +89,12 @@ export function createAntenna(seed: number, periodS: number) {
       timeMs,
       mocked: false,
     };
-    return {location, solution, geoidM};
   }
 
-  return (timeMs: number, {solution, satellitesInView}: Reception): Epoch => {
-    const measurement = solution && measure(timeMs, solution);
-    const location = measurement?.location ?? null;
-    if (satellitesInView === null) {
-      return {location, satellites: null, sentences: []};
-    }
-    const satellites = skyAt(timeMs, satellitesInView, solution !== null);
-    return {
-      location,
-      satellites,
-      sentences: [
-        ...positionSentences(timeMs, measurement, satellites),
-        ...(timeMs % 1000 === 0 ? skySentences(solution, satellites) : []),
-      ],
-    };
-  };
+  return (timeMs: number, reception: Reception) =>
+    epochOf(
+      timeMs,
+      reception.solution && measure(timeMs, reception.solution),
+      reception,
+    );
 }

@@ -6,10 +6,8 @@ import {observable} from './observable';
 import {onTick, TICK_MS} from './time';
 import {changeWalker, currentWalker} from './walker';
 
-export interface ReplayedEpoch extends Epoch {
-  /** Since the one before. */
-  afterMs: number;
-}
+/** A longer silence in a file is cut short. */
+const LONGEST_GAP_MS = 10_000;
 
 const events = createNanoEvents<{epoch(epoch: Epoch): void}>();
 
@@ -41,23 +39,40 @@ function follow({lat, lon, ellipsoidalHeightM, courseDeg}: RawLocation) {
   });
 }
 
-export function startReplay(fileName: string, epochs: Iterator<ReplayedEpoch>) {
+/** Plays the epochs, yielding the time to wait before each. */
+function* play(epochs: Iterable<Epoch>) {
+  let lastFixMs = Infinity;
+  let fixSinceLastSky = true;
+  for (const epoch of epochs) {
+    const {location, satellites} = epoch;
+    if (location) {
+      yield Math.min(Math.max(0, location.timeMs - lastFixMs), LONGEST_GAP_MS);
+      lastFixMs = location.timeMs;
+      follow(location);
+      replay.set({fixCount: replay.get().fixCount + 1});
+    } else if (!fixSinceLastSky) {
+      // A receiver without a fix may have no time either.
+      yield 1000;
+      lastFixMs += 1000;
+    }
+    fixSinceLastSky = location !== null || satellites === null;
+    events.emit('epoch', epoch);
+  }
+}
+
+export function startReplay(fileName: string, epochs: Iterable<Epoch>) {
   stopReplay();
-  let next = epochs.next();
-  let waitedMs = 0;
+  const waits = play(epochs);
+  let toWaitMs = 0;
   replay.set({playing: true, fileName, fixCount: 0});
   stopTicking = onTick(() => {
-    waitedMs += TICK_MS;
-    for (; !next.done && next.value.afterMs <= waitedMs; next = epochs.next()) {
-      waitedMs -= next.value.afterMs;
-      events.emit('epoch', next.value);
-      if (next.value.location) {
-        follow(next.value.location);
-        replay.set({fixCount: replay.get().fixCount + 1});
+    toWaitMs -= TICK_MS;
+    while (toWaitMs <= 0) {
+      const {done, value} = waits.next();
+      if (done) {
+        return stopReplay();
       }
-    }
-    if (next.done) {
-      stopReplay();
+      toWaitMs += value;
     }
   });
 }

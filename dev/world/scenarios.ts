@@ -25,7 +25,10 @@ export const SOLUTIONS = {
   none: null,
 } satisfies Record<string, Solution | null>;
 
-const OPEN_SKY: Reception = {solution: SOLUTIONS.gps, satellitesInView: 28};
+export const OPEN_SKY: Reception = {
+  solution: SOLUTIONS.gps,
+  satellitesInView: 28,
+};
 const TWO_D: Reception = {
   solution: {fixType: 'gps', hAccM: 32, vAccM: null, hdop: 4.2},
   satellitesInView: 4,

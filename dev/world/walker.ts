@@ -2,7 +2,7 @@ import {wrap360} from '../../geo/angles';
 import {bearingDeg, destination, distanceM} from '../../geo/sphere';
 import type {LatLon} from '../../models/position';
 import {remembered} from './observable';
-import {onTick, skipOneSecond, TICK_MS} from './time';
+import {onTick, TICK_MS} from './time';
 
 /** Where the user truly is. */
 export interface Walker extends LatLon {
@@ -14,7 +14,7 @@ export interface Walker extends LatLon {
   goal: LatLon | 'roam' | null;
 }
 
-export const ZUGSPITZE = {lat: 47.42107, lon: 10.985365, altitudeM: 2962};
+const ZUGSPITZE = {lat: 47.42107, lon: 10.985365, altitudeM: 2962};
 export const WALKING_MPS = 1.4;
 
 const TICK_S = TICK_MS / 1000;
@@ -34,11 +34,6 @@ export const currentWalker = () => walker;
 export function changeWalker(changes: Partial<Walker>) {
   walker = {...walker, ...changes};
   shownWalker.set(walker);
-}
-
-export function standAt(place: Partial<Walker>) {
-  changeWalker({...place, goal: null});
-  skipOneSecond();
 }
 
 function stepAlong(headingDeg: number) {

@@ -1,10 +1,10 @@
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import type {LatLon} from '../../models/position';
 
 type Place = LatLon | string;
 
 const exact = {exact: true};
-const LONGEST_WALK_MS = 100_000;
+const patiently = {timeout: 100_000};
 
 const typed = (place: Place) =>
   typeof place === 'string'
@@ -36,14 +36,12 @@ export function drivePanel(page: Page) {
         await labelled(label).fill(String(value));
       }
       await panel.getByRole('button', {name, ...exact}).click();
-      await expect(panel.locator('[aria-busy=true]')).toHaveCount(0);
+      await expect(panel.locator('[aria-busy=true]')).toHaveCount(0, patiently);
       await expect(panel.getByRole('alert')).toHaveText([]);
     });
 
   const arrival = () =>
-    expect(labelled('True position')).toContainText('Standing', {
-      timeout: LONGEST_WALK_MS,
-    });
+    expect(labelled('True position')).toContainText('Standing', patiently);
 
   return {
     press,
@@ -61,6 +59,15 @@ export function drivePanel(page: Page) {
       press('Walk that way', {Bearing: trueDeg, Distance: metres}),
     walkToTarget: () => press('Walk to the target'),
     arrival,
+    /** Starts an NMEA log, a GPX track or a JSON array of fixes. `replayEnd` waits for it. */
+    async replay(file: Parameters<Locator['setInputFiles']>[0]) {
+      await unfolded(() =>
+        labelled('Replay NMEA, GPX or JSON').setInputFiles(file),
+      );
+      await labelled('Replay').waitFor({state: 'attached'});
+    },
+    replayEnd: () =>
+      expect(labelled('Replay')).toContainText('Ended', patiently),
     /** A line for each thing that the app asked of the phone, newest first. */
     requests: (containing?: string | RegExp) =>
       labelled('Requests').locator('li').filter({hasText: containing}),

@@ -1,0 +1,27 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Hold} from '../../geo/averagingRun';
+import {useAppSelector} from '../../redux/hooks/hooks';
+import {selectLastFix, selectStaleAgeS} from '../../redux/slices/positionSlice';
+import Banner from '../common/Banner';
+
+/** Says why the average has stopped growing. */
+const HoldBanner = ({hold}: {hold: Hold | null}) => {
+  const {t} = useTranslation();
+  const silent = useAppSelector(
+    state => !selectLastFix(state) || selectStaleAgeS(state) !== null,
+  );
+  const reason = silent && hold !== 'complete' ? 'noFix' : hold;
+
+  return (
+    reason && (
+      <Banner
+        {...(reason === 'complete' && {icon: 'check', tone: 'accent'})}
+        title={t(`average.holds.${reason}`)}
+        hint={t(`average.holds.${reason}Hint`)}
+      />
+    )
+  );
+};
+
+export default HoldBanner;

@@ -1,0 +1,27 @@
+import {useEffect, useState} from 'react';
+import {useRuntime} from '../../context/RuntimeContext';
+import {averagingRun, withFix} from '../../geo/averagingRun';
+import {useAppStore} from '../../redux/hooks/hooks';
+import {selectCurrentFix} from '../../redux/slices/positionSlice';
+
+/** Averages the fixes that arrive while it is mounted. */
+export function useAveraging() {
+  const {position} = useRuntime();
+  const store = useAppStore();
+  // Whoever begins with RTK Fixed wants centimetres, and nothing less mixed in.
+  const [run, setRun] = useState(() =>
+    averagingRun(selectCurrentFix(store.getState())?.fixType === 'rtkFixed'),
+  );
+
+  useEffect(
+    () => position.on('fix', fix => setRun(before => withFix(before, fix))),
+    [position],
+  );
+
+  return {
+    ...run,
+    restart: () => setRun(averagingRun(run.rtkFixedOnly)),
+    setRtkFixedOnly: (only: boolean) =>
+      setRun(({fixes}) => averagingRun(only, fixes)),
+  };
+}

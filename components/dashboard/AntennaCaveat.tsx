@@ -1,0 +1,23 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import {useSetting} from '../../redux/hooks/hooks';
+import Caveat from './Caveat';
+
+const AntennaCaveat = () => {
+  const {t} = useTranslation();
+  const antennaHeightM = useSetting('antennaHeightM');
+  const height = useFormat().length(antennaHeightM, 3).text;
+
+  return (
+    antennaHeightM > 0 && (
+      <Caveat
+        icon="ruler"
+        tone="accent"
+        text={t('dashboard.antennaApplied', {height})}
+      />
+    )
+  );
+};
+
+export default AntennaCaveat;

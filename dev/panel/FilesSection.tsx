@@ -1,0 +1,61 @@
+import React, {useState} from 'react';
+import {addToLibrary} from '../../redux/actions/libraryActions';
+import type {AppStore} from '../../redux/store/store';
+import {addDemoData, addSeason} from '../demoData';
+import {replay, startReplay} from '../world/replay';
+import {epochsIn} from '../world/replayFile';
+import {currentWalker} from '../world/walker';
+import {CommandForm, Section, useObserved} from './controls';
+
+const ReplayPicker = () => {
+  const {playing, fileName, fixCount} = useObserved(replay);
+  const [problem, setProblem] = useState('');
+
+  async function play(input: HTMLInputElement) {
+    const [file] = input.files ?? [];
+    // Otherwise the same file could not be picked again.
+    input.value = '';
+    if (file) {
+      try {
+        startReplay(file.name, await epochsIn(file));
+        setProblem('');
+      } catch (error) {
+        setProblem(`Cannot replay ${file.name}: ${(error as Error).message}`);
+      }
+    }
+  }
+
+  return (
+    <>
+      <label className="row">
+        Replay NMEA, GPX or JSON
+        <input type="file" onChange={({target}) => play(target)} />
+      </label>
+      {fileName && (
+        <output aria-label="Replay" aria-live="off">
+          {playing ? 'Playing' : 'Ended'}: {fileName}, {fixCount} fixes
+        </output>
+      )}
+      {problem && <p role="alert">{problem}</p>}
+    </>
+  );
+};
+
+const FilesSection = ({store}: {store: AppStore}) => {
+  const load = (add: typeof addDemoData) => () =>
+    store.dispatch(addToLibrary(batch => add(batch, currentWalker())));
+
+  return (
+    <Section title="Recordings and data">
+      <ReplayPicker />
+      <CommandForm
+        commands={{
+          'Load demo data': load(addDemoData),
+          'Load a season': load(addSeason),
+        }}
+      />
+    </Section>
+  );
+};
+
+export default FilesSection;
