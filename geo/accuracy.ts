@@ -18,6 +18,9 @@ const TYPICAL_ACCURACY_M: Record<FixType, number> = {
 export const workingAccuracyM = ({hAccM, fixType}: Graded): number =>
   hAccM ?? TYPICAL_ACCURACY_M[fixType];
 
+export const workingVerticalAccuracyM = (fix: Graded & Pick<Fix, 'vAccM'>) =>
+  fix.vAccM ?? 2 * workingAccuracyM(fix);
+
 /** Of the height above sea level, which carries the geoid model's error too. */
 export const altitudeAccuracyM = ({vAccM}: Pick<Fix, 'vAccM'>) =>
   vAccM === null ? null : Math.hypot(vAccM, GEOID_ALLOWANCE_M);

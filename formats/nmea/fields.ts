@@ -2,9 +2,15 @@ import type {LatLon} from '../../models/position';
 
 type Field = string | undefined;
 
+const LARGEST_VALUE = 1e6;
+
 /** An empty or garbled field is null, never 0. */
-export const decimal = (field: Field = '') =>
-  /^ *[-+]?(\d{1,9}(\.\d*)?|\.\d+) *$/.test(field) ? Number(field) : null;
+export function decimal(field: Field = ''): number | null {
+  const value = +field;
+  return Math.abs(value) < LARGEST_VALUE && (value !== 0 || field.includes('0'))
+    ? value
+    : null;
+}
 
 export function notNegative(field: Field): number | null {
   const value = decimal(field);

@@ -11,10 +11,10 @@ export interface NmeaLog {
 
 /** Null for text with no sentence in it. A log with no date starts on 1 January 1970. */
 export function readNmeaLog(text: string): NmeaLog | null {
-  const sentences = createSplitter()(text.replace(/^#.*/gm, ''));
-  if (sentences.length === 0) {
+  if (!/[$!][A-Z]{4,},/.test(text)) {
     return null;
   }
+  const sentences = createSplitter()(text.replace(/^#.*/gm, ''));
   const log: NmeaLog = {fixes: [], satellites: []};
   const reader = createNmeaReader(
     {

@@ -68,15 +68,22 @@ const SHARED_RANGES: IdRange[] = [
   [401, 464, 'BeiDou', 1],
 ];
 
-/** Gives a satellite the number that Android does: its PRN, or its slot for GLONASS. */
-export function identify(
-  system: System | null,
-  id: number,
-): SatelliteId | null {
-  const holdsId = (range: IdRange) => id >= range[0] && id <= range[1];
-  const range =
-    (system && OWN_RANGES[system].find(holdsId)) ?? SHARED_RANGES.find(holdsId);
-  return range && Number.isInteger(id)
-    ? {constellation: range[2], svid: id - range[0] + range[3]}
-    : null;
+const tables = new Map<System | null, SatelliteId[]>();
+
+function tabulate(system: System | null): SatelliteId[] {
+  const table: SatelliteId[] = [];
+  for (const [firstId, lastId, constellation, firstSvid] of [
+    ...SHARED_RANGES,
+    ...(system ? OWN_RANGES[system] : []),
+  ]) {
+    for (let id = firstId; id <= lastId; id++) {
+      table[id] = {constellation, svid: firstSvid + id - firstId};
+    }
+  }
+  tables.set(system, table);
+  return table;
 }
+
+/** Gives a satellite the number that Android does: its PRN, or its slot for GLONASS. */
+export const identify = (system: System | null, id: number) =>
+  (tables.get(system) ?? tabulate(system))[id] ?? null;

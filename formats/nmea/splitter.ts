@@ -4,9 +4,13 @@ export type Fields = string[];
 // Survey receivers overrun the standard's 82 characters, but none by this much.
 const MAX_SENTENCE_LENGTH = 400;
 
+/** The types that are read, from any talker. Fields hold any printable ASCII but `$` and `*`. */
+const SENTENCE =
+  /\$\w\w(?:GGA|GNS|RMC|GLL|VTG|GSA|GSV|GST|ZDA),[ -#%-)+-~]*\*[\dA-Fa-f]{2}/g;
+
 function checksumOf(body: string): number {
   let checksum = 0;
-  for (let index = 0; index < body.length; index++) {
+  for (let index = body.length; index--;) {
     // eslint-disable-next-line no-bitwise -- the checksum is defined as an XOR
     checksum ^= body.charCodeAt(index);
   }
@@ -21,27 +25,18 @@ function checksumOf(body: string): number {
 export function createSplitter(): (text: string) => Fields[] {
   let unfinished = '';
 
-  return text => {
-    const pieces = (unfinished + text).split('$').slice(1);
+  return piece => {
+    const text = unfinished + piece;
     const sentences: Fields[] = [];
-    unfinished = '';
-    pieces.forEach((piece, index) => {
-      const star = piece.indexOf('*');
-      if (star < 0 || piece.length < star + 3) {
-        if (index === pieces.length - 1 && piece.length < MAX_SENTENCE_LENGTH) {
-          unfinished = `$${piece}`;
-        }
-        return;
-      }
-      const body = piece.slice(0, star);
-      if (
-        star + 3 <= MAX_SENTENCE_LENGTH &&
-        !/[^ -~]/.test(body) &&
-        checksumOf(body) === Number(`0x${piece.slice(star + 1, star + 3)}`)
-      ) {
+    let end = 0;
+    for (const sentence of text.match(SENTENCE) ?? []) {
+      const body = sentence.slice(1, -3);
+      if (checksumOf(body) === parseInt(sentence.slice(-2), 16)) {
         sentences.push(body.split(','));
       }
-    });
+      end = text.indexOf(sentence, end) + sentence.length;
+    }
+    unfinished = text.slice(Math.max(end, text.length - MAX_SENTENCE_LENGTH));
     return sentences;
   };
 }

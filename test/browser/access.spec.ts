@@ -20,7 +20,7 @@ test('each way of losing access while running has its remedy', async ({
   await expect(panel.requests('location settings')).toHaveCount(1);
   await panel.toggle('Location services', true);
 
-  await panel.choose('Permission', 'approximate');
+  await panel.choose('Permission', 'Approximate');
   await app.button('Allow precise location').click();
   await expect(app.text('Approximate location only')).toBeHidden();
 
