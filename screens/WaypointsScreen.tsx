@@ -1,16 +1,85 @@
-import React from 'react';
+import React, {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import LocationBanner from '../components/common/LocationBanner';
-import Screen from '../components/common/Screen';
+import {StyleSheet} from 'react-native';
+import IconButton from '../components/common/IconButton';
+import ScreenFrame from '../components/common/ScreenFrame';
+import TrackList from '../components/tracks/TrackList';
+import LibraryHeader, {type LibraryList} from '../components/waypoints/LibraryHeader';
+import LibraryMenu from '../components/waypoints/LibraryMenu';
+import NoMatches from '../components/waypoints/NoMatches';
+import NoWaypoints from '../components/waypoints/NoWaypoints';
+import OrderButton from '../components/waypoints/OrderButton';
+import SearchBar from '../components/waypoints/SearchBar';
+import {useLibraryCount} from '../components/waypoints/useLibraryCount';
+import {useFoundWaypoints, type WaypointOrder} from '../components/waypoints/useOrderedWaypoints';
+import WaypointList from '../components/waypoints/WaypointList';
+import {SIZES} from '../context/ThemeContext';
+import type {TabScreen} from '../navigation/routes';
+import {importFile} from '../redux/actions/fileActions';
+import {useAppDispatch, useAppSelector} from '../redux/hooks/hooks';
+import {selectTracks} from '../redux/slices/trackSlice';
+import {selectWaypoints} from '../redux/slices/waypointSlice';
+import {matching} from '../utils/search';
 
-const WaypointsScreen = () => {
+const WaypointsScreen = ({navigation}: TabScreen<'Waypoints'>) => {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const [list, setList] = useState<LibraryList>('waypoints');
+  const [order, setOrder] = useState<WaypointOrder>('distance');
+  const [typed, setTyped] = useState('');
+  // The letter shows at once, and the rows follow.
+  const query = useDeferredValue(typed);
+  const waypoints = useAppSelector(selectWaypoints);
+  const tracks = useAppSelector(selectTracks);
+  const found = useFoundWaypoints(query, order);
+  const showsTracks = list === 'tracks';
+  const description = useLibraryCount(
+    (showsTracks ? matching(tracks, query) : found.waypoints).length,
+    (showsTracks ? tracks : waypoints).length,
+  );
+  const hasRows = !showsTracks && waypoints.length > 0;
+
+  const add = () => navigation.navigate('WaypointEdit', {draft: {}});
+
+  async function importAndShow() {
+    const added = await dispatch(importFile());
+    if (added && added.waypoints.length + added.tracks.length > 0) {
+      setTyped('');
+      setList(added.waypoints.length > 0 ? 'waypoints' : 'tracks');
+    }
+  }
+
+  const header = (
+    <LibraryHeader
+      list={list}
+      onChange={setList}
+      note={hasRows && order === 'distance' && !found.byDistance ? t('waypoints.noFix') : undefined}
+      searchBar={
+        <SearchBar query={typed} onChange={setTyped}>
+          {hasRows && <OrderButton order={order} onChange={setOrder} />}
+        </SearchBar>
+      }
+    />
+  );
 
   return (
-    <Screen title={t('tabs.Waypoints')}>
-      <LocationBanner />
-    </Screen>
+    <ScreenFrame title={t(showsTracks ? "waypoints.tracks" : "tabs.Waypoints")} description={description} headerEnd={<LibraryMenu onImport={importAndShow} />}>
+      {showsTracks ? (
+        <TrackList header={header} query={query} />
+      ) : (
+        <WaypointList
+          found={found}
+          header={header}
+          whenEmpty={hasRows ? <NoMatches query={query} /> : <NoWaypoints onAdd={add} onImport={importAndShow} />}
+        />
+      )}
+      {hasRows && <IconButton kind="action" icon="plus" label={t('waypoints.addWaypoint')} onPress={add} style={styles.add} />}
+    </ScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  add: {position: 'absolute', end: SIZES.padding, bottom: SIZES.padding},
+});
 
 export default WaypointsScreen;

@@ -1,6 +1,7 @@
 import AnchorIcon from './anchor.svg';
 import ArchiveIcon from './archive.svg';
 import ArchiveRestoreIcon from './archive-restore.svg';
+import ArrowDownUpIcon from './arrow-down-up.svg';
 import ArrowLeftIcon from './arrow-left.svg';
 import ArrowLeftRightIcon from './arrow-left-right.svg';
 import BabyIcon from './baby.svg';
@@ -8,6 +9,7 @@ import BluetoothIcon from './bluetooth.svg';
 import BluetoothConnectedIcon from './bluetooth-connected.svg';
 import BluetoothOffIcon from './bluetooth-off.svg';
 import BluetoothSearchingIcon from './bluetooth-searching.svg';
+import BracesIcon from './braces.svg';
 import CarIcon from './car.svg';
 import CheckIcon from './check.svg';
 import ChevronDownIcon from './chevron-down.svg';
@@ -22,6 +24,7 @@ import CrossIcon from './cross.svg';
 import CrosshairIcon from './crosshair.svg';
 import DownloadIcon from './download.svg';
 import DropletIcon from './droplet.svg';
+import EarthIcon from './earth.svg';
 import EllipsisVerticalIcon from './ellipsis-vertical.svg';
 import EraserIcon from './eraser.svg';
 import EyeOffIcon from './eye-off.svg';
@@ -56,11 +59,13 @@ import SatelliteIcon from './satellite.svg';
 import SatelliteDishIcon from './satellite-dish.svg';
 import ScanIcon from './scan.svg';
 import ScrollTextIcon from './scroll-text.svg';
+import SearchIcon from './search.svg';
 import SettingsIcon from './settings.svg';
 import Share2Icon from './share-2.svg';
 import ShieldCheckIcon from './shield-check.svg';
 import SmartphoneIcon from './smartphone.svg';
 import SquareIcon from './square.svg';
+import TableIcon from './table.svg';
 import TargetIcon from './target.svg';
 import TentIcon from './tent.svg';
 import Trash2Icon from './trash-2.svg';
@@ -73,6 +78,7 @@ export const ICONS = {
   anchor: AnchorIcon,
   archive: ArchiveIcon,
   'archive-restore': ArchiveRestoreIcon,
+  'arrow-down-up': ArrowDownUpIcon,
   'arrow-left': ArrowLeftIcon,
   'arrow-left-right': ArrowLeftRightIcon,
   baby: BabyIcon,
@@ -80,6 +86,7 @@ export const ICONS = {
   'bluetooth-connected': BluetoothConnectedIcon,
   'bluetooth-off': BluetoothOffIcon,
   'bluetooth-searching': BluetoothSearchingIcon,
+  braces: BracesIcon,
   car: CarIcon,
   check: CheckIcon,
   'chevron-down': ChevronDownIcon,
@@ -94,6 +101,7 @@ export const ICONS = {
   crosshair: CrosshairIcon,
   download: DownloadIcon,
   droplet: DropletIcon,
+  earth: EarthIcon,
   'ellipsis-vertical': EllipsisVerticalIcon,
   eraser: EraserIcon,
   'eye-off': EyeOffIcon,
@@ -128,11 +136,13 @@ export const ICONS = {
   'satellite-dish': SatelliteDishIcon,
   scan: ScanIcon,
   'scroll-text': ScrollTextIcon,
+  search: SearchIcon,
   settings: SettingsIcon,
   'share-2': Share2Icon,
   'shield-check': ShieldCheckIcon,
   smartphone: SmartphoneIcon,
   square: SquareIcon,
+  table: TableIcon,
   target: TargetIcon,
   tent: TentIcon,
   'trash-2': Trash2Icon,

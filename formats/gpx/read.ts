@@ -4,7 +4,7 @@ import {Fields} from './fields';
 import {trackReader} from './readTrack';
 import {readWaypoint} from './readWaypoint';
 import {createTagNamer, type TagNamer} from './vocabulary';
-import {createXmlReader, type ElementReader} from './xmlSlices';
+import {createXmlReader, type ElementReader} from './xmlReader';
 
 const WAYPOINT_TAG = /<(?:\w{1,16}:)?wpt\s/g;
 const LONGEST_WAYPOINT_TAG = 22;

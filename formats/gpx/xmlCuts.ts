@@ -26,26 +26,35 @@ function cutLongRun(xml: string): Cut {
   return cutAt(xml, entityStart < 0 ? xml.length : entityStart);
 }
 
-/** Cuts unfinished XML as late as it can without breaking a tag, entity, comment or CDATA. */
-export function cutXml(xml: string): Cut {
-  const sectionOpeners = /<!--|<!\[CDATA\[/g;
-  let sectionEnd = 0;
-  for (let found; (found = sectionOpeners.exec(xml));) {
+/** The last comment or CDATA. Its `end` is null while it is open. */
+function lastSection(xml: string) {
+  const openers = /<!--|<!\[CDATA\[/g;
+  let section = null;
+  // The plain search is many times quicker, and most files have neither.
+  let found = xml.includes('!') && openers.exec(xml);
+  while (found) {
     const [opener] = found;
     const closer = opener === '<!--' ? '-->' : ']]>';
-    const closerStart = xml.indexOf(closer, sectionOpeners.lastIndex);
-    if (closerStart < 0) {
-      return xml.length - found.index > SPLIT_ABOVE_LENGTH
-        ? [
-            xml.slice(0, -closer.length) + closer,
-            opener + xml.slice(-closer.length),
-          ]
-        : cutAt(xml, found.index);
-    }
-    sectionEnd = sectionOpeners.lastIndex = closerStart + closer.length;
+    const closerStart = xml.indexOf(closer, openers.lastIndex);
+    const end = closerStart < 0 ? null : closerStart + closer.length;
+    section = {start: found.index, end, opener, closer};
+    openers.lastIndex = end ?? xml.length;
+    found = openers.exec(xml);
   }
-  const index = Math.max(sectionEnd, xml.lastIndexOf('<'));
-  return index === 0 && xml.length > SPLIT_ABOVE_LENGTH
-    ? cutLongRun(xml)
-    : cutAt(xml, index);
+  return section;
+}
+
+export const endsInSection = (xml: string) => lastSection(xml)?.end === null;
+
+/** Cuts unfinished XML as late as it can without breaking a tag, entity, comment or CDATA. */
+export function cutXml(xml: string): Cut {
+  const section = lastSection(xml);
+  if (section?.end === null) {
+    const {start, opener, closer} = section;
+    return xml.length - start > SPLIT_ABOVE_LENGTH
+      ? [xml.slice(0, -closer.length) + closer, opener + xml.slice(-closer.length)]
+      : cutAt(xml, start);
+  }
+  const index = Math.max(section?.end ?? 0, xml.lastIndexOf('<'));
+  return index === 0 && xml.length > SPLIT_ABOVE_LENGTH ? cutLongRun(xml) : cutAt(xml, index);
 }

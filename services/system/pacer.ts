@@ -1,5 +1,5 @@
 // With one more step of work on top, the thread is still free within 50 ms.
-const TURN_MS = 16;
+const TURN_MS = 20;
 
 export type Pace = () => Promise<void>;
 

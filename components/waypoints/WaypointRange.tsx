@@ -1,0 +1,56 @@
+import React, {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import {useFormat} from '../../context/FormatContext';
+import {workingAccuracyM} from '../../geo/accuracy';
+import {bearingDeg, distanceM} from '../../geo/sphere';
+import type {LatLon} from '../../models/position';
+import {useAppSelector} from '../../redux/hooks/hooks';
+import {selectCurrentFix, selectDeclinationDeg, selectStaleAgeS} from '../../redux/slices/positionSlice';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+
+const ARROW_SIZE = 22;
+
+const Arrow = memo(() => <Icon name="navigation-2" size={ARROW_SIZE} />);
+
+/** The only part of a row that a fix renders, and only when what it shows has changed. */
+const WaypointRange = ({to}: {to: LatLon}) => {
+  const format = useFormat();
+  const {distance, bearing, arrowDeg, stale} = useAppSelector(state => {
+    const fix = selectCurrentFix(state);
+    const awayM = fix && distanceM(fix, to);
+    // Inside the fix's own error, a bearing would be noise.
+    const trueDeg = fix && awayM! > workingAccuracyM(fix) ? bearingDeg(fix, to) : null;
+    return {
+      distance: format.distance(awayM).text,
+      bearing: format.direction(trueDeg, selectDeclinationDeg(state)).text,
+      arrowDeg: trueDeg && Math.round(trueDeg),
+      stale: selectStaleAgeS(state) !== null,
+    };
+  }, shallowEqual);
+
+  return (
+    <View style={styles.range}>
+      <View style={styles.figures}>
+        <AppText weight="medium" color={stale ? 'muted' : 'text'}>
+          {distance}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {bearing}
+        </AppText>
+      </View>
+      <View style={[styles.arrow, {transform: [{rotate: `${arrowDeg ?? 0}deg`}]}]}>
+        {arrowDeg !== null && <Arrow />}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  range: {flexDirection: 'row', alignItems: 'center', gap: 8, marginStart: 'auto'},
+  figures: {alignItems: 'flex-end', gap: 2},
+  arrow: {width: ARROW_SIZE, height: ARROW_SIZE},
+});
+
+export default WaypointRange;

@@ -1,0 +1,42 @@
+import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
+import {createNearestFirst} from '../../geo/nearestFirst';
+import type {Waypoint} from '../../models/waypoint';
+import {useAppSelector} from '../../redux/hooks/hooks';
+import {selectCurrentFix} from '../../redux/slices/positionSlice';
+import {selectWaypoints} from '../../redux/slices/waypointSlice';
+import {matching, sortedByName} from '../../utils/search';
+
+export type WaypointOrder = 'distance' | 'name';
+
+export interface FoundWaypoints {
+  /** In name order unless `byDistance`. */
+  waypoints: readonly Waypoint[];
+  /** False without a position, whatever was chosen. */
+  byDistance: boolean;
+}
+
+/** The part of the list that a fix does not change. */
+export function useFoundWaypoints(query: string, order: WaypointOrder): FoundWaypoints {
+  const all = useAppSelector(selectWaypoints);
+  const byDistance = useAppSelector(state => order === 'distance' && selectCurrentFix(state) !== null);
+  const sorted = useMemo(() => (byDistance ? all : sortedByName(all)), [all, byDistance]);
+  return useMemo(() => ({waypoints: matching(sorted, query), byDistance}), [sorted, query, byDistance]);
+}
+
+export interface RankedWaypoints {
+  length: number;
+  at(rank: number): Waypoint;
+}
+
+export function useRankedWaypoints({waypoints, byDistance}: FoundWaypoints): RankedWaypoints {
+  const from = useAppSelector(state => {
+    const fix = byDistance ? selectCurrentFix(state) : null;
+    return fix && {lat: fix.lat, lon: fix.lon};
+  }, shallowEqual);
+  const nearestFirst = useMemo(() => createNearestFirst(waypoints), [waypoints]);
+  return useMemo(
+    () => ({length: waypoints.length, at: from ? nearestFirst(from) : rank => waypoints[rank]!}),
+    [waypoints, nearestFirst, from],
+  );
+}

@@ -1,0 +1,62 @@
+import {parseCoordinate} from '../../geo/coordinates/parse';
+import {fold, hemispheresOf} from '../../geo/coordinates/words';
+import type {LatLon} from '../../models/position';
+import {validPosition} from '../contents';
+import {Refusal} from '../refusal';
+import {readDecimal} from '../values';
+
+const MIN_EASTING_M = 100_000;
+
+/** A row's position cells, and those that say where on the grid they are. */
+export interface PositionCells {
+  row: number;
+  first: string;
+  second: string;
+  zone: string;
+  hemisphere: string;
+}
+
+/** Plain numbers skip the reader of typed text, which is many times slower. */
+export function fromDegrees({first: lat, second: lon}: Pick<PositionCells, 'first' | 'second'>): LatLon | null {
+  const latDeg = readDecimal(lat);
+  const lonDeg = readDecimal(lon);
+  if (latDeg !== null && lonDeg !== null) {
+    return validPosition(latDeg, lonDeg);
+  }
+  return lat && lon ? parseCoordinate(`LAT ${lat} LON ${lon}`).position : null;
+}
+
+/** In a table, the N or S after a UTM zone is as often the hemisphere as the band. */
+export function fromText({row, first: text, hemisphere}: PositionCells): LatLon | null {
+  const {position, problem, offers} = parseCoordinate(text);
+  if (problem?.cause === 'zoneMissing') {
+    throw new Refusal('noZone');
+  }
+  const turnsOnHemisphere =
+    problem?.cause === 'bandMissing' ||
+    (problem?.cause === 'outsideBand' && problem.value === 'N') ||
+    offers.some(({reason}) => reason === 'southern');
+  if (!turnsOnHemisphere) {
+    return position;
+  }
+  const [side] = hemispheresOf(fold(hemisphere));
+  const fitting = [position, ...offers.map(offer => offer.position)].filter(
+    place => place && (!side || place.lat < 0 === (side === 'S')),
+  );
+  if (fitting.length > 1) {
+    throw new Refusal('unclearHemisphere', {row, value: text});
+  }
+  return fitting[0] ?? null;
+}
+
+/** Without a zone, X and Y are degrees, as GIS programs write them. */
+export function fromGrid(cells: PositionCells, hasZones: boolean): LatLon | null {
+  const {first: x, second: y, zone} = cells;
+  if (hasZones) {
+    return zone && x && y ? fromText({...cells, first: `${zone} ${x} ${y}`}) : null;
+  }
+  if ((readDecimal(x) ?? 0) >= MIN_EASTING_M) {
+    throw new Refusal('noZone');
+  }
+  return fromDegrees({first: y, second: x});
+}
