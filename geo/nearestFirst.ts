@@ -11,7 +11,9 @@ const STEPS_PER_M = 100;
  * changes no distance by more than d, so a page of the true order lies among
  * the places within 2d of the same page of the anchor's order.
  */
-export function createNearestFirst<Place extends LatLon>(places: readonly Place[]) {
+export function createNearestFirst<Place extends LatLon>(
+  places: readonly Place[],
+) {
   const count = places.length;
   // Each holds a distance and an index in one number, which sorts natively.
   const entries = new Float64Array(count);
@@ -20,7 +22,9 @@ export function createNearestFirst<Place extends LatLon>(places: readonly Place[
 
   function anchorAt(position: LatLon) {
     for (let index = 0; index < count; index++) {
-      entries[index] = Math.round(distanceM(position, places[index]!) * STEPS_PER_M) * count + index;
+      entries[index] =
+        Math.round(distanceM(position, places[index]!) * STEPS_PER_M) * count +
+        index;
     }
     entries.sort();
     wastedSinceAnchoring = 0;
@@ -59,7 +63,9 @@ export function createNearestFirst<Place extends LatLon>(places: readonly Place[
     const pages: Place[][] = [];
     return (rank: number) => {
       const number = Math.floor(rank / PAGE_SIZE);
-      return (pages[number] ??= page(from, number * PAGE_SIZE))[rank % PAGE_SIZE]!;
+      return (pages[number] ??= page(from, number * PAGE_SIZE))[
+        rank % PAGE_SIZE
+      ]!;
     };
   };
 }

@@ -4,14 +4,17 @@ import {toDegrees, toRadians, wrap180, wrap360} from './angles';
 /** The IUGG mean radius. */
 export const EARTH_RADIUS_M = 6371008.8;
 
+// Without a JIT, calling toRadians would be a quarter of a distance's time.
+const RADIANS_PER_DEG = toRadians(1);
+
 /** Great-circle distance, by the haversine formula. */
 export function distanceM(from: LatLon, to: LatLon): number {
-  const sinHalfLat = Math.sin(toRadians(to.lat - from.lat) / 2);
-  const sinHalfLon = Math.sin(toRadians(to.lon - from.lon) / 2);
+  const sinHalfLat = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEG) / 2);
+  const sinHalfLon = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEG) / 2);
   const haversine =
     sinHalfLat * sinHalfLat +
-    Math.cos(toRadians(from.lat)) *
-      Math.cos(toRadians(to.lat)) *
+    Math.cos(from.lat * RADIANS_PER_DEG) *
+      Math.cos(to.lat * RADIANS_PER_DEG) *
       sinHalfLon *
       sinHalfLon;
   // Rounding can lift antipodes just above 1, where asin is NaN.

@@ -4,14 +4,19 @@ import {StyleSheet} from 'react-native';
 import IconButton from '../components/common/IconButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import TrackList from '../components/tracks/TrackList';
-import LibraryHeader, {type LibraryList} from '../components/waypoints/LibraryHeader';
+import LibraryHeader, {
+  type LibraryList,
+} from '../components/waypoints/LibraryHeader';
 import LibraryMenu from '../components/waypoints/LibraryMenu';
 import NoMatches from '../components/waypoints/NoMatches';
 import NoWaypoints from '../components/waypoints/NoWaypoints';
 import OrderButton from '../components/waypoints/OrderButton';
 import SearchBar from '../components/waypoints/SearchBar';
 import {useLibraryCount} from '../components/waypoints/useLibraryCount';
-import {useFoundWaypoints, type WaypointOrder} from '../components/waypoints/useOrderedWaypoints';
+import {
+  useFoundWaypoints,
+  type WaypointOrder,
+} from '../components/waypoints/useOrderedWaypoints';
 import WaypointList from '../components/waypoints/WaypointList';
 import {SIZES} from '../context/ThemeContext';
 import type {TabScreen} from '../navigation/routes';
@@ -53,7 +58,11 @@ const WaypointsScreen = ({navigation}: TabScreen<'Waypoints'>) => {
     <LibraryHeader
       list={list}
       onChange={setList}
-      note={hasRows && order === 'distance' && !found.byDistance ? t('waypoints.noFix') : undefined}
+      note={
+        hasRows && order === 'distance' && !found.byDistance
+          ? t('waypoints.noFix')
+          : undefined
+      }
       searchBar={
         <SearchBar query={typed} onChange={setTyped}>
           {hasRows && <OrderButton order={order} onChange={setOrder} />}
@@ -63,17 +72,34 @@ const WaypointsScreen = ({navigation}: TabScreen<'Waypoints'>) => {
   );
 
   return (
-    <ScreenFrame title={t(showsTracks ? "waypoints.tracks" : "tabs.Waypoints")} description={description} headerEnd={<LibraryMenu onImport={importAndShow} />}>
+    <ScreenFrame
+      title={t(showsTracks ? 'waypoints.tracks' : 'tabs.Waypoints')}
+      description={description}
+      headerEnd={<LibraryMenu onImport={importAndShow} />}>
       {showsTracks ? (
         <TrackList header={header} query={query} />
       ) : (
         <WaypointList
           found={found}
           header={header}
-          whenEmpty={hasRows ? <NoMatches query={query} /> : <NoWaypoints onAdd={add} onImport={importAndShow} />}
+          whenEmpty={
+            hasRows ? (
+              <NoMatches query={query} />
+            ) : (
+              <NoWaypoints onAdd={add} onImport={importAndShow} />
+            )
+          }
         />
       )}
-      {hasRows && <IconButton kind="action" icon="plus" label={t('waypoints.addWaypoint')} onPress={add} style={styles.add} />}
+      {hasRows && (
+        <IconButton
+          kind="action"
+          icon="plus"
+          label={t('waypoints.addWaypoint')}
+          onPress={add}
+          style={styles.add}
+        />
+      )}
     </ScreenFrame>
   );
 };

@@ -19,20 +19,32 @@ function oncePerRecord(make: (record: Named) => string) {
   };
 }
 
-const searchText = oncePerRecord(({name, notes = ''}) => foldText(`${name}\n${notes}`));
+const searchText = oncePerRecord(({name, notes = ''}) =>
+  foldText(`${name}\n${notes}`),
+);
 
 const sortKey = oncePerRecord(({name}) =>
-  foldText(name).replace(/\d+/g, digits => digits.padStart(LONGEST_NUMBER, '0')),
+  foldText(name).replace(/\d+/g, digits =>
+    digits.padStart(LONGEST_NUMBER, '0'),
+  ),
 );
 
 /** Those with every word of the query in their name or notes, whatever the case and accents. */
-export function matching<Item extends Named>(items: readonly Item[], query: string): readonly Item[] {
+export function matching<Item extends Named>(
+  items: readonly Item[],
+  query: string,
+): readonly Item[] {
   const words: string[] = foldText(query).match(/\S+/g) ?? [];
-  return words.reduce((found, word) => found.filter(item => searchText(item).includes(word)), items);
+  return words.reduce(
+    (found, word) => found.filter(item => searchText(item).includes(word)),
+    items,
+  );
 }
 
 /** "BH-9" comes before "BH-10". Intl.Collator would take seconds over a large library on a phone. */
-export const sortedByName = <Item extends Named>(items: readonly Item[]): Item[] =>
+export const sortedByName = <Item extends Named>(
+  items: readonly Item[],
+): Item[] =>
   items
     // Plain strings sort natively. The index rides along behind the key.
     .map((item, index) => `${sortKey(item)}\0${index}`)

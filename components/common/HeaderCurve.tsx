@@ -12,6 +12,7 @@ const HeaderCurve = ({height = 96}: {height?: DimensionValue}) => {
 
   return (
     <View aria-hidden style={[styles.behind, {height}]}>
+      <View style={[styles.overscroll, {backgroundColor: colors.headerTop}]} />
       <View style={styles.gradient}>
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <Defs>
@@ -41,6 +42,14 @@ const styles = StyleSheet.create({
     start: 0,
     end: 0,
     pointerEvents: 'none',
+  },
+  // Fills the gap that opens under the bar when an iPhone is pulled down.
+  overscroll: {
+    position: 'absolute',
+    top: -1000,
+    height: 1000,
+    start: 0,
+    end: 0,
   },
   // The overlap hides the hairline that rounding leaves between the two.
   gradient: {flex: 1, marginBottom: -1},

@@ -38,7 +38,6 @@ const Screen = ({
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={footer ? styles.aboveFooter : clearOfHomeBar}>
-        <View style={styles.overscroll} />
         {hero ? (
           <View style={styles.hero}>
             <HeaderCurve height="100%" />
@@ -59,15 +58,6 @@ const Screen = ({
 };
 
 const useStyles = themedStyles(colors => ({
-  // Fills the gap that opens under the bar when an iPhone is pulled down.
-  overscroll: {
-    position: 'absolute',
-    top: -1000,
-    height: 1000,
-    start: 0,
-    end: 0,
-    backgroundColor: colors.headerTop,
-  },
   hero: {marginBottom: SIZES.gap},
   heroContent: {paddingBottom: CURVE_DEPTH},
   aboveFooter: {paddingBottom: SIZES.gap},

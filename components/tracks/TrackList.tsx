@@ -5,12 +5,14 @@ import type {Track} from '../../models/track';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {selectLibraryLoading} from '../../redux/slices/storageSlice';
 import {selectTracks} from '../../redux/slices/trackSlice';
+import {matching} from '../../utils/search';
 import ContentColumn from '../common/ContentColumn';
+import NoMatches from '../waypoints/NoMatches';
 import NoTracks from './NoTracks';
 import TrackMenu from './TrackMenu';
 import TrackRow from './TrackRow';
 
-const TrackList = ({header}: {header: ReactElement}) => {
+const TrackList = ({header, query}: {header: ReactElement; query: string}) => {
   const tracks = useAppSelector(selectTracks);
   const loading = useAppSelector(selectLibraryLoading);
   const [menuTrack, setMenuTrack] = useState<Track | null>(null);
@@ -26,14 +28,19 @@ const TrackList = ({header}: {header: ReactElement}) => {
   return (
     <>
       <FlatList
-        data={tracks}
+        data={matching(tracks, query)}
+        keyboardShouldPersistTaps="handled"
         renderItem={renderRow}
         windowSize={5}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <ContentColumn style={styles.row}>
-            {!loading && <NoTracks />}
-          </ContentColumn>
+          tracks.length > 0 ? (
+            <NoMatches query={query} />
+          ) : (
+            <ContentColumn style={styles.row}>
+              {!loading && <NoTracks />}
+            </ContentColumn>
+          )
         }
       />
       {menuTrack && (

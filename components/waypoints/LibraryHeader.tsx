@@ -19,7 +19,12 @@ interface LibraryHeaderProps {
   note?: string;
 }
 
-const LibraryHeader = ({searchBar, list, onChange, note}: LibraryHeaderProps) => {
+const LibraryHeader = ({
+  searchBar,
+  list,
+  onChange,
+  note,
+}: LibraryHeaderProps) => {
   const {t} = useTranslation();
 
   return (

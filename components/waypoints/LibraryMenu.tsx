@@ -2,7 +2,10 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {IconName} from '../../assets/svgs';
-import {exportLibrary, type ExportFormat} from '../../redux/actions/fileActions';
+import {
+  exportLibrary,
+  type ExportFormat,
+} from '../../redux/actions/fileActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {selectTracks} from '../../redux/slices/trackSlice';
 import {selectWaypoints} from '../../redux/slices/waypointSlice';
@@ -22,7 +25,9 @@ const LibraryMenu = ({onImport}: {onImport(): void}) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
-  const hasWaypoints = useAppSelector(state => selectWaypoints(state).length > 0);
+  const hasWaypoints = useAppSelector(
+    state => selectWaypoints(state).length > 0,
+  );
   const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
   const closingThen = (act: () => void) => () => {
     setOpen(false);
@@ -31,10 +36,20 @@ const LibraryMenu = ({onImport}: {onImport(): void}) => {
 
   return (
     <>
-      <IconButton icon="ellipsis-vertical" kind="header" label={t('waypoints.menu')} onPress={() => setOpen(true)} />
+      <IconButton
+        icon="ellipsis-vertical"
+        kind="header"
+        label={t('waypoints.menu')}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Sheet title={t('waypoints.menu')} onClose={() => setOpen(false)}>
-          <ActionRow icon="download" label={t('waypoints.importGpx')} hint={t('waypoints.importHint')} onPress={closingThen(onImport)} />
+          <ActionRow
+            icon="download"
+            label={t('waypoints.importGpx')}
+            hint={t('waypoints.importHint')}
+            onPress={closingThen(onImport)}
+          />
           <Divider />
           <View>
             {EXPORTS.map(([format, icon]) => (

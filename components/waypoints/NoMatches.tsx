@@ -8,7 +8,11 @@ const NoMatches = ({query}: {query: string}) => {
 
   return (
     <ContentColumn>
-      <EmptyState icon="search" title={t('waypoints.noMatch')} hint={t('waypoints.noMatchHint', {query: query.trim()})} />
+      <EmptyState
+        icon="search"
+        title={t('waypoints.noMatch')}
+        hint={t('waypoints.noMatchHint', {query: query.trim()})}
+      />
     </ContentColumn>
   );
 };

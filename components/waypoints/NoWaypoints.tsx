@@ -31,10 +31,18 @@ const NoWaypoints = ({onAdd, onImport}: NoWaypointsProps) => {
           </AppText>
         </Card>
       ) : (
-        <EmptyState icon="map-pin" title={t('waypoints.empty')} hint={t('waypoints.emptyHint')}>
+        <EmptyState
+          icon="map-pin"
+          title={t('waypoints.empty')}
+          hint={t('waypoints.emptyHint')}>
           <ButtonRow>
             <Button icon="plus" label={t('waypoints.add')} onPress={onAdd} />
-            <Button icon="download" kind="secondary" label={t('waypoints.importGpx')} onPress={onImport} />
+            <Button
+              icon="download"
+              kind="secondary"
+              label={t('waypoints.importGpx')}
+              onPress={onImport}
+            />
           </ButtonRow>
         </EmptyState>
       )}

@@ -28,7 +28,13 @@ const OrderButton = ({order, onChange}: OrderButtonProps) => {
 };
 
 const styles = StyleSheet.create({
-  button: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingStart: 6, paddingEnd: 14},
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingStart: 6,
+    paddingEnd: 14,
+  },
 });
 
 export default OrderButton;

@@ -12,7 +12,11 @@ interface SearchBarProps {
 }
 
 /** Children sit at its end, or under it when space is short. */
-const SearchBar = ({query, onChange, children}: PropsWithChildren<SearchBarProps>) => {
+const SearchBar = ({
+  query,
+  onChange,
+  children,
+}: PropsWithChildren<SearchBarProps>) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {name, colors, direction} = useTheme();
@@ -36,7 +40,12 @@ const SearchBar = ({query, onChange, children}: PropsWithChildren<SearchBarProps
           style={[styles.input, {writingDirection: direction}]}
         />
         {query !== '' && (
-          <IconButton icon="x" color="muted" label={t('waypoints.clearSearch')} onPress={() => onChange('')} />
+          <IconButton
+            icon="x"
+            color="muted"
+            label={t('waypoints.clearSearch')}
+            onPress={() => onChange('')}
+          />
         )}
       </View>
       {children}
@@ -45,8 +54,20 @@ const SearchBar = ({query, onChange, children}: PropsWithChildren<SearchBarProps
 };
 
 const useStyles = themedStyles(colors => ({
-  bar: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 0, padding: 0},
-  field: {flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', paddingStart: 14},
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 0,
+    padding: 0,
+  },
+  field: {
+    flexGrow: 1,
+    flexBasis: 160,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: 14,
+  },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,7 +1,11 @@
 import React, {type ReactElement} from 'react';
 import {StyleSheet, VirtualizedList} from 'react-native';
 import type {Waypoint} from '../../models/waypoint';
-import {useRankedWaypoints, type FoundWaypoints, type RankedWaypoints} from './useOrderedWaypoints';
+import {
+  useRankedWaypoints,
+  type FoundWaypoints,
+  type RankedWaypoints,
+} from './useOrderedWaypoints';
 import WaypointRow from './WaypointRow';
 
 /** In screens. Every row that is drawn costs a little at each fix. */

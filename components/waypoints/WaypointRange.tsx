@@ -6,7 +6,11 @@ import {workingAccuracyM} from '../../geo/accuracy';
 import {bearingDeg, distanceM} from '../../geo/sphere';
 import type {LatLon} from '../../models/position';
 import {useAppSelector} from '../../redux/hooks/hooks';
-import {selectCurrentFix, selectDeclinationDeg, selectStaleAgeS} from '../../redux/slices/positionSlice';
+import {
+  selectCurrentFix,
+  selectDeclinationDeg,
+  selectStaleAgeS,
+} from '../../redux/slices/positionSlice';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
@@ -21,7 +25,8 @@ const WaypointRange = ({to}: {to: LatLon}) => {
     const fix = selectCurrentFix(state);
     const awayM = fix && distanceM(fix, to);
     // Inside the fix's own error, a bearing would be noise.
-    const trueDeg = fix && awayM! > workingAccuracyM(fix) ? bearingDeg(fix, to) : null;
+    const trueDeg =
+      fix && awayM! > workingAccuracyM(fix) ? bearingDeg(fix, to) : null;
     return {
       distance: format.distance(awayM).text,
       bearing: format.direction(trueDeg, selectDeclinationDeg(state)).text,
@@ -40,7 +45,8 @@ const WaypointRange = ({to}: {to: LatLon}) => {
           {bearing}
         </AppText>
       </View>
-      <View style={[styles.arrow, {transform: [{rotate: `${arrowDeg ?? 0}deg`}]}]}>
+      <View
+        style={[styles.arrow, {transform: [{rotate: `${arrowDeg ?? 0}deg`}]}]}>
         {arrowDeg !== null && <Arrow />}
       </View>
     </View>
@@ -48,7 +54,12 @@ const WaypointRange = ({to}: {to: LatLon}) => {
 };
 
 const styles = StyleSheet.create({
-  range: {flexDirection: 'row', alignItems: 'center', gap: 8, marginStart: 'auto'},
+  range: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    marginStart: 'auto',
+  },
   figures: {alignItems: 'flex-end', gap: 2},
   arrow: {width: ARROW_SIZE, height: ARROW_SIZE},
 });

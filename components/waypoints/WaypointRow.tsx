@@ -30,7 +30,14 @@ const WaypointRow = ({waypoint}: {waypoint: Waypoint}) => {
   const {id, name, symbol, quality} = waypoint;
 
   async function confirmDelete() {
-    if (await dispatch(askToDelete({title: t('waypoints.deleteTitle', {name}), body: t('waypoints.deleteBody')}))) {
+    if (
+      await dispatch(
+        askToDelete({
+          title: t('waypoints.deleteTitle', {name}),
+          body: t('waypoints.deleteBody'),
+        }),
+      )
+    ) {
       dispatch(deleteWaypoint(id));
     }
   }
@@ -39,10 +46,16 @@ const WaypointRow = ({waypoint}: {waypoint: Waypoint}) => {
     <ContentColumn style={styles.row}>
       <SwipeToDelete onDelete={confirmDelete}>
         <Card style={styles.card}>
-          <Touchable onPress={() => navigation.navigate('WaypointEdit', {id})} style={styles.content}>
+          <Touchable
+            onPress={() => navigation.navigate('WaypointEdit', {id})}
+            style={styles.content}>
             <IconBadge name={symbolIcon(symbol)} />
             <View style={styles.texts}>
-              <View style={[styles.words, {flexBasis: MIN_WORDS_WIDTH * fontScale}]}>
+              <View
+                style={[
+                  styles.words,
+                  {flexBasis: MIN_WORDS_WIDTH * fontScale},
+                ]}>
                 <AppText weight="medium" numberOfLines={2}>
                   {name}
                 </AppText>
@@ -62,8 +75,20 @@ const WaypointRow = ({waypoint}: {waypoint: Waypoint}) => {
 const styles = StyleSheet.create({
   row: {paddingBottom: SIZES.gap},
   card: {padding: 0},
-  content: {flexDirection: 'row', alignItems: 'center', gap: SIZES.gap, padding: SIZES.gap, minHeight: 72},
-  texts: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SIZES.gap,
+    padding: SIZES.gap,
+    minHeight: 72,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
   words: {flexGrow: 1, flexShrink: 1, gap: 2},
 });
 

@@ -17,11 +17,22 @@ export interface FoundWaypoints {
 }
 
 /** The part of the list that a fix does not change. */
-export function useFoundWaypoints(query: string, order: WaypointOrder): FoundWaypoints {
+export function useFoundWaypoints(
+  query: string,
+  order: WaypointOrder,
+): FoundWaypoints {
   const all = useAppSelector(selectWaypoints);
-  const byDistance = useAppSelector(state => order === 'distance' && selectCurrentFix(state) !== null);
-  const sorted = useMemo(() => (byDistance ? all : sortedByName(all)), [all, byDistance]);
-  return useMemo(() => ({waypoints: matching(sorted, query), byDistance}), [sorted, query, byDistance]);
+  const byDistance = useAppSelector(
+    state => order === 'distance' && selectCurrentFix(state) !== null,
+  );
+  const sorted = useMemo(
+    () => (byDistance ? all : sortedByName(all)),
+    [all, byDistance],
+  );
+  return useMemo(
+    () => ({waypoints: matching(sorted, query), byDistance}),
+    [sorted, query, byDistance],
+  );
 }
 
 export interface RankedWaypoints {
@@ -29,14 +40,23 @@ export interface RankedWaypoints {
   at(rank: number): Waypoint;
 }
 
-export function useRankedWaypoints({waypoints, byDistance}: FoundWaypoints): RankedWaypoints {
+export function useRankedWaypoints({
+  waypoints,
+  byDistance,
+}: FoundWaypoints): RankedWaypoints {
   const from = useAppSelector(state => {
     const fix = byDistance ? selectCurrentFix(state) : null;
     return fix && {lat: fix.lat, lon: fix.lon};
   }, shallowEqual);
-  const nearestFirst = useMemo(() => createNearestFirst(waypoints), [waypoints]);
+  const nearestFirst = useMemo(
+    () => createNearestFirst(waypoints),
+    [waypoints],
+  );
   return useMemo(
-    () => ({length: waypoints.length, at: from ? nearestFirst(from) : rank => waypoints[rank]!}),
+    () => ({
+      length: waypoints.length,
+      at: from ? nearestFirst(from) : rank => waypoints[rank]!,
+    }),
     [waypoints, nearestFirst, from],
   );
 }

@@ -23,9 +23,13 @@ export function createCsvReader(start: string): FormatReader {
     .filter((header, index) => isFilled(header) && !known.includes(index))
     .forEach(header => addRemark(contents, 'unknownColumn', header.trim()));
 
-  const repeatsHeader = (cells: string[]) => headers.every((header, index) => header.trim() === cells[index]?.trim());
+  const repeatsHeader = (cells: string[]) =>
+    headers.every((header, index) => header.trim() === cells[index]?.trim());
 
-  function takeRow({data: cells, errors}: Papa.ParseStepResult<string[]>, endsInCrLf: boolean) {
+  function takeRow(
+    {data: cells, errors}: Papa.ParseStepResult<string[]>,
+    endsInCrLf: boolean,
+  ) {
     row++;
     if (errors.length > 0) {
       throw new Refusal('unclosedQuote', {row});
@@ -46,12 +50,19 @@ export function createCsvReader(start: string): FormatReader {
   /** Until the file has ended, its last row may still be growing. */
   function parseUnread(ended: boolean) {
     const rows: Papa.ParseStepResult<string[]>[] = [];
-    Papa.parse<string[]>(unread, {delimiter, newline, step: parsed => rows.push(parsed)});
+    Papa.parse<string[]>(unread, {
+      delimiter,
+      newline,
+      step: parsed => rows.push(parsed),
+    });
     let rowEnd = 0;
     for (const parsed of ended ? rows : rows.slice(0, -1)) {
       rowEnd = parsed.meta.cursor;
       const last = parsed.data.at(-1)!;
-      takeRow(parsed, last.endsWith('\r') && unread.endsWith(`${last}\n`, rowEnd));
+      takeRow(
+        parsed,
+        last.endsWith('\r') && unread.endsWith(`${last}\n`, rowEnd),
+      );
     }
     unread = unread.slice(rowEnd);
     if (unread.length > MAX_ROW_LENGTH) {

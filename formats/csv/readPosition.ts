@@ -17,7 +17,10 @@ export interface PositionCells {
 }
 
 /** Plain numbers skip the reader of typed text, which is many times slower. */
-export function fromDegrees({first: lat, second: lon}: Pick<PositionCells, 'first' | 'second'>): LatLon | null {
+export function fromDegrees({
+  first: lat,
+  second: lon,
+}: Pick<PositionCells, 'first' | 'second'>): LatLon | null {
   const latDeg = readDecimal(lat);
   const lonDeg = readDecimal(lon);
   if (latDeg !== null && lonDeg !== null) {
@@ -27,7 +30,11 @@ export function fromDegrees({first: lat, second: lon}: Pick<PositionCells, 'firs
 }
 
 /** In a table, the N or S after a UTM zone is as often the hemisphere as the band. */
-export function fromText({row, first: text, hemisphere}: PositionCells): LatLon | null {
+export function fromText({
+  row,
+  first: text,
+  hemisphere,
+}: PositionCells): LatLon | null {
   const {position, problem, offers} = parseCoordinate(text);
   if (problem?.cause === 'zoneMissing') {
     throw new Refusal('noZone');
@@ -50,10 +57,15 @@ export function fromText({row, first: text, hemisphere}: PositionCells): LatLon 
 }
 
 /** Without a zone, X and Y are degrees, as GIS programs write them. */
-export function fromGrid(cells: PositionCells, hasZones: boolean): LatLon | null {
+export function fromGrid(
+  cells: PositionCells,
+  hasZones: boolean,
+): LatLon | null {
   const {first: x, second: y, zone} = cells;
   if (hasZones) {
-    return zone && x && y ? fromText({...cells, first: `${zone} ${x} ${y}`}) : null;
+    return zone && x && y
+      ? fromText({...cells, first: `${zone} ${x} ${y}`})
+      : null;
   }
   if ((readDecimal(x) ?? 0) >= MIN_EASTING_M) {
     throw new Refusal('noZone');

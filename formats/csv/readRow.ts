@@ -6,7 +6,12 @@ import {readDecimal, readIsoTime, tidyName, tidyText} from '../values';
 import {readCellText} from './cellText';
 import type {Column} from './headers';
 import {positionColumns, type Layout} from './layout';
-import {fromDegrees, fromGrid, fromText, type PositionCells} from './readPosition';
+import {
+  fromDegrees,
+  fromGrid,
+  fromText,
+  type PositionCells,
+} from './readPosition';
 
 const FEET = /(^|[^a-z])(ft|feet)([^a-z]|$)/i;
 const UNIT = /\s*(m|ft|feet)$/i;
@@ -18,12 +23,16 @@ function readAltitudeM(cell: string, header: string, positionCell: string) {
   const text = cell.replace(UNIT, '');
   const value =
     (MAY_BE_THOUSANDS.test(text) ? null : readDecimal(text)) ??
-    parseTypedNumber(text, /^[^.]*\d,\d[^.]*$/.test(positionCell) ? 'de' : 'en').value;
+    parseTypedNumber(text, /^[^.]*\d,\d[^.]*$/.test(positionCell) ? 'de' : 'en')
+      .value;
   const inFeet = FEET.test(text === cell ? header : cell);
   return value !== null && inFeet ? value * SHORT_UNIT.imperial.size : value;
 }
 
-export function createRowReader({columns, headers}: Layout, contents: FileContents) {
+export function createRowReader(
+  {columns, headers}: Layout,
+  contents: FileContents,
+) {
   const [firstColumn, secondColumn] = positionColumns(columns)!;
   const altitudeHeader = headers[columns.altitudeM ?? headers.length] ?? '';
 
@@ -35,19 +44,33 @@ export function createRowReader({columns, headers}: Layout, contents: FileConten
   }
 
   return (cells: string[], row: number) => {
-    const whole = (column?: Column) => cells[(column && columns[column]) ?? cells.length] ?? '';
+    const whole = (column?: Column) =>
+      cells[(column && columns[column]) ?? cells.length] ?? '';
     // Excel's apostrophe for "this is text" is often typed before a negative number.
     const cell = (column?: Column) => whole(column).trim().replace(/^'/, '');
     const name = readCellText(whole('name'), tidyName);
     const first = cell(firstColumn);
     const second = cell(secondColumn);
-    const position = readPosition({row, first, second, zone: cell('zone'), hemisphere: cell('hemisphere')});
+    const position = readPosition({
+      row,
+      first,
+      second,
+      zone: cell('zone'),
+      hemisphere: cell('hemisphere'),
+    });
     if (!position) {
-      addRemark(contents, 'invalidPosition', name || cells.join(' ').trim(), row);
+      addRemark(
+        contents,
+        'invalidPosition',
+        name || cells.join(' ').trim(),
+        row,
+      );
       return;
     }
     const altitude = cell('altitudeM');
-    const altitudeM = NO_VALUE.test(altitude) ? undefined : readAltitudeM(altitude, altitudeHeader, first);
+    const altitudeM = NO_VALUE.test(altitude)
+      ? undefined
+      : readAltitudeM(altitude, altitudeHeader, first);
     if (altitudeM === null) {
       addRemark(contents, 'unreadableAltitude', altitude, row);
     }
@@ -63,7 +86,11 @@ export function createRowReader({columns, headers}: Layout, contents: FileConten
       quality:
         fixTime === null
           ? null
-          : readQuality(fixTime, readFixType(cell('fixType')) ?? 'unknown', figure => readDecimal(cell(figure))),
+          : readQuality(
+              fixTime,
+              readFixType(cell('fixType')) ?? 'unknown',
+              figure => readDecimal(cell(figure)),
+            ),
     });
   };
 }

@@ -34,7 +34,12 @@ export function fillFor(numbered: string): Fill {
   const [before = '', only, after] = parts;
   const index = Number(only);
   if (parts.length > 3) {
-    return (runs, first) => parts.map((part, at) => (at % 2 ? runs[first + Number(part)] : part)).join('');
+    return (runs, first) =>
+      parts
+        .map((part, at) => (at % 2 ? runs[first + Number(part)] : part))
+        .join('');
   }
-  return only ? (runs, first) => before + runs[first + index] + after : () => before;
+  return only
+    ? (runs, first) => before + runs[first + index] + after
+    : () => before;
 }

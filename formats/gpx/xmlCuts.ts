@@ -52,9 +52,14 @@ export function cutXml(xml: string): Cut {
   if (section?.end === null) {
     const {start, opener, closer} = section;
     return xml.length - start > SPLIT_ABOVE_LENGTH
-      ? [xml.slice(0, -closer.length) + closer, opener + xml.slice(-closer.length)]
+      ? [
+          xml.slice(0, -closer.length) + closer,
+          opener + xml.slice(-closer.length),
+        ]
       : cutAt(xml, start);
   }
   const index = Math.max(section?.end ?? 0, xml.lastIndexOf('<'));
-  return index === 0 && xml.length > SPLIT_ABOVE_LENGTH ? cutLongRun(xml) : cutAt(xml, index);
+  return index === 0 && xml.length > SPLIT_ABOVE_LENGTH
+    ? cutLongRun(xml)
+    : cutAt(xml, index);
 }

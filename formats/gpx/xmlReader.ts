@@ -18,9 +18,17 @@ export interface ElementReader {
 
 function withFills(event: XmlEvent): XmlEvent<Fill> {
   if (event.kind === 'open') {
-    return {...event, attributes: event.attributes.map(({name, value}) => ({name, value: fillFor(value)}))};
+    return {
+      ...event,
+      attributes: event.attributes.map(({name, value}) => ({
+        name,
+        value: fillFor(value),
+      })),
+    };
   }
-  return event.kind === 'text' ? {kind: 'text', text: fillFor(event.text)} : event;
+  return event.kind === 'text'
+    ? {kind: 'text', text: fillFor(event.text)}
+    : event;
 }
 
 function parseForm(openBefore: string[], form: string) {

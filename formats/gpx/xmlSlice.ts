@@ -7,7 +7,10 @@ const ATTRIBUTES = ':@';
 const END_MARK = '<end/>';
 
 /** The parser's ordered form. The first key is the tag, and holds the children. */
-type XmlNode = {[tag: string]: XmlNode[]} & {[TEXT]?: string; [ATTRIBUTES]?: Record<string, string>};
+type XmlNode = {[tag: string]: XmlNode[]} & {
+  [TEXT]?: string;
+  [ATTRIBUTES]?: Record<string, string>;
+};
 
 export type XmlEvent<Text = string> =
   | {kind: 'open'; tag: string; attributes: {name: string; value: Text}[]}
@@ -64,7 +67,9 @@ export function parseSlice(openBefore: string[], slice: string) {
       if (tag === TEXT) {
         events.push({kind: 'text', text: node[TEXT]!});
       } else if (!staysOpen || node[tag]!.length > 0) {
-        const attributes = Object.entries(node[ATTRIBUTES] ?? {}).map(([name, value]) => ({name, value}));
+        const attributes = Object.entries(node[ATTRIBUTES] ?? {}).map(
+          ([name, value]) => ({name, value}),
+        );
         events.push({kind: 'open', tag, attributes});
         flatten(node[tag]!, depth + 1, staysOpen);
         if (staysOpen) {
@@ -76,9 +81,17 @@ export function parseSlice(openBefore: string[], slice: string) {
     });
   }
 
-  const xml = (openBefore.map(tag => `<${tag}>`).join('') + slice + END_MARK).trimStart();
+  const xml = (
+    openBefore.map(tag => `<${tag}>`).join('') +
+    slice +
+    END_MARK
+  ).trimStart();
   flatten(parse(xml), 0, true);
-  if (XMLValidator.validate(openAfter.reduceRight((open, tag) => `${open}</${tag}>`, xml)) !== true) {
+  if (
+    XMLValidator.validate(
+      openAfter.reduceRight((open, tag) => `${open}</${tag}>`, xml),
+    ) !== true
+  ) {
     throw new Refusal('brokenXml');
   }
   return {events: events.slice(openBefore.length), openAfter};

@@ -13,7 +13,11 @@ const DECODING_SHARE = 0.1;
 const TABLE_NAME = /\.(csv|tsv|txt)$/i;
 
 /** Decoding is quick, so it all comes first, and a refusal never waits for the parser. */
-async function readPieces(fileSystem: FileSystem, file: PickedFile, progress: Progress) {
+async function readPieces(
+  fileSystem: FileSystem,
+  file: PickedFile,
+  progress: Progress,
+) {
   if (file.sizeBytes > MAX_FILE_BYTES) {
     throw new Refusal('fileTooLarge');
   }
@@ -33,9 +37,12 @@ async function parsePieces(pieces: string[], progress: Progress) {
   const start = pieces.find(piece => /\S/.test(piece)) ?? '';
   const kind = /^\s*<[?!\w]/.test(start) ? 'gpx' : 'csv';
   const reader = kind === 'gpx' ? createGpxReader() : createCsvReader(start);
-  const advance = countingTo(pieces.reduce((sum, piece) => sum + piece.length, 0), progress);
+  const advance = countingTo(
+    pieces.reduce((sum, piece) => sum + piece.length, 0),
+    progress,
+  );
   // Taken off the list, so that memory falls as the points build up.
-  for (let piece; (piece = pieces.shift()) !== undefined; ) {
+  for (let piece; (piece = pieces.shift()) !== undefined;) {
     for (let from = 0; from < piece.length; from += SLICE_LENGTH[kind]) {
       const slice = piece.slice(from, from + SLICE_LENGTH[kind]);
       reader.write(slice);
@@ -52,7 +59,9 @@ function reworded(error: unknown, fileName: string) {
     const otherwise = /\.(gpx|xml)$/i.test(fileName) ? 'gpxEncoding' : 'notGpx';
     return new Refusal(meantAsTable ? 'csvEncoding' : otherwise);
   }
-  return error instanceof Refusal && error.reason === 'noHeader' && !meantAsTable
+  return error instanceof Refusal &&
+    error.reason === 'noHeader' &&
+    !meantAsTable
     ? new Refusal('notGpx')
     : error;
 }
@@ -64,7 +73,11 @@ export async function readContents(
   progress: Progress,
 ): Promise<FileContents> {
   try {
-    const pieces = await readPieces(fileSystem, file, stageOf(progress, 0, DECODING_SHARE));
+    const pieces = await readPieces(
+      fileSystem,
+      file,
+      stageOf(progress, 0, DECODING_SHARE),
+    );
     return await parsePieces(pieces, stageOf(progress, DECODING_SHARE, 1));
   } catch (error) {
     throw reworded(error, file.name);

@@ -9,7 +9,8 @@ export const gpxOf = (content: string) =>
 ${content}</gpx>
 `;
 
-const timeAt = (seconds: number) => new Date(START_MS + seconds * 1000).toISOString().replace('.000', '');
+const timeAt = (seconds: number) =>
+  new Date(START_MS + seconds * 1000).toISOString().replace('.000', '');
 
 /** A walk with a point each second, indented as most programs write it. */
 export function trackGpx(pointCount: number, seed = 1) {
@@ -26,7 +27,9 @@ export function trackGpx(pointCount: number, seed = 1) {
       </trkpt>
 `;
   });
-  return gpxOf(`  <trk>\n    <name>Long walk</name>\n    <trkseg>\n${points.join('')}    </trkseg>\n  </trk>\n`);
+  return gpxOf(
+    `  <trk>\n    <name>Long walk</name>\n    <trkseg>\n${points.join('')}    </trkseg>\n  </trk>\n`,
+  );
 }
 
 /** Scattered over a square degree of the Alps. */
