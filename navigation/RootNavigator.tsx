@@ -4,11 +4,13 @@ import {useSetting} from '../redux/hooks/hooks';
 import AboutScreen from '../screens/AboutScreen';
 import LicencesScreen from '../screens/LicencesScreen';
 import OfflineMapsScreen from '../screens/OfflineMapsScreen';
+import RadioScreen from '../screens/RadioScreen';
 import ReceiverScreen from '../screens/ReceiverScreen';
 import NavigateScreen from '../screens/NavigateScreen';
 import StakeOutScreen from '../screens/StakeOutScreen';
 import SkyScreen from '../screens/SkyScreen';
 import TrackSummaryScreen from '../screens/TrackSummaryScreen';
+import WaypointEditScreen from '../screens/WaypointEditScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import {pausedWhileHidden} from './PausedWhileHidden';
 import type {StackRoutes} from './routes';
@@ -23,6 +25,8 @@ const RootNavigator = () => (
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenLayout={pausedWhileHidden}>
           <Stack.Screen name="Receiver" component={ReceiverScreen} />
+          <Stack.Screen name="WaypointEdit" component={WaypointEditScreen} />
+          <Stack.Screen name="Radio" component={RadioScreen} />
           <Stack.Screen name="Navigate" component={NavigateScreen} />
           <Stack.Screen name="StakeOut" component={StakeOutScreen} />
           <Stack.Screen name="Sky" component={SkyScreen} />

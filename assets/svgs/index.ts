@@ -23,6 +23,7 @@ import CopyIcon from './copy.svg';
 import CrossIcon from './cross.svg';
 import CrosshairIcon from './crosshair.svg';
 import DownloadIcon from './download.svg';
+import DraftingCompassIcon from './drafting-compass.svg';
 import DropletIcon from './droplet.svg';
 import EarthIcon from './earth.svg';
 import EllipsisVerticalIcon from './ellipsis-vertical.svg';
@@ -50,6 +51,7 @@ import NavigationIcon from './navigation.svg';
 import Navigation2Icon from './navigation-2.svg';
 import PauseIcon from './pause.svg';
 import PencilIcon from './pencil.svg';
+import PlayIcon from './play.svg';
 import PlusIcon from './plus.svg';
 import RadioIcon from './radio.svg';
 import RotateCcwIcon from './rotate-ccw.svg';
@@ -100,6 +102,7 @@ export const ICONS = {
   cross: CrossIcon,
   crosshair: CrosshairIcon,
   download: DownloadIcon,
+  'drafting-compass': DraftingCompassIcon,
   droplet: DropletIcon,
   earth: EarthIcon,
   'ellipsis-vertical': EllipsisVerticalIcon,
@@ -127,6 +130,7 @@ export const ICONS = {
   'navigation-2': Navigation2Icon,
   pause: PauseIcon,
   pencil: PencilIcon,
+  play: PlayIcon,
   plus: PlusIcon,
   radio: RadioIcon,
   'rotate-ccw': RotateCcwIcon,

@@ -1,6 +1,6 @@
-import {formatCoordinate} from '../../geo/coordinates/format';
+import {positionMessage} from '../../utils/positionMessage';
 import {toastShown} from '../slices/messageSlice';
-import {selectCurrentFix} from '../slices/positionSlice';
+import {selectCurrentFix, selectLastFix} from '../slices/positionSlice';
 import type {AppThunk} from '../store/store';
 
 export const copyText =
@@ -10,13 +10,21 @@ export const copyText =
     dispatch(toastShown({text: i18n.t('share.copied'), kind: 'done'}));
   };
 
+/** A lost position may still be what a rescuer needs, so it is sent, labelled. */
 export const sharePosition =
   (): AppThunk<Promise<void>> =>
-  async (_dispatch, getState, {exchange}) => {
-    const fix = selectCurrentFix(getState());
-    if (fix) {
-      await exchange.shareText(
-        `${formatCoordinate(fix, 'DD')}\ngeo:${fix.lat.toFixed(6)},${fix.lon.toFixed(6)}`,
-      );
+  async (dispatch, getState, {exchange, i18n}) => {
+    const state = getState();
+    const fix = selectLastFix(state);
+    if (!fix) {
+      return;
+    }
+    const label = selectCurrentFix(state)
+      ? ''
+      : `${i18n.t('share.lastKnown')}\n`;
+    try {
+      await exchange.shareText(label + positionMessage(fix, state.settings));
+    } catch {
+      dispatch(toastShown({text: i18n.t('share.failed'), kind: 'error'}));
     }
   };

@@ -2,9 +2,9 @@
 export const MINUS = '−';
 
 const REWRITES: [RegExp, string][] = [
-  // Quotes round the whole, or round a value as in lat="48.2".
-  [/^(["'])(.*)\1$/, '$2'],
+  // Quotes round a value, as in lat="48.2", or round the whole.
   [/(^|[=:,;] ?)(["'])([-+\d., ]+)\2/g, '$1$3'],
+  [/^(["'])(.*)\1$/, '$2'],
   // The zoom of "@48.2,16.4,15z".
   [/^@(.*),[\d.]+Z$/, '$1'],
   // A keyboard's space at the decimal point: 48. 2082

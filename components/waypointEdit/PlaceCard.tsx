@@ -1,0 +1,62 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import Banner from '../common/Banner';
+import Card from '../common/Card';
+import NumberField from '../common/NumberField';
+import TextField from '../common/TextField';
+import CoordinateField from './CoordinateField';
+import type {WaypointFormState} from './useWaypointForm';
+
+interface PlaceCardProps {
+  form: WaypointFormState;
+  /** The coordinate of a measured point has been typed over. */
+  losesQuality: boolean;
+}
+
+const PlaceCard = ({
+  form: {formik, reading, heightUnit},
+  losesQuality,
+}: PlaceCardProps) => {
+  const {t} = useTranslation();
+  const {values, initialValues, errors, touched, handleChange} = formik;
+  const setCoordinate = handleChange('coordinate');
+  const awaited = !touched.coordinate && reading.problem?.cause === 'empty';
+
+  return (
+    <Card>
+      <TextField
+        label={t('waypointEdit.name')}
+        value={values.name}
+        error={errors.name}
+        onChangeText={handleChange('name')}
+        selectTextOnFocus
+      />
+      <CoordinateField
+        value={values.coordinate}
+        reading={reading}
+        error={awaited ? undefined : errors.coordinate}
+        onChangeText={setCoordinate}
+        onBlur={() => formik.setFieldTouched('coordinate')}
+      />
+      {losesQuality && (
+        <Banner
+          title={t('waypointEdit.qualityDropped')}
+          action={{
+            label: t('waypointEdit.restoreCoordinate'),
+            onPress: () => setCoordinate(initialValues.coordinate),
+          }}
+        />
+      )}
+      <NumberField
+        label={t('waypointEdit.altitude')}
+        unit={t(`units.${heightUnit.name}`)}
+        hint={t('waypointEdit.altitudeHint')}
+        value={values.altitude}
+        error={errors.altitude}
+        onChangeText={handleChange('altitude')}
+      />
+    </Card>
+  );
+};
+
+export default PlaceCard;

@@ -1,0 +1,102 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import {useFormat} from '../../context/FormatContext';
+import {useCoordinateText} from '../../context/useCoordinateText';
+import {isSurveyGrade} from '../../geo/accuracy';
+import {geodesicEnd} from '../../geo/ellipsoid';
+import type {LatLon} from '../../models/position';
+import type {Waypoint} from '../../models/waypoint';
+import {useSetting} from '../../redux/hooks/hooks';
+import {parseTypedNumber} from '../../utils/typedNumber';
+import {LONG_UNIT, SHORT_UNIT} from '../../utils/units';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import DetailRow from '../common/DetailRow';
+import NumberField from '../common/NumberField';
+import Segmented from '../common/Segmented';
+import {useDeclinationAt} from './useDeclinationAt';
+
+/** Half way round the globe. */
+const MAX_DISTANCE_M = 20_000_000;
+
+interface ProjectionFormProps {
+  from: Waypoint;
+  onDone(position: LatLon): void;
+}
+
+/** A field for a number from 0 to `max`, and that number once it is valid. */
+function useBoundedField(max: number) {
+  const {t} = useTranslation();
+  const [text, setText] = useState('');
+  const {value} = parseTypedNumber(text, useFormat().languageTag);
+  const outside = value !== null && (value < 0 || value > max);
+  const error = outside ? t('waypointEdit.outside', {min: 0, max}) : undefined;
+  const field = {
+    Input: BottomSheetTextInput,
+    value: text,
+    onChangeText: setText,
+    error,
+  };
+  return [outside ? null : value, field] as const;
+}
+
+const ProjectionForm = ({from, onDone}: ProjectionFormProps) => {
+  const {t} = useTranslation();
+  const coordinateText = useCoordinateText();
+  const northRef = useSetting('northRef');
+  const units = useSetting('units');
+  const declinationDeg = useDeclinationAt(from);
+  const [unitM, setUnitM] = useState(SHORT_UNIT[units].size);
+  const [bearing, bearingField] = useBoundedField(360);
+  const [distance, distanceField] = useBoundedField(
+    Math.floor(MAX_DISTANCE_M / unitM),
+  );
+
+  const end =
+    bearing !== null &&
+    distance !== null &&
+    geodesicEnd(from, {
+      bearingDeg: bearing + (northRef === 'magnetic' ? declinationDeg : 0),
+      distanceM: distance * unitM,
+    });
+
+  return (
+    <>
+      <AppText variant="label" color="muted">
+        {t('survey.projectHint', {name: from.name})}
+      </AppText>
+      <NumberField
+        label={t(`survey.bearing.${northRef}`)}
+        unit="°"
+        {...bearingField}
+      />
+      <NumberField label={t('survey.distance')} {...distanceField} />
+      <Segmented<number>
+        label={t('survey.distanceUnit')}
+        options={[SHORT_UNIT[units], LONG_UNIT[units]].map(({name, size}) => ({
+          value: size,
+          label: t(`units.${name}`),
+        }))}
+        value={unitM}
+        onChange={setUnitM}
+      />
+      <DetailRow
+        ltr
+        label={t('survey.newPoint')}
+        value={
+          end
+            ? coordinateText(end, {precise: isSurveyGrade(from.quality)})
+            : '—'
+        }
+      />
+      <Button
+        label={t('survey.continue')}
+        disabled={!end}
+        onPress={() => end && onDone(end)}
+      />
+    </>
+  );
+};
+
+export default ProjectionForm;

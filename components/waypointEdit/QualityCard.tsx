@@ -1,0 +1,94 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import {altitudeAccuracyM, isSurveyGrade} from '../../geo/accuracy';
+import type {FixQuality} from '../../models/waypoint';
+import Card from '../common/Card';
+import DetailRow from '../common/DetailRow';
+import Divider from '../common/Divider';
+import Figure from '../common/Figure';
+import FigureRow from '../common/FigureRow';
+
+const DOPS = ['hdop', 'vdop', 'pdop'] as const;
+
+interface QualityCardProps {
+  quality: FixQuality;
+  altitudeM: number | null;
+}
+
+/** How good the fix was when the waypoint was taken. */
+const QualityCard = ({quality, altitudeM}: QualityCardProps) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const height = (metres: number | null) =>
+    format.length(metres, isSurveyGrade(quality) ? 3 : 1).text;
+
+  return (
+    <Card title={t('waypointEdit.quality')}>
+      <FigureRow>
+        <Figure
+          label={t('dashboard.horizontal')}
+          quantity={format.accuracy(quality.hAccM)}
+        />
+        <Figure
+          label={t('dashboard.vertical')}
+          quantity={format.accuracy(quality.vAccM)}
+        />
+        <Figure
+          label={t('dashboard.altitude')}
+          quantity={format.accuracy(altitudeAccuracyM(quality))}
+        />
+      </FigureRow>
+      <FigureRow>
+        {DOPS.map(dop => (
+          <Figure
+            key={dop}
+            label={dop.toUpperCase()}
+            quantity={format.number(quality[dop], 1)}
+          />
+        ))}
+      </FigureRow>
+      <Divider />
+      <DetailRow
+        label={t('dashboard.fixType')}
+        value={t(`fixType.${quality.fixType}`)}
+      />
+      <DetailRow
+        label={t('waypointEdit.satellitesUsed')}
+        value={format.number(quality.satellitesUsed).text}
+      />
+      {quality.correctionAgeS !== null && (
+        <DetailRow
+          label={t('dashboard.correctionAge')}
+          value={format.duration(quality.correctionAgeS).text}
+        />
+      )}
+      {quality.fixCount > 1 && (
+        <DetailRow
+          label={t('waypointEdit.fixCount')}
+          value={format.number(quality.fixCount).text}
+        />
+      )}
+      <DetailRow
+        label={t('waypointEdit.seaLevelHeight')}
+        value={height(altitudeM)}
+      />
+      <DetailRow
+        label={t('waypointEdit.ellipsoidalHeight')}
+        value={height(quality.ellipsoidalHeightM)}
+      />
+      {quality.antennaHeightM > 0 && (
+        <DetailRow
+          label={t('waypointEdit.antennaHeight')}
+          value={format.length(quality.antennaHeightM, 3).text}
+        />
+      )}
+      <DetailRow
+        label={t('waypointEdit.fixTime')}
+        value={format.dateTime(Date.parse(quality.time))}
+      />
+    </Card>
+  );
+};
+
+export default QualityCard;

@@ -1,0 +1,64 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import IconBadge from '../common/IconBadge';
+import Touchable from '../common/Touchable';
+
+interface WaypointButtonsProps {
+  disabled: boolean;
+  onNavigate(): void;
+  onShowOnMap(): void;
+  onShare(): void;
+}
+
+const WaypointButtons = ({
+  disabled,
+  onNavigate,
+  onShowOnMap,
+  onShare,
+}: WaypointButtonsProps) => {
+  const {t} = useTranslation();
+  const buttons = [
+    {
+      icon: 'navigation',
+      label: t('waypointEdit.navigate'),
+      onPress: onNavigate,
+    },
+    {icon: 'map', label: t('waypointEdit.showOnMap'), onPress: onShowOnMap},
+    {icon: 'share-2', label: t('waypointEdit.shareGpx'), onPress: onShare},
+  ] as const;
+
+  return (
+    <Card style={styles.row}>
+      {buttons.map(({icon, label, onPress}) => (
+        <Touchable
+          key={icon}
+          disabled={disabled}
+          onPress={onPress}
+          style={styles.button}>
+          <IconBadge name={icon} />
+          <AppText variant="label" weight="medium" color="accent" centered>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', padding: 4, gap: 0},
+  button: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 8,
+    paddingHorizontal: 4,
+  },
+});
+
+export default WaypointButtons;

@@ -1,0 +1,158 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
+import {useFormat} from '../../context/FormatContext';
+import {useDiscardQuestion} from '../../context/useDiscardQuestion';
+import type {Waypoint, WaypointDraft} from '../../models/waypoint';
+import type {StackScreen} from '../../navigation/routes';
+import {exportWaypoints} from '../../redux/actions/fileActions';
+import {navigateToWaypoint} from '../../redux/actions/guidanceActions';
+import {askToDelete} from '../../redux/actions/messageActions';
+import {
+  addWaypoint,
+  deleteWaypoint,
+  updateWaypoint,
+} from '../../redux/actions/waypointActions';
+import {useAppDispatch} from '../../redux/hooks/hooks';
+import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
+import IconButton from '../common/IconButton';
+import Screen from '../common/Screen';
+import DescriptionCard from './DescriptionCard';
+import PlaceCard from './PlaceCard';
+import QualityCard from './QualityCard';
+import SurveyCard from './SurveyCard';
+import {useWaypointForm} from './useWaypointForm';
+import WaypointButtons from './WaypointButtons';
+
+interface WaypointFormProps {
+  /** A saved waypoint, or what is known of a new one. */
+  origin: Waypoint | Partial<WaypointDraft>;
+}
+
+const WaypointForm = ({origin}: WaypointFormProps) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<StackScreen<'WaypointEdit'>['navigation']>();
+  const saved = 'id' in origin ? origin : null;
+
+  const form = useWaypointForm(origin, draft => {
+    if (!saved) {
+      return dispatch(addWaypoint(draft));
+    }
+    dispatch(updateWaypoint(saved.id, draft));
+    return {...saved, ...draft};
+  });
+  const {formik, reading, measured} = form;
+  const waiveQuestion = useDiscardQuestion(formik.dirty, {
+    title: t('waypointEdit.discardTitle'),
+    keep: t('waypointEdit.keepEditing'),
+  });
+  const unready = !formik.isValid || formik.isSubmitting;
+
+  const saveThen = (next: (waypoint: Waypoint) => void) => async () => {
+    const waypoint: Waypoint | undefined =
+      saved && !formik.dirty ? saved : await formik.submitForm();
+    if (waypoint) {
+      next(waypoint);
+    }
+  };
+  const close = () => {
+    waiveQuestion();
+    navigation.goBack();
+  };
+  const navigate = saveThen(({id}) => {
+    waiveQuestion();
+    dispatch(navigateToWaypoint(id));
+    navigation.replace('Navigate');
+  });
+  const showOnMap = saveThen(({lat, lon}) => {
+    waiveQuestion();
+    navigation.popTo('Tabs', {screen: 'Map', params: {show: [{lat, lon}]}});
+  });
+  const share = saveThen(({id}) => {
+    navigation.replaceParams({id});
+    dispatch(exportWaypoints('gpx', [id]));
+  });
+  const remove = async ({id, name}: Waypoint) => {
+    if (
+      await dispatch(
+        askToDelete({
+          title: t('waypoints.deleteTitle', {name}),
+          body: t('waypoints.deleteBody'),
+        }),
+      )
+    ) {
+      dispatch(deleteWaypoint(id));
+      close();
+    }
+  };
+
+  return (
+    <Screen
+      back
+      title={t(saved ? 'waypointEdit.title' : 'waypointEdit.newTitle')}
+      description={
+        saved
+          ? t('waypointEdit.created', {
+              time: format.dateTime(Date.parse(saved.createdAt)),
+            })
+          : t('waypointEdit.notSaved')
+      }
+      headerEnd={
+        saved && (
+          <IconButton
+            kind="header"
+            icon="trash-2"
+            label={t('common.delete')}
+            onPress={() => remove(saved)}
+          />
+        )
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            kind="secondary"
+            label={t('common.cancel')}
+            onPress={() => navigation.goBack()}
+          />
+          <Button
+            label={t('common.save')}
+            disabled={unready}
+            onPress={saveThen(close)}
+          />
+        </ButtonRow>
+      }>
+      <PlaceCard
+        form={form}
+        losesQuality={Boolean(origin.quality) && !measured.quality}
+      />
+      <WaypointButtons
+        disabled={unready}
+        onNavigate={navigate}
+        onShowOnMap={showOnMap}
+        onShare={share}
+      />
+      <DescriptionCard form={form} />
+      {measured.quality && (
+        <QualityCard
+          quality={measured.quality}
+          altitudeM={measured.altitudeM}
+        />
+      )}
+      {saved && reading.position && (
+        <SurveyCard
+          from={{
+            ...saved,
+            ...reading.position,
+            ...measured,
+            name: formik.values.name,
+          }}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default WaypointForm;

@@ -1,0 +1,93 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../components/common/Button';
+import ButtonRow from '../components/common/ButtonRow';
+import Card from '../components/common/Card';
+import Divider from '../components/common/Divider';
+import Figure from '../components/common/Figure';
+import FigureRow from '../components/common/FigureRow';
+import PositionBanners from '../components/common/PositionBanners';
+import Screen from '../components/common/Screen';
+import LargeCoordinate from '../components/dashboard/LargeCoordinate';
+import NoPosition from '../components/dashboard/NoPosition';
+import SpelledReference from '../components/radio/SpelledReference';
+import {useHeldFix} from '../components/radio/useHeldFix';
+import {useFormat} from '../context/FormatContext';
+import {useCoordinateText} from '../context/useCoordinateText';
+import {useKeepAwake} from '../context/useKeepAwake';
+import {sharePosition} from '../redux/actions/shareActions';
+import {useAppDispatch, useSetting} from '../redux/hooks/hooks';
+import {STALE_AFTER_S} from '../services/position/freshness';
+import {quantity} from '../utils/formatter';
+
+const RadioScreen = () => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const coordinateText = useCoordinateText();
+  const chosen = useSetting('coordFormat');
+  const {fix, ageS, stale, held, toggleHold} = useHeldFix();
+  const color = stale ? 'muted' : undefined;
+  // Coast guards and air crews take degrees and minutes.
+  const inDegrees = chosen === 'UTM' || chosen === 'MGRS' ? 'DDM' : chosen;
+  useKeepAwake();
+
+  return (
+    <Screen
+      back
+      title={t('radio.title')}
+      description={t(held ? 'radio.held' : 'radio.description')}
+      footer={
+        fix && (
+          <ButtonRow>
+            <Button
+              kind="secondary"
+              icon={held ? 'play' : 'pause'}
+              label={t(held ? 'radio.resume' : 'radio.hold')}
+              onPress={toggleHold}
+            />
+            <Button
+              icon="share-2"
+              label={t('radio.share')}
+              onPress={() => dispatch(sharePosition())}
+            />
+          </ButtonRow>
+        )
+      }>
+      <PositionBanners />
+      {fix ? (
+        <>
+          <SpelledReference position={fix} color={color} />
+          <Card>
+            <FigureRow>
+              <Figure
+                label={t('radio.accuracy')}
+                quantity={format.accuracy(fix.hAccM)}
+                color={color}
+              />
+              <Figure
+                label={t('radio.fixAge')}
+                quantity={
+                  ageS === null
+                    ? quantity(`<${STALE_AFTER_S}`, t('units.seconds'))
+                    : format.duration(ageS)
+                }
+              />
+            </FigureRow>
+            <Divider />
+            <LargeCoordinate
+              text={coordinateText(fix, {format: inDegrees})}
+              color={color}
+            />
+          </Card>
+        </>
+      ) : (
+        <Card>
+          <NoPosition />
+        </Card>
+      )}
+    </Screen>
+  );
+};
+
+export default RadioScreen;

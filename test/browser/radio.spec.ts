@@ -1,0 +1,77 @@
+import {expect, test} from '../support/app';
+
+test('a six-digit reference across a 100 km border is reached and read back', async ({
+  app,
+  panel,
+}) => {
+  await app.open({at: '33U WP 99950 44950'});
+  await app.goTo('Waypoints');
+  await app.button('Add').click();
+  await app.field('Coordinate').fill('000 449');
+  await expect(app.text('33U XP 000 449')).toBeVisible();
+  await expect(app.text(/^100\sm from here/)).toBeVisible();
+
+  await app.button('Navigate').click();
+  await panel.choose('Replay speed', '20×');
+  await panel.walkToTarget();
+  await panel.arrival();
+  await expect(app.text('Arrived')).toBeVisible();
+
+  await app.back();
+  await app.goTo('Dashboard');
+  await app.button('Radio view').click();
+  await app.radio('6 digits').click();
+  await expect(app.figure('MGRS zone and square')).toContainText(
+    '33U XPThree Three Uniform, X-ray Papa',
+  );
+  await expect(app.figure('Easting')).toHaveText('Easting000Zero Zero Zero');
+  await expect(app.figure('Northing')).toHaveText('Northing449Four Four Niner');
+  await expect(app.figure('Accuracy')).toContainText(/±[\d.]+\sm/);
+  await expect(app.figure('Fix age')).toContainText('<5 s');
+});
+
+test('held digits keep still and age, until they are resumed', async ({
+  app,
+  panel,
+}) => {
+  await app.open({at: '33U XP 05004 44996'});
+  await app.button('Radio view').click();
+  await expect(app.figure('Easting')).toContainText('05004');
+  await app.button('Hold').click();
+  await panel.jumpTo('33U XP 06004 44996');
+  await expect(app.figure('Fix age')).toHaveText(/age([3-9]|\d\d)\ss/);
+  await expect(app.figure('Easting')).toContainText('05004');
+
+  await app.button('Resume').click();
+  await expect(app.figure('Easting')).toContainText('06004');
+});
+
+test('a position is shared as text with a link, and a lost one says so', async ({
+  app,
+  panel,
+}) => {
+  await app.open({at: '33U XP 05004 44996'});
+  await app.radio('MGRS').click();
+  await app.button('Radio view').click();
+  await expect(app.figure('Easting')).toContainText('05004');
+  await app.button('Share').click();
+  await expect(panel.requests('Shared text')).toContainText(
+    /33U XP 05004 44996.*UTC\sgeo:48\.249479,16\.414501/s,
+  );
+
+  await panel.press('Signal lost');
+  await expect(app.figure('Fix age')).toHaveText(/age([3-5]\d\ss|\d+\smin)/, {
+    timeout: 60_000,
+  });
+  await app.button('Share').click();
+  await expect(panel.requests('Last known position')).toHaveCount(1);
+});
+
+test('beyond the grid the position is still given in degrees', async ({
+  app,
+}) => {
+  await app.open({at: {lat: 85.5, lon: 10}});
+  await app.button('Radio view').click();
+  await expect(app.figure('MGRS')).toContainText('Out of range');
+  await expect(app.text('85.500000° N 10.000000° E')).toBeVisible();
+});

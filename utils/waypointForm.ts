@@ -1,0 +1,148 @@
+import type {TFunction} from 'i18next';
+import {isSurveyGrade} from '../geo/accuracy';
+import {editableCoordinate} from '../geo/coordinates/editable';
+import {parseCoordinate} from '../geo/coordinates/parse';
+import type {LatLon} from '../models/position';
+import type {CoordinateFormat} from '../models/settings';
+import {
+  DEFAULT_SYMBOL,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  type FixQuality,
+  type WaypointDraft,
+} from '../models/waypoint';
+import {describeProblem} from './coordinateProblem';
+import {editableNumber, parseTypedNumber} from './typedNumber';
+import type {Unit} from './units';
+
+// From below the deepest trench to above any aircraft.
+const ALTITUDE_RANGE_M = {min: -12_000, max: 30_000};
+
+export type WaypointValues = Record<
+  'name' | 'coordinate' | 'altitude' | 'notes' | 'symbol',
+  string
+>;
+
+interface Habits {
+  coordFormat: CoordinateFormat;
+  heightUnit: Unit;
+  languageTag: string;
+}
+
+const withoutHeights = (quality: FixQuality): FixQuality => ({
+  ...quality,
+  vAccM: null,
+  ellipsoidalHeightM: null,
+  antennaHeightM: 0,
+});
+
+/**
+ * The rules between a waypoint and its fields. The fields show rounded figures,
+ * so one that is left as it was stands for the exact value.
+ */
+export function createWaypointForm(
+  origin: Partial<WaypointDraft>,
+  {coordFormat, heightUnit, languageTag}: Habits,
+  t: TFunction,
+) {
+  const {
+    lat,
+    lon,
+    altitudeM = null,
+    quality = null,
+    source = 'manual',
+  } = origin;
+  const shown =
+    lat === undefined || lon === undefined
+      ? null
+      : editableCoordinate({lat, lon}, coordFormat, isSurveyGrade(quality));
+  const heightDecimals = quality && !isSurveyGrade(quality) ? 1 : 3;
+  const initial: WaypointValues = {
+    name: origin.name ?? '',
+    coordinate: shown?.text ?? '',
+    altitude:
+      altitudeM === null
+        ? ''
+        : editableNumber(
+            altitudeM / heightUnit.size,
+            heightDecimals,
+            languageTag,
+          ),
+    notes: origin.notes ?? '',
+    symbol: origin.symbol ?? DEFAULT_SYMBOL,
+  };
+
+  const isRetyped = (field: 'coordinate' | 'altitude', text: string) =>
+    text.trim() !== initial[field];
+
+  const readCoordinate = (text: string, near?: LatLon) =>
+    shown && !isRetyped('coordinate', text)
+      ? shown.reading
+      : parseCoordinate(text, near);
+
+  function lengthError(text: string, max: number) {
+    const {length} = Array.from(text);
+    return length > max ? t('waypointEdit.tooLong', {length, max}) : undefined;
+  }
+
+  function altitudeError(text: string) {
+    const {value, problem} = parseTypedNumber(text, languageTag);
+    const min = Math.round(ALTITUDE_RANGE_M.min / heightUnit.size);
+    const max = Math.round(ALTITUDE_RANGE_M.max / heightUnit.size);
+    const unfit = problem || (value !== null && (value < min || value > max));
+    return unfit && isRetyped('altitude', text)
+      ? t('waypointEdit.outside', {min, max})
+      : undefined;
+  }
+
+  function errorsIn(
+    values: WaypointValues,
+    near?: LatLon,
+  ): Partial<WaypointValues> {
+    const name = values.name.trim();
+    const {problem} = readCoordinate(values.coordinate, near);
+    const errors = {
+      name: name
+        ? lengthError(name, MAX_NAME_LENGTH)
+        : t('waypointEdit.nameMissing'),
+      coordinate: problem && describeProblem(problem, t),
+      altitude: altitudeError(values.altitude),
+      notes: lengthError(values.notes, MAX_NOTES_LENGTH),
+    };
+    return Object.fromEntries(
+      Object.entries(errors).filter(([, error]) => error),
+    );
+  }
+
+  /** A fix's quality says nothing about a coordinate or height that was typed over it. */
+  function measuredIn({coordinate, altitude}: WaypointValues) {
+    const {value} = parseTypedNumber(altitude, languageTag);
+    const kept = isRetyped('coordinate', coordinate) ? null : quality;
+    return isRetyped('altitude', altitude)
+      ? {
+          altitudeM: value && value * heightUnit.size,
+          quality: kept && withoutHeights(kept),
+        }
+      : {altitudeM, quality: kept};
+  }
+
+  /** Null while the coordinate cannot be read. */
+  function draftFrom(
+    values: WaypointValues,
+    near?: LatLon,
+  ): WaypointDraft | null {
+    const {position} = readCoordinate(values.coordinate, near);
+    return (
+      position && {
+        ...position,
+        ...measuredIn(values),
+        name: values.name.trim(),
+        notes: values.notes,
+        symbol: values.symbol,
+        source: isRetyped('coordinate', values.coordinate) ? 'manual' : source,
+      }
+    );
+  }
+
+  return {initial, readCoordinate, errorsIn, measuredIn, draftFrom};
+}
