@@ -1,5 +1,5 @@
 import type {Fix} from '../models/position';
-import {workingAccuracyM} from './accuracy';
+import {workingAccuracyM, workingVerticalAccuracyM} from './accuracy';
 import {toRadians, wrap180} from './angles';
 import {correlatedMean, type Reading} from './correlatedMean';
 import {EARTH_RADIUS_M} from './sphere';
@@ -56,7 +56,7 @@ function averageHeights(
     withHeight.map(fix => ({
       x: fix.altitudeM!,
       y: 0,
-      accuracy: fix.vAccM ?? 2 * workingAccuracyM(fix),
+      accuracy: workingVerticalAccuracyM(fix),
       timeMs: fix.timeMs,
     })),
   );
