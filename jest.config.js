@@ -7,6 +7,7 @@ const REACT_NATIVE = [
   '@gorhom',
   '@dr.pogodin',
   '@sayem314',
+  '@nodable',
   'gifted-charts-core',
   'immer',
   'react-redux',

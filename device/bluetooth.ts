@@ -11,6 +11,7 @@ import type {
   BluetoothState,
 } from '../services/receiver/bluetooth';
 import {requestBluetoothAccess} from './androidPermissions';
+import {visibility} from './host';
 
 // The Nordic UART service, and the characteristic on which a receiver sends.
 const UART_SERVICE = '6e400001-b5a3-f393-e0a9-e50e24dcca9e';
@@ -119,7 +120,8 @@ export function createBluetooth(): Bluetooth {
       }
     },
     async connect(id) {
-      await BleManager.connect(id);
+      // With the screen off no timer runs a second attempt, so Android is asked to keep trying.
+      await BleManager.connect(id, {autoconnect: !visibility.isVisible()});
       try {
         await BleManager.retrieveServices(id, [UART_SERVICE]);
         // iOS agrees the size by itself and rejects. A receiver that refuses still works.

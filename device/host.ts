@@ -11,7 +11,7 @@ import type {AppVisibility, KeepAwake} from '../services/system/host';
 // An iPhone app is "inactive" under a system question or the Control Centre, yet still runs.
 const isShown = (state: string | null) => state !== 'background';
 
-const visibility: AppVisibility = {
+export const visibility: AppVisibility = {
   isVisible: () => isShown(AppState.currentState),
   onChange(listener) {
     let visible = visibility.isVisible();

@@ -1,6 +1,7 @@
 import {NativeModules} from 'react-native';
 import {waitFor} from '@testing-library/react-native';
 import {createBluetooth} from '../../device/bluetooth';
+import {setAppState} from './support/nativeModules';
 
 const radio = NativeModules.BleManager;
 const UART = '6E400001-B5A3-F393-E0A9-E50E24DCCA9E';
@@ -94,4 +95,15 @@ test('a lost link is reported once, and one that was closed is not', async () =>
   radio.onDidUpdateState.emit({state: 'off'});
   radio.onDisconnectPeripheral.emit({peripheral: 'rover'});
   expect(heard.dropped).toHaveBeenCalledTimes(1);
+});
+
+test('a hidden app leaves it to the system to keep trying', async () => {
+  await bluetooth.open();
+  await bluetooth.connect('rover');
+  setAppState('background');
+  await bluetooth.connect('rover');
+  expect(radio.connect.mock.calls.map(([, options]) => options)).toEqual([
+    {autoconnect: false},
+    {autoconnect: true},
+  ]);
 });

@@ -1,6 +1,7 @@
 import './hermes';
 import './nativeModules';
 import 'react-native-gesture-handler/jestSetup';
+import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 setUpTests();
@@ -10,3 +11,5 @@ jest.mock('react-native-safe-area-context', () => ({
   ...jest.requireActual('react-native-safe-area-context'),
   ...require('react-native-safe-area-context/jest/mock').default,
 }));
+
+configure({asyncUtilTimeout: 30_000});

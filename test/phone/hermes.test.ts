@@ -1,0 +1,35 @@
+import {Buffer} from 'node:buffer';
+import {createDeviceServices} from '../../device/services';
+import {importFile} from '../../redux/actions/fileActions';
+import {launch} from '../../redux/store/launch';
+import {willPick} from './support/nativeFiles';
+
+const {runtime, store, started} = launch(createDeviceServices());
+
+const gpx = (encoding, name, lat) =>
+  `<?xml version="1.0" encoding="${encoding}"?><gpx><wpt lat="${lat}" lon="42"><name>${name}</name></wpt></gpx>`;
+
+test.each([
+  ['UTF-8', Buffer.from(gpx('UTF-8', 'Пик', 41))],
+  ['UTF-16', Buffer.from(`\ufeff${gpx('UTF-16', 'Пик', 42)}`, 'utf16le')],
+  [
+    'Windows-1251',
+    Buffer.from(gpx('windows-1251', '\xcf\xe8\xea', 43), 'latin1'),
+  ],
+])("a %s file imports without Node's TextDecoder", async (_, bytes) => {
+  await started;
+  willPick('peaks.gpx', bytes);
+  const {waypoints} = await store.dispatch(importFile());
+  expect(waypoints).toMatchObject([{name: 'Пик'}]);
+});
+
+test("Russian has its plural forms without Node's Intl.PluralRules", () => {
+  runtime.i18n.addResources('ru', 'test', {
+    points_one: 'точка',
+    points_few: 'точки',
+    points_many: 'точек',
+  });
+  expect(
+    [21, 3, 11].map(count => runtime.i18n.t('test:points', {count, lng: 'ru'})),
+  ).toEqual(['точка', 'точки', 'точек']);
+});

@@ -1,0 +1,37 @@
+import React from 'react';
+import {AppRegistry, NativeModules} from 'react-native';
+import {act, render, screen} from '@testing-library/react-native';
+import App from '../../../App';
+import TabBar from '../../../navigation/TabBar';
+
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../../index');
+const [[, provideRoot]] = registerComponent.mock.calls;
+const Root = provideRoot();
+
+/** Mounts what index.js registered, as a new activity does, and gives the app's props. */
+export async function showApp() {
+  render(<Root />);
+  await screen.findAllByRole('heading');
+  return screen.UNSAFE_getByType(App).props;
+}
+
+export const tabNavigation = () =>
+  screen.UNSAFE_getByType(TabBar).props.navigation;
+
+export const reportLocation = (changes = {}) =>
+  act(async () =>
+    NativeModules.Positioning.onLocation.emit({
+      lat: 48.249479,
+      lon: 16.414501,
+      ellipsoidalHeightM: 245,
+      hAccM: 3,
+      vAccM: 5,
+      speedMps: 1.4,
+      speedAccMps: 0.2,
+      courseDeg: 0,
+      timeMs: Date.now(),
+      mocked: false,
+      ...changes,
+    }),
+  );

@@ -1,0 +1,21 @@
+import {processColor, StyleSheet} from 'react-native';
+import nativeStyles from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
+
+const isUnreadable = ([name, value]) =>
+  value !== undefined &&
+  (!(name in nativeStyles) ||
+    (/color$/i.test(name) && processColor(value) === undefined));
+
+/** What a browser forgives in a rendered tree, and a phone does not. */
+export function treeFaults({type, props, children}): string[] {
+  const styles = Object.entries(StyleSheet.flatten(props.style) ?? {})
+    .filter(isUnreadable)
+    .map(([name, value]) => `<${type}> has the style ${name}: ${value}`);
+  const below = (children ?? []).flatMap(child => {
+    if (typeof child !== 'string') {
+      return treeFaults(child);
+    }
+    return type === 'Text' ? [] : `<${type}> holds the bare text "${child}"`;
+  });
+  return [...styles, ...below];
+}
