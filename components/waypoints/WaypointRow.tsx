@@ -1,13 +1,11 @@
 import React, {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {SIZES} from '../../context/ThemeContext';
 import {useCoordinateText} from '../../context/useCoordinateText';
 import {isSurveyGrade} from '../../geo/accuracy';
 import type {Waypoint} from '../../models/waypoint';
-import {askToDelete} from '../../redux/actions/messageActions';
-import {deleteWaypoint} from '../../redux/actions/waypointActions';
+import {askToDeleteWaypoint} from '../../redux/actions/waypointActions';
 import {useAppDispatch} from '../../redux/hooks/hooks';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -22,29 +20,15 @@ import WaypointRange from './WaypointRange';
 const MIN_WORDS_WIDTH = 96;
 
 const WaypointRow = ({waypoint}: {waypoint: Waypoint}) => {
-  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const coordinateText = useCoordinateText();
   const {fontScale} = useWindowDimensions();
   const {id, name, symbol, quality} = waypoint;
 
-  async function confirmDelete() {
-    if (
-      await dispatch(
-        askToDelete({
-          title: t('waypoints.deleteTitle', {name}),
-          body: t('waypoints.deleteBody'),
-        }),
-      )
-    ) {
-      dispatch(deleteWaypoint(id));
-    }
-  }
-
   return (
     <ContentColumn style={styles.row}>
-      <SwipeToDelete onDelete={confirmDelete}>
+      <SwipeToDelete onDelete={() => dispatch(askToDeleteWaypoint(waypoint))}>
         <Card style={styles.card}>
           <Touchable
             onPress={() => navigation.navigate('WaypointEdit', {id})}

@@ -6,7 +6,7 @@ const FORMULA = /^['\s]*[=+\-@＝＋－＠]/;
 /** The apostrophe also marks text that reading would otherwise tidy. */
 function needsGuard(text: string, tidy: Tidy) {
   const bare = text.replace(/^'+/, '');
-  return FORMULA.test(text) || tidy(bare) !== bare;
+  return FORMULA.test(text) || text.includes('\0') || tidy(bare) !== bare;
 }
 
 export const writeCellText = (text: string, tidy: Tidy) =>
@@ -15,4 +15,5 @@ export const writeCellText = (text: string, tidy: Tidy) =>
 export const readCellText = (cell: string, tidy: Tidy) =>
   cell.startsWith("'") && needsGuard(cell.slice(1), tidy)
     ? cell.slice(1)
-    : tidy(cell);
+    : // Fixed-width exports pad with NUL.
+      tidy(cell.replaceAll('\0', ''));

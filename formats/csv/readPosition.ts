@@ -3,7 +3,7 @@ import {fold, hemispheresOf} from '../../geo/coordinates/words';
 import type {LatLon} from '../../models/position';
 import {validPosition} from '../contents';
 import {Refusal} from '../refusal';
-import {readDecimal} from '../values';
+import {readDecimal, writeDecimal} from '../values';
 
 const MIN_EASTING_M = 100_000;
 
@@ -56,6 +56,11 @@ export function fromText({
   return fitting[0] ?? null;
 }
 
+function withoutExponent(cell: string) {
+  const value = /e/i.test(cell) ? readDecimal(cell) : null;
+  return value === null ? cell : writeDecimal(value);
+}
+
 /** Without a zone, X and Y are degrees, as GIS programs write them. */
 export function fromGrid(
   cells: PositionCells,
@@ -64,7 +69,10 @@ export function fromGrid(
   const {first: x, second: y, zone} = cells;
   if (hasZones) {
     return zone && x && y
-      ? fromText({...cells, first: `${zone} ${x} ${y}`})
+      ? fromText({
+          ...cells,
+          first: `${zone} ${withoutExponent(x)} ${withoutExponent(y)}`,
+        })
       : null;
   }
   if ((readDecimal(x) ?? 0) >= MIN_EASTING_M) {

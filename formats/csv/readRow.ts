@@ -16,25 +16,47 @@ import {
 const FEET = /(^|[^a-z])(ft|feet)([^a-z]|$)/i;
 const UNIT = /\s*(m|ft|feet)$/i;
 const MAY_BE_THOUSANDS = /^[+-]?\d{1,3}[.,]\d{3}$/;
+const HIGHEST_SUMMIT_FT = 29_100;
 const NO_VALUE = /^([-–—]*|#?n\/?a|null|nan|none)$/i;
 
-/** "1,234" is a decimal only where the row's position has a decimal comma too. */
-function readAltitudeM(cell: string, header: string, positionCell: string) {
+/** "3,128" is thousands where the rest of the row shows that its decimal mark is a point. */
+function readAltitude(text: string, positionCell: string, delimiter: string) {
+  if (!MAY_BE_THOUSANDS.test(text)) {
+    return readDecimal(text) ?? parseTypedNumber(text, 'en').value;
+  }
+  const decimalMark = /\d([.,])\d+[^\d.,]*$/.exec(positionCell)?.[1];
+  const mark = text.slice(-4, -3);
+  if (mark === (decimalMark ?? (delimiter === ';' ? ',' : '.'))) {
+    return readDecimal(text);
+  }
+  const thousands = Number(text.replace(mark, ''));
+  // Semicolons speak for decimal commas, whatever the position has.
+  const isClear = decimalMark && !(mark === ',' && delimiter === ';');
+  return isClear && Math.abs(thousands) < HIGHEST_SUMMIT_FT ? thousands : null;
+}
+
+function readAltitudeM(
+  cell: string,
+  positionCell: string,
+  {columns, headers, delimiter}: Layout,
+) {
   const text = cell.replace(UNIT, '');
-  const value =
-    (MAY_BE_THOUSANDS.test(text) ? null : readDecimal(text)) ??
-    parseTypedNumber(text, /^[^.]*\d,\d[^.]*$/.test(positionCell) ? 'de' : 'en')
-      .value;
-  const inFeet = FEET.test(text === cell ? header : cell);
+  const value = readAltitude(text, positionCell, delimiter);
+  const inFeet = FEET.test(text === cell ? headers[columns.altitudeM!]! : cell);
   return value !== null && inFeet ? value * SHORT_UNIT.imperial.size : value;
 }
 
-export function createRowReader(
-  {columns, headers}: Layout,
-  contents: FileContents,
-) {
+/** Undoes a spreadsheet's ways with numbers: '-49.3, (49.3) and 49.3- are all −49.3. */
+const plainCell = (cell: string) =>
+  cell &&
+  cell
+    .trim()
+    .replace(/^'/, '')
+    .replace(/^\(([\d.,]+)\)$|^([\d.,]+)-$/, '-$1$2');
+
+export function createRowReader(layout: Layout, contents: FileContents) {
+  const {columns} = layout;
   const [firstColumn, secondColumn] = positionColumns(columns)!;
-  const altitudeHeader = headers[columns.altitudeM ?? headers.length] ?? '';
 
   function readPosition(cells: PositionCells) {
     if (firstColumn === 'easting') {
@@ -46,8 +68,7 @@ export function createRowReader(
   return (cells: string[], row: number) => {
     const whole = (column?: Column) =>
       cells[(column && columns[column]) ?? cells.length] ?? '';
-    // Excel's apostrophe for "this is text" is often typed before a negative number.
-    const cell = (column?: Column) => whole(column).trim().replace(/^'/, '');
+    const cell = (column?: Column) => plainCell(whole(column));
     const name = readCellText(whole('name'), tidyName);
     const first = cell(firstColumn);
     const second = cell(secondColumn);
@@ -70,7 +91,7 @@ export function createRowReader(
     const altitude = cell('altitudeM');
     const altitudeM = NO_VALUE.test(altitude)
       ? undefined
-      : readAltitudeM(altitude, altitudeHeader, first);
+      : readAltitudeM(altitude, first, layout);
     if (altitudeM === null) {
       addRemark(contents, 'unreadableAltitude', altitude, row);
     }

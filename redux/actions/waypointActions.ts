@@ -7,6 +7,7 @@ import {settingsChanged} from '../slices/settingsSlice';
 import {selectWaypoints, waypointsChanged} from '../slices/waypointSlice';
 import type {AppThunk} from '../store/store';
 import {libraryLoaded} from './libraryActions';
+import {askToDelete} from './messageActions';
 import {reportWrite} from './storageActions';
 
 const saveWaypoint =
@@ -47,6 +48,22 @@ export const deleteWaypoint =
     }
     waypointStore.remove(id);
     dispatch(waypointsChanged(waypointStore.all()));
+  };
+
+/** True if the user agreed. */
+export const askToDeleteWaypoint =
+  ({id, name}: Waypoint): AppThunk<Promise<boolean>> =>
+  async (dispatch, _getState, {i18n}) => {
+    const agreed = await dispatch(
+      askToDelete({
+        title: i18n.t('waypoints.deleteTitle', {name}),
+        body: i18n.t('waypoints.deleteBody'),
+      }),
+    );
+    if (agreed) {
+      dispatch(deleteWaypoint(id));
+    }
+    return agreed;
   };
 
 export const nextWaypointName =

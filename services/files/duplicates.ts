@@ -5,6 +5,7 @@ import {
   type FileContents,
   type FileWaypoint,
 } from '../../formats/contents';
+import {tidyText} from '../../formats/values';
 import {wrap180} from '../../geo/angles';
 import {createPlaceIndex} from '../../geo/placeIndex';
 import type {TrackPoint} from '../../models/track';
@@ -17,6 +18,10 @@ const SAME_PLACE_M = 1;
 const WAYPOINTS_PER_STEP = 200;
 const NO_NAME = '';
 
+/** Names that look the same are the same. */
+const labelOf = (waypoint: FileWaypoint) =>
+  tidyText(wholeName(waypoint)).replace(/\s+/g, ' ');
+
 /** Drops those with the name of a saved or earlier waypoint within 1 m. Two missing names match. */
 export async function dropDuplicateWaypoints(
   contents: FileContents,
@@ -28,7 +33,7 @@ export async function dropDuplicateWaypoints(
   const known = createPlaceIndex(SAME_PLACE_M);
 
   function remember(waypoint: FileWaypoint) {
-    known.add(wholeName(waypoint), waypoint);
+    known.add(labelOf(waypoint), waypoint);
     if (isGivenName(waypoint.name)) {
       known.add(NO_NAME, waypoint);
     }
@@ -40,7 +45,7 @@ export async function dropDuplicateWaypoints(
   }
   for (const group of inGroups(incoming, WAYPOINTS_PER_STEP)) {
     for (const waypoint of group) {
-      const name = waypoint.nameless ? NO_NAME : wholeName(waypoint);
+      const name = waypoint.nameless ? NO_NAME : labelOf(waypoint);
       if (known.has(name, waypoint)) {
         addRemark(contents, 'duplicate', name);
       } else {
