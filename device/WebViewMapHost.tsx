@@ -8,6 +8,7 @@ const PAGE_URL = 'https://map.invalid/';
 
 // Whatever this list leaves out is opened in the browser instead of being refused.
 const EVERY_ORIGIN = ['*'];
+const NO_DETECTORS = ['none' as const];
 
 const loadPage = () => ({
   html: require('../generated/mapPage.json') as string,
@@ -45,7 +46,7 @@ const WebViewMapHost = ({ref, label, onMessage, onGone}: MapHostProps) => {
       overScrollMode="never"
       allowsLinkPreview={false}
       textInteractionEnabled={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DETECTORS}
       style={styles.view}
     />
   );

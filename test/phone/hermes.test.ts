@@ -1,7 +1,19 @@
 import {Buffer} from 'node:buffer';
 import {createDeviceServices} from '../../device/services';
 import {importFile} from '../../redux/actions/fileActions';
+import {
+  importOwnMap,
+  loadOwnMaps,
+  readTile,
+} from '../../redux/actions/mapActions';
+import {selectOwnMaps} from '../../redux/slices/ownMapSlice';
 import {launch} from '../../redux/store/launch';
+import {
+  OWN_MAP_COLOR,
+  plainPng,
+  pmtilesFile,
+  tileAt,
+} from '../support/pmtilesFile';
 import {willPick} from './support/nativeFiles';
 
 const {runtime, store, started} = launch(createDeviceServices());
@@ -32,4 +44,21 @@ test("Russian has its plural forms without Node's Intl.PluralRules", () => {
   expect(
     [21, 3, 11].map(count => runtime.i18n.t('test:points', {count, lng: 'ru'})),
   ).toEqual(['точка', 'точки', 'точек']);
+});
+
+test("a gzipped PMTiles map is read without Node's DecompressionStream", async () => {
+  const place = {lat: 47.42, lon: 10.98};
+  // Only the making of the file may use it.
+  global.Buffer = Buffer;
+  const {name, buffer} = pmtilesFile(place);
+  const picture = plainPng(OWN_MAP_COLOR).toString('base64');
+  delete global.Buffer;
+
+  willPick(name, buffer);
+  await store.dispatch(loadOwnMaps());
+  await store.dispatch(importOwnMap());
+  const [{id}] = selectOwnMaps(store.getState());
+  expect(
+    await store.dispatch(readTile({ownMapId: id}, tileAt(place, 14))),
+  ).toBe(picture);
 });

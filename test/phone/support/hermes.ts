@@ -22,6 +22,9 @@ for (const name of Object.getOwnPropertyNames(Intl)) {
     delete Intl[name];
   }
 }
+delete Array.prototype.toSorted;
+delete Object.groupBy;
+delete Map.groupBy;
 
 // Libraries choose their code for Hermes by this.
 global.HermesInternal = {};
