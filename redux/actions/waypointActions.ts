@@ -1,4 +1,5 @@
 import {draftFromFix} from '../../geo/occupation';
+import type {Fix} from '../../models/position';
 import type {Waypoint, WaypointDraft} from '../../models/waypoint';
 import {isoTime, newWaypoint} from '../../services/storage/records';
 import {nextName} from '../../utils/nextName';
@@ -71,15 +72,21 @@ export const nextWaypointName =
   (_dispatch, getState, {i18n}) =>
     nextName(selectWaypoints(getState()), i18n.t('storage.waypointNameStem'));
 
+/** Waits for the library, since the name counts on from it. */
+export const markFix =
+  (fix: Fix, fixCount = 1): AppThunk<Promise<Waypoint>> =>
+  async (dispatch, getState) => {
+    const {antennaHeightM} = getState().settings;
+    await dispatch(libraryLoaded());
+    const name = dispatch(nextWaypointName());
+    return dispatch(
+      addWaypoint(draftFromFix(fix, {name, antennaHeightM, fixCount})),
+    );
+  };
+
 /** Saves the fix of this moment. Null without one. */
 export const markPosition =
   (): AppThunk<Promise<Waypoint | null>> => async (dispatch, getState) => {
     const fix = selectCurrentFix(getState());
-    if (!fix) {
-      return null;
-    }
-    const {antennaHeightM} = getState().settings;
-    await dispatch(libraryLoaded());
-    const name = dispatch(nextWaypointName());
-    return dispatch(addWaypoint(draftFromFix(fix, {name, antennaHeightM})));
+    return fix && dispatch(markFix(fix));
   };

@@ -1,0 +1,193 @@
+import {loadGeoid} from '../../../geo/heights';
+import {
+  addToLibrary,
+  deleteAllData,
+  requireLibrary,
+} from '../../../redux/actions/libraryActions';
+import {retryStorageOnRequest} from '../../../redux/actions/storageActions';
+import {addWaypoint} from '../../../redux/actions/waypointActions';
+import {settingsChanged} from '../../../redux/slices/settingsSlice';
+import {StorageWriteError} from '../../../services/storage/writeQueue';
+import {draftNamed, pointsFrom, stock} from '../../support/library';
+import {
+  failing,
+  isRead,
+  isWrite,
+  keysLike,
+  locationAt,
+  restart,
+  settled,
+  startPhone,
+  working,
+} from './phone';
+
+async function stocked(contents) {
+  const phone = await startPhone();
+  phone.dispatch(settingsChanged({welcomed: true}));
+  await phone.dispatch(stock(contents));
+  await settled();
+  return phone;
+}
+
+beforeAll(() => loadGeoid(locationAt(0)));
+
+describe('a failed write', () => {
+  test.each([
+    ['Retry', phone => phone.dispatch(retryStorageOnRequest())],
+    ['a return to the app', phone => phone.services.visibility.set(true)],
+    ['a fix', phone => phone.services.sensors.emit('location', locationAt(0))],
+    [
+      'the next write',
+      phone => phone.dispatch(settingsChanged({theme: 'dark'})),
+    ],
+  ])('is shown, kept, and tried again on %s', async (_event, happen) => {
+    const phone = await stocked({});
+    phone.intercept = failing(isWrite);
+    phone.dispatch(addWaypoint(draftNamed('Hut')));
+    await settled();
+    expect(phone.toast()).toBe('Could not save to this phone');
+    expect(phone.fault()).toBe('unsaved');
+    expect(phone.names()).toEqual(['Hut']);
+
+    phone.intercept = working;
+    happen(phone);
+    expect((await restart(phone)).names()).toEqual(['Hut']);
+    expect(phone.fault()).toBeNull();
+  });
+
+  test('undoes an import, even if its commit did go through', async () => {
+    const phone = await stocked({waypoints: 3});
+    const before = new Map(phone.disk);
+    phone.intercept = async ({method, keys, perform}) => {
+      const result = await perform();
+      if (method === 'setMany' && keys.some(key => /committed/.test(key))) {
+        throw new Error('disk I/O error');
+      }
+      return result;
+    };
+    await expect(phone.dispatch(stock({waypoints: 2000}))).rejects.toThrow(
+      StorageWriteError,
+    );
+    expect(phone.names()).toHaveLength(3);
+    expect(phone.disk).toEqual(before);
+  });
+});
+
+test('a waypoint is not reported as saved until it is', async () => {
+  const phone = await startPhone();
+  let finish;
+  phone.intercept = call => new Promise(go => (finish = go)).then(call.perform);
+  phone.dispatch(addWaypoint(draftNamed('Hut')));
+  await settled();
+  expect(phone.toast()).toBeUndefined();
+  finish();
+  await settled();
+  expect(phone.toast()).toBe('Waypoint saved');
+});
+
+describe('a failed read', () => {
+  test.each(['getAllKeys', 'getMany'])(
+    'of 50 waypoints by %s, and then one save, leave 51',
+    async method => {
+      const phone = await restart(
+        await stocked({waypoints: 50}),
+        failing(call => call.method === method),
+      );
+      expect(phone.names()).toEqual([]);
+      expect(phone.fault()).toBe('unread');
+
+      phone.dispatch(addWaypoint(draftNamed('Hut')));
+      expect((await restart(phone)).names()).toHaveLength(51);
+
+      phone.intercept = working;
+      await phone.dispatch(retryStorageOnRequest());
+      expect(phone.names()).toHaveLength(51);
+      expect(phone.fault()).toBeNull();
+    },
+  );
+
+  test('of one key hides only what is in it', async () => {
+    const earlier = await stocked({waypoints: 100});
+    const [bad] = keysLike(earlier.disk, /waypoints/);
+    const phone = await restart(
+      earlier,
+      failing(({keys}) => keys.includes(bad)),
+    );
+    expect(phone.names()).toHaveLength(68);
+    expect(phone.fault()).toBe('unread');
+  });
+
+  test('stops work that needs the whole library', async () => {
+    const phone = await startPhone(new Map(), failing(isRead));
+    expect(await phone.dispatch(requireLibrary())).toBe(false);
+    expect(phone.message().title).toBe('Saved data could not be read');
+  });
+});
+
+describe('leftovers', () => {
+  async function killedInImport() {
+    const phone = await stocked({waypoints: 3});
+    const clean = new Map(phone.disk);
+    phone.dispatch(
+      addToLibrary(async batch => {
+        await batch.openTrack().addPoints(pointsFrom(0, 9000));
+        await new Promise(() => {});
+      }),
+    );
+    await settled();
+    expect(phone.disk.size).toBeGreaterThan(clean.size);
+    return {phone, clean};
+  }
+
+  test('are swept, but only after the keys were listed', async () => {
+    const {phone, clean} = await killedInImport();
+    expect((await restart(phone, failing(isRead))).disk).toEqual(phone.disk);
+    expect((await restart(phone)).disk).toEqual(clean);
+  });
+
+  test('stay, like all else, beside data of a newer format', async () => {
+    const {phone} = await killedInImport();
+    phone.disk.set('v2/library', 'anything');
+
+    const next = await restart(phone);
+    expect(next.fault()).toBe('newer');
+    expect(next.disk).toEqual(phone.disk);
+  });
+});
+
+describe('deleting all data', () => {
+  test('leaves no key, file or setting, and saving works again', async () => {
+    const phone = await stocked({waypoints: 20_000, tracks: [3000]});
+    const {fileSystem} = phone.services;
+    fileSystem.put(`${fileSystem.dataFolder}/alps.pmtiles`, 'map');
+    fileSystem.put(`${fileSystem.temporaryFolder}/a.gpx`, 'gpx');
+    phone.disk.set('v2/library', 'anything');
+    phone.dispatch(settingsChanged({units: 'nautical'}));
+    await phone.dispatch(deleteAllData());
+    await settled();
+
+    expect(phone.toast()).toBe('All data deleted');
+    expect([...phone.disk.keys()]).toEqual([]);
+    expect(fileSystem.paths()).toEqual([]);
+    expect(await phone.contents()).toEqual({waypoints: [], tracks: []});
+    expect(phone.state().settings).toEqual(
+      (await startPhone()).state().settings,
+    );
+    expect(phone.calls.filter(({keys}) => keys.length > 500)).toEqual([]);
+
+    phone.dispatch(addWaypoint(draftNamed('Hut')));
+    expect((await restart(phone)).names()).toEqual(['Hut']);
+  });
+
+  test('says so if it fails, and is finished before any later save', async () => {
+    const phone = await stocked({waypoints: 5});
+    phone.intercept = failing(isWrite);
+    phone.dispatch(addWaypoint(draftNamed('Unsaved')));
+    await phone.dispatch(deleteAllData());
+    expect(phone.toast()).toBe('Some data could not be deleted. Try again.');
+
+    phone.intercept = working;
+    phone.dispatch(addWaypoint(draftNamed('Hut')));
+    expect((await restart(phone)).names()).toEqual(['Hut']);
+  });
+});

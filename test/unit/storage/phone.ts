@@ -1,0 +1,143 @@
+import {
+  backUpEverything,
+  restoreBackup,
+} from '../../../redux/actions/backupActions';
+import {messageAnswered} from '../../../redux/slices/messageSlice';
+import {selectStorageFault} from '../../../redux/slices/storageSlice';
+import {launch} from '../../../redux/store/launch';
+import {fakeServices, memoryKeyValueStore} from '../../support/fakeServices';
+import {pointAt} from '../../support/library';
+
+export type Disk = Map<string, string>;
+type Call = {method: string; keys: string[]; perform(): Promise<unknown>};
+export type Intercept = (call: Call) => Promise<unknown>;
+
+export const settled = () => new Promise(resolve => setImmediate(resolve));
+
+export const working: Intercept = call => call.perform();
+
+export const failing =
+  (when: (call: Call) => boolean): Intercept =>
+  async call => {
+    if (when(call)) {
+      throw new Error('disk I/O error');
+    }
+    return call.perform();
+  };
+
+export const isRead = ({method}: Call) => method.startsWith('get');
+export const isWrite = (call: Call) => !isRead(call);
+
+export const keysLike = (disk: Disk, pattern: RegExp) =>
+  [...disk.keys()].filter(key => pattern.test(key));
+
+const byName = (a, b) => a.name.localeCompare(b.name);
+
+// A visible app keeps a timer running, which would outlive the test.
+const visibilities = [];
+afterEach(() => visibilities.splice(0).forEach(each => each.set(false)));
+
+/** The whole app on a disk whose every call passes through `phone.intercept`. */
+export function launchPhone(disk: Disk = new Map(), intercept = working) {
+  const memory = memoryKeyValueStore(disk);
+  const calls: {method: string; keys: string[]; bytes: number}[] = [];
+  const through = (method: string) => (argument?) => {
+    const entries = method === 'setMany' ? argument : {};
+    const keys = method === 'setMany' ? Object.keys(entries) : (argument ?? []);
+    const bytes = Buffer.byteLength(Object.values(entries).join(''));
+    calls.push({method, keys, bytes});
+    const perform = () => memory[method](argument);
+    return phone.intercept({method, keys, perform});
+  };
+  const services = fakeServices({
+    keyValueStore: {
+      getAllKeys: through('getAllKeys'),
+      getMany: through('getMany'),
+      setMany: through('setMany'),
+      removeMany: through('removeMany'),
+    },
+  });
+  visibilities.push(services.visibility);
+  const phone = {intercept};
+  const {runtime, store, started} = launch(services);
+  const state = store.getState;
+
+  async function pointsOf(id: string) {
+    const points = [];
+    for await (const chunk of runtime.trackStore.readPoints(id)) {
+      points.push(...chunk);
+    }
+    return points;
+  }
+
+  return Object.assign(phone, {
+    disk,
+    calls,
+    services,
+    runtime,
+    store,
+    started,
+    state,
+    pointsOf,
+    dispatch: store.dispatch,
+    names: () => state().waypoints.map(({name}) => name),
+    fault: () => selectStorageFault(state()),
+    toast: () => state().messages.toast?.text,
+    message: () => state().messages.queue.at(-1),
+    contents: async () => ({
+      waypoints: [...state().waypoints].sort(byName),
+      tracks: await Promise.all(
+        runtime.trackStore
+          .all()
+          .sort(byName)
+          .map(async track => ({...track, points: await pointsOf(track.id)})),
+      ),
+    }),
+  });
+}
+
+export async function startPhone(disk?: Disk, intercept?: Intercept) {
+  const phone = launchPhone(disk, intercept);
+  await phone.started;
+  await settled();
+  return phone;
+}
+
+export type Phone = ReturnType<typeof launchPhone>;
+
+/** The next launch, on a copy of the disk as it is once the app is idle. */
+export async function restart(phone: Phone, intercept?: Intercept) {
+  await settled();
+  return startPhone(new Map(phone.disk), intercept);
+}
+
+export async function backupOf(phone: Phone) {
+  await phone.dispatch(backUpEverything());
+  return phone.services.exchange.sharedFiles.pop().bytes.toString();
+}
+
+/** Gives the text of the message that follows, and closes it. */
+export async function restore(phone: Phone, content: string | Uint8Array) {
+  phone.services.exchange.willPick('backup.jsonl', content);
+  await phone.dispatch(restoreBackup());
+  const {id, body} = phone.message() ?? {};
+  phone.dispatch(messageAnswered({id, choiceId: 'ok'}));
+  return body;
+}
+
+/** What the phone's receiver reports at `pointAt(index)`. */
+export function locationAt(index: number) {
+  const {lat, lon, speedMps, courseDeg, accuracyM, timeMs} = pointAt(index);
+  return {
+    lat,
+    lon,
+    speedMps,
+    courseDeg,
+    timeMs,
+    hAccM: accuracyM,
+    vAccM: 6,
+    ellipsoidalHeightM: 1250,
+    speedAccMps: 0.2,
+    mocked: false,
+  };
+}
