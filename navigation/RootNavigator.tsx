@@ -2,6 +2,7 @@ import React from 'react';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSetting} from '../redux/hooks/hooks';
 import AboutScreen from '../screens/AboutScreen';
+import AverageScreen from '../screens/AverageScreen';
 import LicencesScreen from '../screens/LicencesScreen';
 import OfflineMapsScreen from '../screens/OfflineMapsScreen';
 import RadioScreen from '../screens/RadioScreen';
@@ -30,6 +31,7 @@ const RootNavigator = () => (
           <Stack.Screen name="Navigate" component={NavigateScreen} />
           <Stack.Screen name="StakeOut" component={StakeOutScreen} />
           <Stack.Screen name="Sky" component={SkyScreen} />
+          <Stack.Screen name="Average" component={AverageScreen} />
           <Stack.Screen name="TrackSummary" component={TrackSummaryScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />

@@ -4,10 +4,10 @@ import {useFormat} from '../../context/FormatContext';
 import {useCoordinateText} from '../../context/useCoordinateText';
 import {isSurveyGrade} from '../../geo/accuracy';
 import type {Average} from '../../geo/averaging';
-import {useSetting} from '../../redux/hooks/hooks';
 import Card from '../common/Card';
 import DetailRow from '../common/DetailRow';
 import AntennaCaveat from '../dashboard/AntennaCaveat';
+import {useGroundHeight} from '../dashboard/useGroundHeight';
 
 /** What Save would store. */
 const ResultCard = ({
@@ -18,23 +18,16 @@ const ResultCard = ({
   const {t} = useTranslation();
   const format = useFormat();
   const coordinateText = useCoordinateText();
-  const antennaHeightM = useSetting('antennaHeightM');
-  const precise = isSurveyGrade(fix);
-  const groundM =
-    fix.altitudeM === null ? null : fix.altitudeM - antennaHeightM;
+  const altitude = useGroundHeight(fix, 'altitudeM');
 
   return (
     <Card>
       <DetailRow
         ltr
         label={t('average.position')}
-        value={coordinateText(fix, {precise})}
+        value={coordinateText(fix, {precise: isSurveyGrade(fix)})}
       />
-      <DetailRow
-        ltr
-        label={t('dashboard.altitude')}
-        value={format.length(groundM, precise ? 2 : 1).text}
-      />
+      <DetailRow ltr label={t('dashboard.altitude')} value={altitude.text} />
       <AntennaCaveat />
       <DetailRow
         label={t('average.fixes')}

@@ -2,27 +2,26 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
-import {isSurveyGrade} from '../../geo/accuracy';
-import {useAppSelector, useSetting} from '../../redux/hooks/hooks';
+import {useAppSelector} from '../../redux/hooks/hooks';
 import {selectDeclinationDeg} from '../../redux/slices/positionSlice';
 import Card from '../common/Card';
 import Figure from '../common/Figure';
 import FigureRow from '../common/FigureRow';
 import Touchable from '../common/Touchable';
 import AntennaCaveat from './AntennaCaveat';
+import {useGroundHeight} from './useGroundHeight';
 import {useShownFix} from './useShownFix';
 
 const MotionCard = () => {
   const {t} = useTranslation();
   const format = useFormat();
-  const antennaHeightM = useSetting('antennaHeightM');
   const declinationDeg = useAppSelector(selectDeclinationDeg);
   const {last, current, color} = useShownFix();
   const [onEllipsoid, setOnEllipsoid] = useState(false);
-
-  const heightM =
-    (onEllipsoid ? last?.ellipsoidalHeightM : last?.altitudeM) ?? null;
-  const groundM = heightM === null ? null : heightM - antennaHeightM;
+  const height = useGroundHeight(
+    last,
+    onEllipsoid ? 'ellipsoidalHeightM' : 'altitudeM',
+  );
 
   return (
     <Card>
@@ -34,7 +33,7 @@ const MotionCard = () => {
           <Figure
             label={t('dashboard.altitude')}
             labelIcon="arrow-left-right"
-            quantity={format.length(groundM, isSurveyGrade(last) ? 2 : 1)}
+            quantity={height}
             note={t(
               onEllipsoid
                 ? 'dashboard.aboveEllipsoid'

@@ -91,7 +91,6 @@ const PositionReadout = () => {
             <IconButton
               icon="share-2"
               label={t('dashboard.share')}
-              disabled={!current}
               onPress={() => dispatch(sharePosition())}
             />
             <IconButton

@@ -2,6 +2,7 @@ import {legacyHookDecode} from '@exodus/bytes/encoding.js';
 import {createGpxReader} from '../../formats/gpx/read';
 import {createNmeaReader} from '../../formats/nmea/reader';
 import {createSplitter} from '../../formats/nmea/splitter';
+import {loadGeoid} from '../../geo/heights';
 import {bearingDeg, destination, distanceM} from '../../geo/sphere';
 import type {Fix, LatLon} from '../../models/position';
 import type {TrackPoint} from '../../models/track';
@@ -115,6 +116,7 @@ export async function epochsIn(file: Blob): Promise<Iterable<Epoch>> {
   }
   if (/^\s*\[\s*\{/.test(text)) {
     const fixes: Fix[] = JSON.parse(text);
+    await Promise.all(fixes.map(loadGeoid));
     return fixes.map(fix => ({...emptyEpoch(), location: locationOf(fix)}));
   }
   if (createSplitter()(text).length === 0) {

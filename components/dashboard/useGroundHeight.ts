@@ -1,0 +1,17 @@
+import {useFormat} from '../../context/FormatContext';
+import {isSurveyGrade} from '../../geo/accuracy';
+import type {Fix} from '../../models/position';
+import {useSetting} from '../../redux/hooks/hooks';
+
+/** A height as a waypoint would get it. Show `AntennaCaveat` beside it. */
+export function useGroundHeight(
+  fix: Fix | null,
+  kind: 'altitudeM' | 'ellipsoidalHeightM',
+) {
+  const antennaHeightM = useSetting('antennaHeightM');
+  const heightM = fix?.[kind] ?? null;
+  return useFormat().length(
+    heightM === null ? null : heightM - antennaHeightM,
+    isSurveyGrade(fix) ? 2 : 1,
+  );
+}

@@ -1,0 +1,76 @@
+import React, {useTransition} from 'react';
+import {useTranslation} from 'react-i18next';
+import HoldBanner from '../components/average/HoldBanner';
+import ProgressCard from '../components/average/ProgressCard';
+import ResultCard from '../components/average/ResultCard';
+import {useAveraging} from '../components/average/useAveraging';
+import Button from '../components/common/Button';
+import Card from '../components/common/Card';
+import LocationBanner from '../components/common/LocationBanner';
+import Screen from '../components/common/Screen';
+import SwitchRow from '../components/common/SwitchRow';
+import ReceiverBanner from '../components/receiver/ReceiverBanner';
+import {useDiscardQuestion} from '../context/useDiscardQuestion';
+import {useKeepAwake} from '../context/useKeepAwake';
+import type {Average} from '../geo/averaging';
+import type {StackScreen} from '../navigation/routes';
+import {markFix} from '../redux/actions/waypointActions';
+import {useAppDispatch} from '../redux/hooks/hooks';
+
+/** A shorter average is quicker to repeat than to be asked about. */
+const WORTH_KEEPING_FIXES = 20;
+
+const AverageScreen = ({navigation}: StackScreen<'Average'>) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {average, hold, rtkFixedOnly, setRtkFixedOnly, restart} =
+    useAveraging();
+  const [saving, startSaving] = useTransition();
+  const waiveQuestion = useDiscardQuestion(
+    (average?.fixCount ?? 0) >= WORTH_KEEPING_FIXES,
+    {title: t('average.discardTitle'), keep: t('average.keep')},
+  );
+  useKeepAwake();
+
+  const save = ({fix, fixCount}: Average) =>
+    startSaving(async () => {
+      const {id} = await dispatch(markFix(fix, fixCount));
+      waiveQuestion();
+      navigation.replace('WaypointEdit', {id});
+    });
+
+  return (
+    <Screen
+      back
+      title={t('average.title')}
+      description={t('average.description')}
+      footer={
+        <Button
+          label={t('common.save')}
+          disabled={!average || saving}
+          onPress={() => average && save(average)}
+        />
+      }>
+      <LocationBanner />
+      <ReceiverBanner />
+      <HoldBanner hold={hold} />
+      <ProgressCard average={average} />
+      {average && <ResultCard average={average} />}
+      <Card dense>
+        <SwitchRow
+          label={t('average.rtkOnly')}
+          checked={rtkFixedOnly}
+          onChange={setRtkFixedOnly}
+        />
+      </Card>
+      <Button
+        kind="secondary"
+        icon="rotate-ccw"
+        label={t('average.restart')}
+        onPress={restart}
+      />
+    </Screen>
+  );
+};
+
+export default AverageScreen;
