@@ -50,16 +50,16 @@ const QualityCard = ({quality, altitudeM}: QualityCardProps) => {
       </FigureRow>
       <Divider />
       <DetailRow
-        label={t('dashboard.fixType')}
+        label={t('receiver.fixType')}
         value={t(`fixType.${quality.fixType}`)}
       />
       <DetailRow
-        label={t('waypointEdit.satellitesUsed')}
+        label={t('receiver.satellitesUsed')}
         value={format.number(quality.satellitesUsed).text}
       />
       {quality.correctionAgeS !== null && (
         <DetailRow
-          label={t('dashboard.correctionAge')}
+          label={t('receiver.correctionAge')}
           value={format.duration(quality.correctionAgeS).text}
         />
       )}

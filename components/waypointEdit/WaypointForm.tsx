@@ -7,10 +7,9 @@ import type {Waypoint, WaypointDraft} from '../../models/waypoint';
 import type {StackScreen} from '../../navigation/routes';
 import {exportWaypoints} from '../../redux/actions/fileActions';
 import {navigateToWaypoint} from '../../redux/actions/guidanceActions';
-import {askToDelete} from '../../redux/actions/messageActions';
 import {
   addWaypoint,
-  deleteWaypoint,
+  askToDeleteWaypoint,
   updateWaypoint,
 } from '../../redux/actions/waypointActions';
 import {useAppDispatch} from '../../redux/hooks/hooks';
@@ -75,16 +74,8 @@ const WaypointForm = ({origin}: WaypointFormProps) => {
     navigation.replaceParams({id});
     dispatch(exportWaypoints('gpx', [id]));
   });
-  const remove = async ({id, name}: Waypoint) => {
-    if (
-      await dispatch(
-        askToDelete({
-          title: t('waypoints.deleteTitle', {name}),
-          body: t('waypoints.deleteBody'),
-        }),
-      )
-    ) {
-      dispatch(deleteWaypoint(id));
+  const remove = async (waypoint: Waypoint) => {
+    if (await dispatch(askToDeleteWaypoint(waypoint))) {
       close();
     }
   };

@@ -1,0 +1,6 @@
+import {TextInput} from 'react-native';
+
+// A sheet's text field calls this on blur. react-native-web has only its old name.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+});
