@@ -5,6 +5,7 @@ import EmptyState from '../components/common/EmptyState';
 import PositionBanners from '../components/common/PositionBanners';
 import Screen from '../components/common/Screen';
 import Segmented from '../components/common/Segmented';
+import StorageBanner from '../components/common/StorageBanner';
 import CalibrationBanner from '../components/compass/CalibrationBanner';
 import CompassRose from '../components/compass/CompassRose';
 import WhereaboutsCard from '../components/compass/WhereaboutsCard';
@@ -61,6 +62,7 @@ const CompassScreen = () => {
         />
       )}
       <PositionBanners />
+      <StorageBanner />
       {hasCompass && north !== northRef && (
         <Banner
           tone="accent"
