@@ -1,13 +1,17 @@
 // Libraries that ship only ES modules or untranspiled source.
 const transformed = names => [`node_modules/(?!(${names.join('|')})/)`];
-const ES_MODULES = ['@exodus/bytes', 'encoding-sniffer', 'nanoevents'];
+const ES_MODULES = [
+  '@exodus/bytes',
+  '@nodable',
+  'encoding-sniffer',
+  'nanoevents',
+];
 const REACT_NATIVE = [
   '@?react-native[^/]*',
   '@react-navigation',
   '@gorhom',
   '@dr.pogodin',
   '@sayem314',
-  '@nodable',
   'gifted-charts-core',
   'immer',
   'react-redux',
