@@ -4,3 +4,10 @@ import {TextInput} from 'react-native';
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
+
+// The sheet finds that field's node this way, and warns if it cannot.
+Object.assign(HTMLInputElement.prototype, {
+  getScrollableNode() {
+    return this;
+  },
+});

@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useFormat} from '../../context/FormatContext';
 import {averageSpeedMps} from '../../geo/track/totals';
@@ -17,11 +17,15 @@ import RecordingButtons from './RecordingButtons';
 import RecordingStatus from './RecordingStatus';
 import Stopwatch from './Stopwatch';
 
+/** With less room than this for the figures, the buttons take a line of their own. */
+const READINGS_WIDTH = 140;
+
 const RecordingProgress = ({track}: {track: Track}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
   const speedMps = useAppSelector(state => selectCurrentFix(state)?.speedMps);
 
   const goBack = () => {
@@ -32,7 +36,7 @@ const RecordingProgress = ({track}: {track: Track}) => {
   return (
     <>
       <View style={styles.top}>
-        <View style={styles.readings}>
+        <View style={[styles.readings, {minWidth: READINGS_WIDTH * fontScale}]}>
           <RecordingStatus paused={track.state === 'paused'} />
           <FigureRow>
             <Figure
@@ -70,7 +74,14 @@ const RecordingProgress = ({track}: {track: Track}) => {
 };
 
 const styles = StyleSheet.create({
-  top: {flexDirection: 'row', alignItems: 'flex-start', gap: 4, paddingTop: 4},
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
+    gap: 4,
+    paddingTop: 4,
+  },
   readings: {flex: 1, gap: 6},
 });
 

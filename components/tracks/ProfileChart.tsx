@@ -61,7 +61,7 @@ const ProfileChart = ({
       })}
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
       <AppText variant="label" weight="medium" color="accent">
-        {`${title} (${unitName})`}
+        {`${title} · ${unitName}`}
       </AppText>
       <DirectedView dir="ltr" style={styles.plot}>
         {plotWidth > 0 && (

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import type {Track} from '../../models/track';
 import {MAX_NAME_LENGTH} from '../../models/waypoint';
-import {askToRenameTrack, changeTrack} from '../../redux/actions/trackActions';
+import {askToRenameTrack, renameTrack} from '../../redux/actions/trackActions';
 import {useAppDispatch} from '../../redux/hooks/hooks';
 import Button from '../common/Button';
 import Sheet from '../common/Sheet';
@@ -53,7 +53,7 @@ const RenameSheet = ({track, onClose}: RenameSheetProps) => {
 
   const save = () => {
     onClose();
-    dispatch(changeTrack(track.id, {name: name.current}));
+    dispatch(renameTrack(track.id, name.current));
   };
   const dismiss = () => {
     onClose();

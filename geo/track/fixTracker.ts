@@ -7,7 +7,7 @@ import type {Sample} from './sample';
 
 const WORST_TRACK_ACCURACY_M = 50;
 /** Fixes are never evenly spaced, and one a moment early is not passed over. */
-const INTERVAL_SLACK_MS = 250;
+const INTERVAL_SLACK_MS = 400;
 
 type TrackedFix = Pick<
   Fix,
@@ -48,12 +48,22 @@ export function createFixTracker({
   segment = 0,
 }: FixTrackerOptions) {
   const odometer = createOdometer(totals);
-  /** When the last point was due. Null until the segment has one. */
-  let beatMs: number | null = null;
+  /** Null until the segment has a point. */
+  let keptMs: number | null = null;
   let passedOver: FixSample | null = null;
+
+  function isDue({timeMs}: FixSample) {
+    if (keptMs === null) {
+      return true;
+    }
+    const sinceFixMs = timeMs - (passedOver?.timeMs ?? keptMs);
+    const slackMs = Math.min(INTERVAL_SLACK_MS, sinceFixMs / 2);
+    return timeMs - keptMs >= intervalS() * 1000 - slackMs;
+  }
 
   function keep({lat, lon, timeMs, speedMps, courseDeg, fix}: FixSample) {
     passedOver = null;
+    keptMs = timeMs;
     onPoint({
       lat,
       lon,
@@ -71,10 +81,10 @@ export function createFixTracker({
     if (passedOver) {
       keep(passedOver);
     }
-    if (beatMs !== null) {
+    if (keptMs !== null) {
       segment++;
     }
-    beatMs = null;
+    keptMs = null;
     odometer.endSegment();
   }
 
@@ -83,13 +93,10 @@ export function createFixTracker({
       closeSegment();
     }
     odometer.add(sample);
-    const dueMs = beatMs === null ? sample.timeMs : beatMs + intervalS() * 1000;
-    const lateMs = sample.timeMs - dueMs;
-    if (lateMs < -INTERVAL_SLACK_MS) {
-      passedOver = sample;
-    } else {
-      beatMs = lateMs > INTERVAL_SLACK_MS ? sample.timeMs : dueMs;
+    if (isDue(sample)) {
       keep(sample);
+    } else {
+      passedOver = sample;
     }
   });
 

@@ -8,6 +8,11 @@ const POSITION_NOISE_ACCURACIES = 2;
 /** How many samples must agree before they are believed. */
 const RUN_TO_BEGIN = 3;
 const RUN_TO_OVERRULE = 5;
+/** A first or last sample this many usual spans from the rest is stale or misdated. */
+const LONE_SPANS = 30;
+
+const legsOf = (run: Sample[]) =>
+  run.slice(1).map((to, index) => [run[index]!, to] as const);
 
 const legSpeedMps = (from: Sample, to: Sample) =>
   distanceM(from, to) / secondsBetween(from, to);
@@ -35,11 +40,23 @@ function isReachable(
 
 /** The pace of a run whose samples agree with each other, or else null. */
 function agreedPaceMps(run: Sample[]): number | null {
-  const legs = run.slice(1).map((to, index) => [run[index]!, to] as const);
+  const legs = legsOf(run);
+  // A wild sample speeds up either its own legs or the whole run, never all of them.
   const paceMps = legs.length
-    ? Math.min(...legs.map(leg => legSpeedMps(...leg)))
+    ? Math.min(
+        legSpeedMps(run[0]!, run[legs.length]!),
+        ...legs.map(leg => legSpeedMps(...leg)),
+      )
     : 0;
   return legs.every(leg => isReachable(...leg, paceMps)) ? paceMps : null;
+}
+
+const isLoneSpan = (spanS: number, usualS: number) =>
+  usualS > 0 && spanS > LONE_SPANS * Math.max(usualS, 1);
+
+function hasLoneSpan(run: Sample[]) {
+  const spansS = legsOf(run).map(leg => secondsBetween(...leg));
+  return isLoneSpan(Math.max(...spansS), Math.min(...spansS));
 }
 
 /**
@@ -64,7 +81,7 @@ export function createJumpFilter<Item extends Sample>(
 
   function release(run: Item[], mayLeap: boolean) {
     const runPaceMps = agreedPaceMps(run);
-    if (!run[0] || runPaceMps === null) {
+    if (!run[0] || runPaceMps === null || (!last && hasLoneSpan(run))) {
       return;
     }
     const leapt =
@@ -106,6 +123,13 @@ export function createJumpFilter<Item extends Sample>(
 
     /** Gives the last few the benefit of the doubt, and starts afresh. */
     end() {
+      if (
+        last &&
+        waiting.length === 1 &&
+        isLoneSpan(secondsBetween(last, waiting[0]!), lastSpanS)
+      ) {
+        waiting = [];
+      }
       release(waiting.slice(1 - RUN_TO_BEGIN), false);
       release(waiting.slice(-1), false);
       waiting = [];

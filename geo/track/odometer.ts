@@ -11,15 +11,14 @@ import {addTotals, NO_TOTALS, withDistance} from './totals';
 
 /** A speed worked out from positions needs a stretch this long to be steady. */
 const SPEED_STRETCH_ACCURACIES = 8;
-
-const median = (a: number, b: number, c: number) =>
-  Math.max(Math.min(a, b), Math.min(Math.max(a, b), c));
+const SPEED_STRETCH_S = 4.5;
+/** A reported speed is a spike if it is this much above the one before. */
+const SPEED_SPIKE_MPS = 1;
 
 function createSegmentMeter(first: Sample) {
   const steady = createSteadier(first);
   const path = createPathLength(placeOf(first, first, null));
   let last = first;
-  let earlierSpeedMps = 0;
   let maxSpeedMps = 0;
   let movingTimeS = 0;
   /** Time without a reported speed, which the next step will judge. */
@@ -34,7 +33,10 @@ function createSegmentMeter(first: Sample) {
     unjudgedS = 0;
     stretchM += lengthM;
     stretchS += spanS;
-    if (stretchM > SPEED_STRETCH_ACCURACIES * accuracyM) {
+    if (
+      stretchM > SPEED_STRETCH_ACCURACIES * accuracyM &&
+      stretchS > SPEED_STRETCH_S
+    ) {
       maxSpeedMps = Math.max(maxSpeedMps, stretchM / stretchS);
       stretchM = stretchS = 0;
     }
@@ -49,13 +51,11 @@ function createSegmentMeter(first: Sample) {
       } else if (speedMps > MOVING_ABOVE_MPS) {
         movingTimeS += spanS;
       }
-      if (speedMps !== null) {
-        const lastSpeedMps = last.speedMps ?? 0;
-        maxSpeedMps = Math.max(
-          maxSpeedMps,
-          median(earlierSpeedMps, lastSpeedMps, speedMps),
-        );
-        earlierSpeedMps = lastSpeedMps;
+      if (
+        speedMps !== null &&
+        speedMps < (last.speedMps ?? 0) + SPEED_SPIKE_MPS * Math.max(spanS, 1)
+      ) {
+        maxSpeedMps = Math.max(maxSpeedMps, speedMps);
       }
       const step = path.add(steady(sample));
       if (step && unjudgedS > 0) {

@@ -101,7 +101,8 @@ export function createSteadier(first: Sample) {
 
   function reckon(sample: Sample, spanS: number): LatLon | null {
     const velocity = velocityOf(sample);
-    if (!velocity || spanS > SIGNAL_GAP_S) {
+    // A lone speed has had nothing to be checked against.
+    if (!velocity || last.speedMps === null || spanS > SIGNAL_GAP_S) {
       return null;
     }
     const {speedMps, courseDeg} = velocity;

@@ -4,21 +4,27 @@ import {selectTrackById} from '../slices/trackSlice';
 import type {AppThunk} from '../store/store';
 import {deleteTrack, saveTrack} from './libraryActions';
 import {askToChoose, askToDelete} from './messageActions';
+import {reportWrite} from './storageActions';
 
 /** The recorder holds the newest version of the open track, so changes go through it. */
 export const changeTrack =
   (
     id: string,
     changes: Partial<Pick<Track, 'name' | 'shownOnMap' | 'state'>>,
-  ): AppThunk =>
-  (dispatch, getState, {recorder}) => {
+  ): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, {recorder}) => {
     const track =
       recorder.track()?.id === id
         ? recorder.amend(changes)
         : selectTrackById(getState(), id);
-    if (track) {
-      dispatch(saveTrack({...track, ...changes}));
-    }
+    return track ? dispatch(saveTrack({...track, ...changes})) : false;
+  };
+
+export const renameTrack =
+  (id: string, name: string): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {i18n}) => {
+    const stored = await dispatch(changeTrack(id, {name}));
+    dispatch(reportWrite(stored, i18n.t('recording.saved')));
   };
 
 export const askToRenameTrack =
@@ -34,7 +40,7 @@ export const askToRenameTrack =
       }),
     );
     if (answer === 'rename') {
-      dispatch(changeTrack(id, {name}));
+      await dispatch(renameTrack(id, name));
     }
   };
 

@@ -1,0 +1,223 @@
+import {expect, START, test} from '../support/app';
+import {driveMap} from '../support/map';
+
+const numberIn = async figure =>
+  Number((await figure.innerText()).match(/[\d.]+/)[0]);
+
+/** Along the meridian from START, a point every 111 m. */
+const routeFile = (name, heightsM) => ({
+  name: 'route.gpx',
+  mimeType: 'application/gpx+xml',
+  buffer: Buffer.from(
+    `<gpx version="1.1"><rte><name>${name}</name>${heightsM
+      .map(
+        (heightM, index) =>
+          `<rtept lat="${START.lat + index / 1000}" lon="${START.lon}">${heightM === null ? '' : `<ele>${heightM}</ele>`}</rtept>`,
+      )
+      .join('')}</rte></gpx>`,
+  ),
+});
+
+async function startRecording(app, backgroundAnswer = 'Allow') {
+  await driveMap(app).open();
+  await app.button('Record').click();
+  await app.sheet.getByRole('button', {name: backgroundAnswer}).click();
+  await stopwatchRuns(app);
+}
+
+async function stopwatchRuns(app) {
+  await expect(app.figure('Elapsed')).not.toHaveText(
+    await app.figure('Elapsed').textContent(),
+  );
+}
+
+async function walk(panel, trueDeg, metres) {
+  await panel.choose('Replay speed', '20×');
+  await panel.walkAlong(trueDeg, metres);
+  await panel.arrival();
+}
+
+async function finish(app) {
+  await app.button('Stop recording').click();
+  await app.button('Finish').click();
+  await expect(app.heading('Track 1')).toBeVisible();
+}
+
+async function openTracks(app) {
+  await app.goTo('Waypoints');
+  await app.radio('Tracks').click();
+}
+
+async function exportedGpx(app) {
+  await app.button('Options for Track 1').click();
+  const {buffer} = await app.sharedFile(() => app.button('Export GPX').click());
+  return buffer.toString();
+}
+
+const expectDistance = (app, metres, toleranceM) =>
+  expect
+    .poll(async () =>
+      Math.abs((await numberIn(app.figure('Distance'))) - metres),
+    )
+    .toBeLessThanOrEqual(toleranceM);
+
+test('Acceptance check 7: a noisy 500 m walk is recorded and exported', async ({
+  app,
+  panel,
+}) => {
+  await app.open({noise: true});
+  await startRecording(app);
+  await walk(panel, 60, 300);
+  await walk(panel, 150, 200);
+  await finish(app);
+
+  await expectDistance(app, 500, 25);
+  const average = await numberIn(app.figure('Average'));
+  const max = await numberIn(app.figure('Max'));
+  expect(average).toBeGreaterThan(0);
+  expect(max).toBeGreaterThan(average);
+  expect(max).toBeLessThan(8);
+  await expect(app.byRole('img', /^Speed chart/)).toBeVisible();
+  const points = await numberIn(app.figure('Points'));
+  expect(points).toBeGreaterThan(170);
+  expect((await exportedGpx(app)).match(/<trkpt /g)).toHaveLength(points);
+});
+
+test('a recording survives a kill, and a pause leaves its stretch out', async ({
+  app,
+  panel,
+}) => {
+  await app.open();
+  await startRecording(app);
+  await walk(panel, 0, 100);
+  await expectDistance(app, 100, 3);
+
+  await app.restart();
+  await expect(app.sheet).toContainText('“Track 1”');
+  await walk(panel, 90, 60);
+  await app.sheet.getByRole('button', {name: 'Resume'}).click();
+  await app.goTo('Map');
+  await stopwatchRuns(app);
+  await walk(panel, 180, 50);
+
+  await app.button('Pause').click();
+  await expect(app.text('Paused')).toBeVisible();
+  await walk(panel, 180, 60);
+  await app.button('Resume').click();
+  await stopwatchRuns(app);
+  await walk(panel, 270, 50);
+  await finish(app);
+
+  await expectDistance(app, 200, 6);
+  expect((await exportedGpx(app)).match(/<trkseg>/g)).toHaveLength(3);
+});
+
+test('a closed app records only with background location, and warns without it', async ({
+  app,
+  panel,
+}) => {
+  const walkWithAppClosed = async () => {
+    await panel.toggle('App visible', false);
+    await walk(panel, 0, 80);
+    await panel.toggle('App visible', true);
+    await stopwatchRuns(app);
+  };
+  const warning = app.text('Recording pauses when the app is closed');
+  await app.open();
+  await startRecording(app, 'Not now');
+  await expect(warning).toBeVisible();
+  await walkWithAppClosed();
+  await expectDistance(app, 0, 0);
+
+  await app.button('Allow').click();
+  await expect(warning).toBeHidden();
+  await walkWithAppClosed();
+  await expectDistance(app, 80, 3);
+});
+
+test('Way back leads along the recorded line', async ({app, panel}) => {
+  await app.open();
+  await startRecording(app);
+  await walk(panel, 0, 100);
+  await walk(panel, 90, 100);
+  await app.button('Way back').click();
+  await expect(app.text(/^(19|20)\d\sm$/)).toBeVisible();
+});
+
+test('a recording says when it has no usable position, and saves no empty track', async ({
+  app,
+  panel,
+}) => {
+  await panel.toggle('Background permission', true);
+  await app.open();
+  await panel.press('Signal lost');
+  await app.goTo('Map');
+  await app.button('Record').click();
+  await expect(app.text('Waiting for a position')).toBeVisible();
+  await panel.press('Poor accuracy');
+  await expect(app.text('Signal too weak to record')).toBeVisible();
+
+  await app.button('Stop recording').click();
+  await expect(app.text(/no track was saved/)).toBeVisible();
+  await openTracks(app);
+  await expect(app.heading('No tracks yet')).toBeVisible();
+});
+
+test('a route shows its climb and no speeds, and can be renamed and deleted', async ({
+  app,
+}) => {
+  await app.open();
+  await openTracks(app);
+  await app.pickFile(routeFile('Ridge', [900, 960, 930]), () =>
+    app.button('Import GPX').click(),
+  );
+  await app.button('OK').click();
+  await app.button(/^Ridge/).click();
+
+  await expectDistance(app, 222, 0);
+  await expect(app.figure('Ascent')).toContainText('60 m');
+  await expect(app.figure('Descent')).toContainText('30 m');
+  await expect(app.byRole('img', /chart/)).toHaveAccessibleName(
+    'Elevation chart, from 900 m to 960 m',
+  );
+  await expect(app.figure('Average')).toBeHidden();
+  await app.byRole('switch', 'Show on map').click();
+
+  await app.button('Options for Ridge').click();
+  await app.button('Rename').click();
+  await app.field('Name').fill(' ');
+  await expect(app.button('Save')).toBeDisabled();
+  await app.field('Name').fill('North ridge ');
+  await app.button('Close').click();
+  await expect(app.sheet).toContainText('Rename the track to “North ridge”?');
+  await app.button('Rename').click();
+  await expect(app.toast).toContainText('Track saved');
+
+  await app.restart();
+  await openTracks(app);
+  await app.button(/^North ridge/).click();
+  await expect(app.byRole('switch', 'Show on map')).toBeChecked();
+  await app.button('Options for North ridge').click();
+  await app.button('Delete').click();
+  await expect(app.sheet).toContainText('Delete “North ridge”?');
+  await app.button('Delete').click();
+  await expect(app.heading('No tracks yet')).toBeVisible();
+});
+
+test('points that cannot be read are tried again on request', async ({
+  app,
+  panel,
+}) => {
+  await app.open();
+  await openTracks(app);
+  await app.pickFile(routeFile('Shore', [null, null]), () =>
+    app.button('Import GPX').click(),
+  );
+  await app.button('OK').click();
+  await panel.toggle('Reads fail', true);
+  await app.button(/^Shore/).click();
+  await expect(app.text('The track’s points could not be read')).toBeVisible();
+  await panel.toggle('Reads fail', false);
+  await app.button('Try again').click();
+  await expect(app.text('This track has no heights.')).toBeVisible();
+});

@@ -1,0 +1,165 @@
+import {destination} from '../../../../geo/sphere';
+import {createTrackMeasurer} from '../../../../geo/track/measure';
+import {createProfiler} from '../../../../geo/track/profile';
+import {averageSpeedMps} from '../../../../geo/track/totals';
+import {
+  rest,
+  RTK,
+  simulateFixes,
+  straight,
+} from '../../../support/simulatedTrip';
+import {expectWithin, trackOfFixes} from '../../../support/trackOfFixes';
+
+const BARE = {speedMps: null, courseDeg: null, accuracyM: null};
+
+const recorded = (moves, receiver) =>
+  trackOfFixes(simulateFixes(moves, receiver)).points;
+const fromAnotherApp = points => points.map(point => ({...point, ...BARE}));
+const north = (rangeM, more = {}) => ({
+  ...destination({lat: 47, lon: 11}, 0, rangeM),
+  ...BARE,
+  segment: 0,
+  altitudeM: null,
+  timeMs: null,
+  ...more,
+});
+
+function measure(points) {
+  const measurer = createTrackMeasurer();
+  points.forEach(measurer.add);
+  return measurer.finish();
+}
+
+function profileOf(points) {
+  const profiler = createProfiler({
+    ...measure(points),
+    pointCount: points.length,
+  });
+  points.forEach(profiler.add);
+  return profiler.finish();
+}
+
+const walkWithRest = recorded([
+  ...straight(250, 1.4),
+  ...rest(600),
+  ...straight(250, 1.4),
+]);
+
+describe('measuring', () => {
+  test('another app’s walk has its noise kept out', () => {
+    const totals = measure(fromAnotherApp(walkWithRest));
+    expectWithin(totals.distanceM, 500, 25);
+    expectWithin(totals.movingTimeS, 358, 25);
+  });
+
+  test('a route counts every leg, however short, and has no speeds', () => {
+    const totals = measure(
+      Array.from({length: 101}, (_, index) => north(index % 2)),
+    );
+    expect(totals).toEqual({
+      distanceM: expect.closeTo(100, 4),
+      movingTimeS: 0,
+      elapsedS: 0,
+      maxSpeedMps: 0,
+    });
+    expect(averageSpeedMps(totals)).toBeNull();
+  });
+
+  test.each([
+    ['all the same', () => 0],
+    ['a second apart', index => index * 1000],
+    ['in reverse', index => -index * 600_000],
+    [
+      'there for only the first part',
+      index => (index < 30 ? index * 600_000 : null),
+    ],
+  ])(
+    'a plan whose times are %s keeps its length and gets no average',
+    (_name, timeOf) => {
+      const totals = measure(
+        Array.from({length: 61}, (_, index) =>
+          north(index * 500, {timeMs: timeOf(index)}),
+        ),
+      );
+      expect(totals.distanceM).toBeCloseTo(30_000, 2);
+      expect(averageSpeedMps(totals)).toBeNull();
+    },
+  );
+
+  test('nothing is counted between segments', () => {
+    const points = [0, 100, 5000, 5100].map((rangeM, index) =>
+      north(rangeM, {segment: Math.floor(index / 2), timeMs: rangeM * 1000}),
+    );
+    expect(measure(points)).toMatchObject({
+      distanceM: expect.closeTo(200, 4),
+      elapsedS: 200,
+    });
+  });
+});
+
+describe('the profile', () => {
+  test('a level walk with noisy heights climbs nothing', () => {
+    const {climb} = profileOf(
+      recorded(straight(2000, 1.4), {wanderM: 2, scatterM: 2}),
+    );
+    expect(climb).toMatchObject({ascentM: 0, descentM: 0});
+  });
+
+  test('a hill is climbed and drawn where it stands', () => {
+    const {climb, heightsM} = profileOf(
+      recorded([...straight(1500, 1, 0, 300), ...straight(500, 1.4, 0, -100)]),
+    );
+    expectWithin(climb.ascentM, 300, 15);
+    expectWithin(climb.descentM, 100, 15);
+    expectWithin(climb.highestM, 700, 10);
+    expectWithin(heightsM.indexOf(Math.max(...heightsM)), 75, 3);
+  });
+
+  test('RTK heights show a one-metre bank', () => {
+    const bank = [...straight(10, 1, 0, 1), ...straight(10, 1, 0, -1)];
+    expectWithin(profileOf(recorded(bank, RTK)).climb.ascentM, 1, 0.06);
+  });
+
+  test('a lift ridden during a pause is not climbed', () => {
+    const points = [100, 130, 900, 880].map((altitudeM, index) =>
+      north(index * 100, {altitudeM, segment: Math.floor(index / 2)}),
+    );
+    expect(profileOf(points).climb).toEqual({
+      ascentM: 30,
+      descentM: 20,
+      highestM: 900,
+    });
+  });
+
+  test.each([
+    ['recorded', walkWithRest],
+    ['imported', fromAnotherApp(walkWithRest)],
+  ])('the speeds of a %s walk show its rest', (_name, points) => {
+    const {speedsMps} = profileOf(points);
+    expectWithin(speedsMps[8], 1.4, 0.4);
+    expect(Math.max(...speedsMps.slice(25, 70))).toBeLessThan(0.35);
+    expectWithin(speedsMps.at(-1), 1.4, 0.5);
+  });
+
+  test.each([[[]], [[north(0)]], [[north(0), north(900)]]])(
+    'no times or heights give no charts',
+    points => {
+      expect(profileOf(points)).toEqual({
+        climb: null,
+        heightsM: [],
+        speedsMps: [],
+      });
+    },
+  );
+
+  test('a long track gives charts of the same size', () => {
+    const {heightsM, speedsMps} = profileOf(
+      Array.from({length: 30_001}, (_, index) =>
+        north(index * 4, {timeMs: index * 2000, altitudeM: index / 30}),
+      ),
+    );
+    expect(heightsM).toHaveLength(101);
+    expectWithin(heightsM[50], 500, 1);
+    expect(speedsMps).toEqual(Array(100).fill(expect.closeTo(2, 1)));
+  });
+});
