@@ -7,13 +7,15 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 // NFKC is no use here: it makes the ⁰ and º typed for degrees into 0 and o.
 const LOOK_ALIKES: [RegExp, string][] = [
   [/\p{Cf}|\ufe0e|\ufe0f/gu, ''],
-  [/[‐‑‒–—―−﹣ー➖]/g, '-'],
+  [/[‐‑‒–—―−﹣﹘⁻₋˗⁃─ーｰ➖]/g, '-'],
   [/[º˚⁰ᵒ∘◦゜\u030a]/g, '°'],
   [/[′’‘‛´`ʹʼˈ׳]/g, "'"],
   [/[″”“„‟ʺ˝¨〃〞〝״]|' ?'/g, '"'],
   [/[٫。｡·]/g, '.'],
   [/[،、､]/g, ','],
   [/؛/g, ';'],
+  [/[[{«‹「『【〔〈《⟨]/g, '('],
+  [/[\]}»›」』】〕〉》⟩]/g, ')'],
 ];
 
 /** Unicode keeps each script's digits in a run from 0 to 9. Some runs adjoin. */

@@ -79,6 +79,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: 12,
     borderWidth: 1.5,
     borderColor: colors.outline,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.text,
     fontFamily: FONTS.regular,

@@ -60,6 +60,8 @@ const ProjectionForm = ({from, onDone}: ProjectionFormProps) => {
       bearingDeg: bearing + (northRef === 'magnetic' ? declinationDeg : 0),
       distanceM: distance * unitM,
     });
+  // A typed control point has no quality, and is taken as exact.
+  const precise = !from.quality || isSurveyGrade(from.quality);
 
   return (
     <>
@@ -84,11 +86,7 @@ const ProjectionForm = ({from, onDone}: ProjectionFormProps) => {
       <DetailRow
         ltr
         label={t('survey.newPoint')}
-        value={
-          end
-            ? coordinateText(end, {precise: isSurveyGrade(from.quality)})
-            : '—'
-        }
+        value={end ? coordinateText(end, {precise}) : '—'}
       />
       <Button
         label={t('survey.continue')}

@@ -54,6 +54,8 @@ const WaypointForm = ({origin}: WaypointFormProps) => {
     const waypoint: Waypoint | undefined =
       saved && !formik.dirty ? saved : await formik.submitForm();
     if (waypoint) {
+      // If the screen stays, it goes on with the saved waypoint and adds no second one.
+      navigation.replaceParams({id: waypoint.id});
       next(waypoint);
     }
   };
@@ -70,10 +72,7 @@ const WaypointForm = ({origin}: WaypointFormProps) => {
     waiveQuestion();
     navigation.popTo('Tabs', {screen: 'Map', params: {show: [{lat, lon}]}});
   });
-  const share = saveThen(({id}) => {
-    navigation.replaceParams({id});
-    dispatch(exportWaypoints('gpx', [id]));
-  });
+  const share = saveThen(({id}) => dispatch(exportWaypoints('gpx', [id])));
   const remove = async (waypoint: Waypoint) => {
     if (await dispatch(askToDeleteWaypoint(waypoint))) {
       close();

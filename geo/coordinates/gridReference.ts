@@ -6,7 +6,7 @@ import {readUtm} from './utm';
 import {kindOf} from './words';
 
 // A dash with a space only before it is a minus, which no grid reference has.
-const PUNCTUATION = /[ :;=/|_"«»<>()[\]{}「」【】]+(?:- )?|\b-\b/g;
+const PUNCTUATION = /[ :;=/|_"*•<>()]+(?:- )?|\b-\b/g;
 // Two Latin letters may name a square.
 const FIRST_WORD = /^(?![A-Z]{2}(?![A-Z]))([\p{L}\p{M}]+)\.? ?/u;
 

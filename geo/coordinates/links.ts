@@ -1,6 +1,6 @@
 import {refuse, type Refused} from './reading';
 
-const LINK = /\bgeo:[^\s<>]*,[^\s<>]+|\bhttps?:\/\/[^\s<>]+/gi;
+const LINK = /\bgeo:[^\s<>]*(?:,|%2C)[^\s<>]+|\bhttps?:\/\/[^\s<>]+/gi;
 
 const PAIR = String.raw`(-?[\d.]+),[ +]?(-?[\d.]+)`;
 const parameter = (names: string) =>
@@ -15,14 +15,14 @@ const KINDS: {link: RegExp; places: RegExp[]}[] = [
     link: /^geo:/i,
     // Android writes geo:0,0?q=… for a labelled place or a search.
     places: [
-      new RegExp(`[?&]q=(?:loc:)?${PAIR}`),
-      /^geo:(?![0.]+,[0.]+\?q=)([-+]?[\d.]+),([-+]?[\d.]+)(?:,-?[\d.]+)?(?!,?[\d.])/i,
+      new RegExp(`[?&]q=(?:loc:)?${PAIR}(?= ?[()&]|$)`),
+      /^geo:(?![0.]+,[0.]+(?:\?|\?.*&)q=)([-+]?[\d.]+),([-+]?[\d.]+)(?:,-?[\d.]+)?(?!,?[\d.])/i,
     ],
   },
   {
     link: /^\w+:\/\/(?:www\.|maps\.)?google\./i,
     places: [
-      /.*!3d(-?[\d.]+)!4d(-?[\d.]+)/,
+      /^.*!3d(-?[\d.]+)!4d(-?[\d.]+)/,
       parameter('q|query|destination|daddr'),
       /\/maps\/(?:place|search)\/([^/?]+)/,
       new RegExp(`/maps/@${PAIR}`),

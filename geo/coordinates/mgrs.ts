@@ -36,9 +36,12 @@ export function formatMgrs(position: LatLon, digits = 10): string | null {
 /** From "050 449", "050449" or "05004E 44996N". */
 export function readCell(text: string): Cell | Refused {
   const unlabelled = text.replace(/^(\d+) ?M?E[ ,]*(\d+) ?M?N$/, '$1 $2');
-  const [letter] = /[A-Z]/.exec(unlabelled) ?? [];
-  if (letter) {
-    return refuse('letterAmongDigits', letter);
+  const [letters] = /[A-Z]+/.exec(unlabelled) ?? [];
+  if (letters) {
+    return refuse(
+      letters.length > 1 ? 'unknownText' : 'letterAmongDigits',
+      letters,
+    );
   }
   const groups: string[] = unlabelled.match(/\d+/g) ?? [];
   const digits = groups.join('');

@@ -16,7 +16,7 @@ const SAME_PLACE_M = 100;
 const ASIDES =
   /\bWGS[ -]?(?:19)?84\b|(?:±|\+\/-) ?[\d.,]+ ?(?:M|FT)\b|[\u{1f300}-\u{1faff}]|[!?]+$/gu;
 // Latin, Cyrillic or Greek.
-const O_FOR_ZERO = /[OОΟ]+(?=[.,]?\d)|\d[.,]?[OОΟ]+(?![A-Z])/g;
+const O_FOR_ZERO = /[OОΟ]{1,10}(?=[.,]?\d)|\d[.,]?[OОΟ]{1,10}(?![A-Z])/g;
 
 /** A reading that the user may accept with a tap. None is ever applied unasked. */
 export interface Offer extends Suggestion {

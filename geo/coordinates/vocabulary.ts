@@ -49,10 +49,10 @@ export const HEMISPHERE_WORDS = {
 };
 
 export const OTHER_WORDS = {
-  lat: `lat latitude latitud latitudine br breite breitengrad breedte breedtegraad
+  lat: `lat φ latitude latitud latitudine br breite breitengrad breedte breedtegraad
     szer szerokość szerokości ш шир широта широты широти enlem lintang عرض العرض
     अक्षांश 纬 緯 纬度 緯度 위 위도`,
-  lon: `lon lng long longitude longitud longitudine länge längengrad lengte
+  lon: `lon λ lng long longitude longitud longitudine länge längengrad lengte
     lengtegraad dł długość długości д долг долгота долготы довгота довготи boylam
     bujur طول الطول देशांतर देशान्तर 经 經 経 经度 經度 経度 경 경도`,
   degrees: `deg degree degrees grado grados grau graus degré degrés grad gradi graden
@@ -68,5 +68,6 @@ export const OTHER_WORDS = {
     coordinates coordenadas coordonnées koordinaten coördinaten współrzędne координаты
     координати koordinat koordinatlar إحداثيات الإحداثيات निर्देशांक 坐标 座標 좌표 位置 위치
     posición posição posizione positie pozycja ubicación localização standort konum
-    lokasi geogr geograficzna geograficznej خط and et und en и і de di`,
+    lokasi geogr geograficzna geograficznej خط and et und en y ve dan и і و de di
+    latlon latlng latlong`,
 };

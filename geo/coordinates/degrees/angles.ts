@@ -70,6 +70,17 @@ function halved(row: Angle): Angle[] {
   return runsOn ? [row] : ([row.slice(0, cut), row.slice(cut)] as Angle[]);
 }
 
+/** "N 48 12.5", "Lat 48 12.5" and the cut-off "N 48 12.5 E" hold only a latitude. */
+function isLoneAngle(row: Angle, tokens: Token[]): boolean {
+  const has = (kind: Token['kind']) =>
+    tokens.some(token => token.kind === kind);
+  return (
+    (has('hemisphere') || has('lat') !== has('lon')) &&
+    row.length <= 3 &&
+    !hasDecimals(row[0])
+  );
+}
+
 /** Aviation and NMEA run the parts together: 481229N 0162225E, 4812.49,N,01622.43,E. */
 function unpacked(angles: Angle[]): Angle[] {
   const shape = angles.map(angle => angle.map(wholeDigits).join('+')).join(' ');
@@ -86,14 +97,13 @@ function unpacked(angles: Angle[]): Angle[] {
 }
 
 function faultIn(angle: Angle): Refused | undefined {
-  const marked = angle.some(part => part.unit);
   for (const [place, part] of angle.entries()) {
     const unit = UNITS[place];
     const early = hasDecimals(part) && place < angle.length - 1;
     if (Number.isNaN(Number(part.digits))) {
       return refuse('malformedNumber', part.digits);
     }
-    if (!unit || (early && !marked)) {
+    if (!unit || (early && !part.unit)) {
       return refuse('tooManyNumbers');
     }
     if (early) {
@@ -115,7 +125,7 @@ function faultIn(angle: Angle): Refused | undefined {
   const [degrees, minutes, seconds] = angle;
   return minutes &&
     !seconds &&
-    !marked &&
+    !degrees.unit &&
     follows(minutes, 'separator') &&
     !hasDecimals(minutes)
     ? refuse('ambiguousComma', `${degrees.digits}, ${minutes.digits}`)
@@ -127,11 +137,10 @@ export function anglesIn(tokens: Token[]): [Angle, Angle] | Refused {
   const letterCount = tokens.filter(({kind}) => kind === 'hemisphere').length;
   const groups = groupsIn(tokens);
   const [row] = groups;
-  // "N 48 12.5" is a latitude alone.
-  const isOneAngle =
-    letterCount === 1 && row && !hasDecimals(row[0]) && row.length <= 3;
   const parted =
-    row && groups.length === 1 && !isOneAngle ? halved(row) : groups;
+    row && groups.length === 1 && !isLoneAngle(row, tokens)
+      ? halved(row)
+      : groups;
   const angles = letterCount === 2 ? unpacked(parted) : parted;
   const [first, second, third] = angles;
   if (third) {

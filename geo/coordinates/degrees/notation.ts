@@ -16,7 +16,7 @@ const REWRITES: [RegExp, string][] = [
   [/(\d) ?\*|(\d)O(?= ?\d\d?(?:[.,]\d+)?')/g, '$1$2°'],
   // The point of an abbreviation is no decimal point: Lat.48
   [/(\p{L})\./gu, '$1 '],
-  [/(^|[,;([]) ?- ?(?=\.?\d)/g, `$1${MINUS}`],
+  [/(^|[,;(]) ?- ?(?=\.?\d)/g, `$1${MINUS}`],
   [/([ :=/|])-(?=\.?\d)/g, `$1${MINUS}`],
   // ISO 6709 has nothing between its signed halves: +48.2-016.4
   [/^([+−][\d.]+)-(?=\d)/, `$1${MINUS}`],

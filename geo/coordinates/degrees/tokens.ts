@@ -8,7 +8,7 @@ export interface Token {
 
 // Chinese, Japanese and Korean have no spaces, so each character is a word.
 const PIECES =
-  /[+−]?\.?\d(?:\.?\d)*|(?:(?![\u3400-\ud7af])[\p{L}\p{M}])+|[^\s.=@_«»<>()[\]{}「」【】]/gu;
+  /[+−]?\.?\d(?:\.?\d)*|(?:(?![\u3400-\ud7af])[\p{L}\p{M}])+|[^\s.=@_*•<>()]/gu;
 
 const SIGNS: Record<string, Token['kind']> = {
   '°': 'degrees',

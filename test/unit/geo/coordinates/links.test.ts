@@ -23,6 +23,7 @@ test('whole degrees in a link are not one decimal number', () =>
 
 test.each([
   ['geo:0,0?q=Stephansplatz+3', 'linkWithoutPosition', ''],
+  ['geo:0,0?z=3&q=12,5th+Avenue', 'linkWithoutPosition', ''],
   ['geo:48,2082,16,3738', 'linkWithoutPosition', ''],
   ['geo:91,16', 'latitude', '91°'],
   ['geo:48.2,16.4;crs=moon-2011', 'otherDatum', 'moon-2011'],
