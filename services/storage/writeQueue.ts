@@ -25,6 +25,7 @@ export function createWriteQueue(
 ) {
   const jobs: Job[] = [];
   let running: Job | undefined;
+  let draining = false;
   let failing = false;
 
   const answer = (job: Job, done: boolean) =>
@@ -36,9 +37,12 @@ export function createWriteQueue(
   }
 
   async function drain() {
-    if (running) {
+    if (draining) {
       return;
     }
+    draining = true;
+    // Lets all that one action sets merge into one atomic call.
+    await Promise.resolve();
     try {
       while ((running = jobs[0])) {
         const {work} = running;
@@ -49,6 +53,7 @@ export function createWriteQueue(
       running = undefined;
       [...jobs].forEach(job => (job.retried ? answer : drop)(job, false));
     }
+    draining = false;
     if (failing !== jobs.length > 0) {
       failing = !failing;
       onFailingChange(failing);

@@ -33,9 +33,8 @@ export const keysLike = (disk: Disk, pattern: RegExp) =>
 
 const byName = (a, b) => a.name.localeCompare(b.name);
 
-// A visible app keeps a timer running, which would outlive the test.
-const visibilities = [];
-afterEach(() => visibilities.splice(0).forEach(each => each.set(false)));
+// An app's repeating timers would outlive the test.
+jest.spyOn(globalThis, 'setInterval').mockImplementation();
 
 /** The whole app on a disk whose every call passes through `phone.intercept`. */
 export function launchPhone(disk: Disk = new Map(), intercept = working) {
@@ -57,7 +56,6 @@ export function launchPhone(disk: Disk = new Map(), intercept = working) {
       removeMany: through('removeMany'),
     },
   });
-  visibilities.push(services.visibility);
   const phone = {intercept};
   const {runtime, store, started} = launch(services);
   const state = store.getState;

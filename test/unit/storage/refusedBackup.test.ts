@@ -17,8 +17,6 @@ async function expectUntouched(phone) {
   expect(phone.services.fileSystem.paths()).toEqual([]);
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 test('every truncation is refused as such', async () => {
   const draft = {notes: '山'};
   const backup = await backupWith({waypoints: 1, tracks: [2], draft});
@@ -73,7 +71,9 @@ test('Cancel halfway leaves nothing', async () => {
   const backup = await backupWith({waypoints: 900, tracks: [20_000]});
   const phone = await startPhone();
   let nowMs = 0;
-  jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 100));
+  const clock = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => (nowMs += 100));
   let keysStaged = 0;
   phone.store.subscribe(() => {
     const job = selectShownJob(phone.state());
@@ -83,7 +83,9 @@ test('Cancel halfway leaves nothing', async () => {
     }
   });
 
-  expect(await restore(phone, backup)).toBeUndefined();
+  const message = await restore(phone, backup);
+  clock.mockRestore();
+  expect(message).toBeUndefined();
   expect(keysStaged).toBeGreaterThan(0);
   await expectUntouched(phone);
 });
