@@ -1,8 +1,7 @@
 import {createNanoEvents} from 'nanoevents';
 import {parseJson} from '../../formats/json';
-import {inGroups} from './groups';
 import {damagedCopyKey, meaningOf, type KeyMeaning} from './keys';
-import {MAX_KEYS_PER_CALL, type KeyValueStore} from './keyValueStore';
+import {removeInOrder, type KeyValueStore} from './keyValueStore';
 import {createWriteQueue} from './writeQueue';
 
 /** Points go last, so that an interruption leaves no track without its own. */
@@ -43,16 +42,11 @@ export function createDatabase(store: KeyValueStore) {
     }
   }
 
-  async function removeInOrder(keys: string[]) {
-    for (const group of inGroups(keys, MAX_KEYS_PER_CALL)) {
-      await store.removeMany(group);
-    }
-  }
-
   return {
     on: events.on.bind(events),
     set: queue.set,
     setOrThrow: queue.setOrThrow,
+    remove: queue.remove,
     flush: queue.flush,
     listKeys: () => store.getAllKeys(),
 
@@ -85,14 +79,12 @@ export function createDatabase(store: KeyValueStore) {
       return values;
     },
 
-    remove: (keys: string[]) => queue.run(() => removeInOrder(keys)),
-
     erase() {
-      queue.dropWaiting();
-      return queue.run(async () => {
+      return queue.supersede(async () => {
         const keys = await store.getAllKeys();
         const kinds = keys.map(key => meaningOf(key).kind);
         await removeInOrder(
+          store,
           ERASE_ORDER.flatMap(kind => keys.filter((_, i) => kinds[i] === kind)),
         );
       });

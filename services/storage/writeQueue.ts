@@ -1,4 +1,4 @@
-import type {KeyValueStore} from './keyValueStore';
+import {removeInOrder, type KeyValueStore} from './keyValueStore';
 
 export type Entries = Record<string, string>;
 
@@ -23,7 +23,7 @@ export function createWriteQueue(
   store: KeyValueStore,
   onFailingChange: (failing: boolean) => void,
 ) {
-  const jobs: Job[] = [];
+  let jobs: Job[] = [];
   let running: Job | undefined;
   let draining = false;
   let failing = false;
@@ -32,7 +32,7 @@ export function createWriteQueue(
     job.waiting.splice(0).forEach(resolve => resolve(done));
 
   function drop(job: Job, done: boolean) {
-    jobs.splice(jobs.indexOf(job), 1);
+    jobs = jobs.filter(other => other !== job);
     answer(job, done);
   }
 
@@ -51,7 +51,7 @@ export function createWriteQueue(
       }
     } catch {
       running = undefined;
-      [...jobs].forEach(job => (job.retried ? answer : drop)(job, false));
+      jobs.forEach(job => (job.retried ? answer : drop)(job, false));
     }
     draining = false;
     if (failing !== jobs.length > 0) {
@@ -67,9 +67,9 @@ export function createWriteQueue(
       drain();
     });
 
-  function add(work: Job['work'], retried: boolean) {
+  function add(work: Job['work'], retried: boolean, place = jobs.length) {
     const job = {work, retried, waiting: []};
-    jobs.push(job);
+    jobs.splice(place, 0, job);
     return attempt(job);
   }
 
@@ -95,16 +95,32 @@ export function createWriteQueue(
       }
     },
 
-    run: (work: () => Promise<void>) => add(work, true),
+    remove(keys: string[]) {
+      const work = () => removeInOrder(store, keys);
+      if (!failing) {
+        return add(work, true);
+      }
+      // It goes first, since it may free the space that the others are waiting for.
+      const removed = new Set(keys);
+      for (const job of jobs.filter(each => typeof each.work === 'object')) {
+        job.work = Object.fromEntries(
+          Object.entries(job.work).filter(([key]) => !removed.has(key)),
+        );
+      }
+      return add(work, true, 0);
+    },
+
+    /** For work that makes every waiting job pointless. */
+    supersede(work: () => Promise<void>) {
+      jobs.forEach(job => drop(job, false));
+      return add(work, true);
+    },
 
     /** True once everything asked for so far is stored. */
     async flush() {
       const last = jobs.at(-1);
       return !last || attempt(last);
     },
-
-    dropWaiting: () =>
-      jobs.filter(job => job !== running).forEach(job => drop(job, false)),
 
     unwritten: (): Entries =>
       Object.assign(

@@ -2,7 +2,9 @@ import {loadGeoid} from '../../../geo/heights';
 import {
   addToLibrary,
   deleteAllData,
+  deleteTrack,
   requireLibrary,
+  saveTrack,
 } from '../../../redux/actions/libraryActions';
 import {retryStorageOnRequest} from '../../../redux/actions/storageActions';
 import {addWaypoint} from '../../../redux/actions/waypointActions';
@@ -53,6 +55,23 @@ describe('a failed write', () => {
     happen(phone);
     expect((await restart(phone)).names()).toEqual(['Hut']);
     expect(phone.fault()).toBeNull();
+  });
+
+  test('on a full phone holds once a track is deleted to make room', async () => {
+    const phone = await stocked({tracks: [3000]});
+    const full = phone.disk.size;
+    phone.intercept = failing(
+      ({method}) => method === 'setMany' && phone.disk.size >= full,
+    );
+    const [track] = phone.state().tracks;
+    phone.dispatch(addWaypoint(draftNamed('Hut')));
+    await phone.dispatch(saveTrack({...track, name: 'Renamed'}));
+    await phone.dispatch(deleteTrack(track.id));
+
+    expect(await (await restart(phone)).contents()).toMatchObject({
+      waypoints: [{name: 'Hut'}],
+      tracks: [],
+    });
   });
 
   test('undoes an import, even if its commit did go through', async () => {
