@@ -3,7 +3,7 @@ import type {LatLon} from '../models/position';
 import {wrap360} from './angles';
 
 /** The shortest line between two points on WGS84. */
-export interface GeodesicLeg {
+interface GeodesicLeg {
   distanceM: number;
   /** At the start, from true north, 0 ≤ x < 360. */
   bearingDeg: number;

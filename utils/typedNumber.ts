@@ -1,7 +1,7 @@
 import {withPlainCharacters} from '../geo/plainCharacters';
 import {formatNumber, roundTo} from './numbers';
 
-export interface TypedNumber {
+interface TypedNumber {
   /** Null when the text is blank or has a problem. */
   value: number | null;
   problem?: 'notANumber' | 'ambiguous';

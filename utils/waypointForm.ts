@@ -18,7 +18,7 @@ import type {Unit} from './units';
 // From below the deepest trench to above any aircraft.
 const ALTITUDE_RANGE_M = {min: -12_000, max: 30_000};
 
-export type WaypointValues = Record<
+type WaypointValues = Record<
   'name' | 'coordinate' | 'altitude' | 'notes' | 'symbol',
   string
 >;

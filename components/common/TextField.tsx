@@ -2,6 +2,7 @@ import React, {useState, type ComponentType} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {FONTS, SIZES, themedStyles, useTheme} from '../../context/ThemeContext';
 import AppText from './AppText';
+import DirectedView from './DirectedView';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -35,29 +36,32 @@ const TextField = ({
       <AppText variant="label" color="muted" aria-hidden>
         {label}
       </AppText>
-      <Input
-        aria-label={label}
-        placeholderTextColor={colors.muted}
-        cursorColor={colors.accent}
-        keyboardAppearance={name === 'light' ? 'light' : 'dark'}
-        {...props}
-        onFocus={event => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={event => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          {writingDirection},
-          props.multiline && styles.multiline,
-          focused && styles.focused,
-          error !== undefined && styles.invalid,
-          style,
-        ]}
-      />
+      {/* Android takes the order of bare numbers from the layout's direction. */}
+      <DirectedView dir={writingDirection}>
+        <Input
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          keyboardAppearance={name === 'light' ? 'light' : 'dark'}
+          {...props}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            {writingDirection},
+            props.multiline && styles.multiline,
+            focused && styles.focused,
+            error !== undefined && styles.invalid,
+            style,
+          ]}
+        />
+      </DirectedView>
       {note !== undefined && (
         <AppText
           variant="caption"

@@ -1,4 +1,4 @@
-import {openAsBlob} from 'node:fs';
+import {readFile} from 'node:fs/promises';
 import {formatCoordinate} from '../../geo/coordinates/format';
 import {parseCoordinate} from '../../geo/coordinates/parse';
 import type {LatLon} from '../../models/position';
@@ -13,14 +13,13 @@ const {t} = createTranslator();
 
 async function readLines(path: string): Promise<string[]> {
   const fileSystem = createBlobFileSystem();
+  const file = fileSystem.lend(path, new Blob([await readFile(path)]));
   let text = '';
-  await readText(
-    fileSystem,
-    fileSystem.lend(path, await openAsBlob(path)),
-    async piece => {
-      text += piece;
-    },
-  );
+  await readText(fileSystem, file, async piece => {
+    text += piece;
+  }).catch(() => {
+    throw new Error(`${path} is neither UTF-8 nor UTF-16 text.`);
+  });
   const lines = text.split(/\r\n|\r|\n/);
   return lines.slice(0, lines.findLastIndex(Boolean) + 1);
 }

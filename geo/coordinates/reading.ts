@@ -1,7 +1,7 @@
 import type {LatLon} from '../../models/position';
 import type {CoordinateFormat} from '../../models/settings';
 
-export type Cause =
+type Cause =
   // Any format
   | 'empty'
   | 'tooLong'

@@ -5,7 +5,7 @@ const UNITS = ['degrees', 'minutes', 'seconds'] as const;
 const WORDS: Token['kind'][] = ['hemisphere', 'lat', 'lon'];
 
 /** One number of an angle. */
-export interface Part {
+interface Part {
   digits: string;
   sign: string;
   unit: (typeof UNITS)[number] | undefined;

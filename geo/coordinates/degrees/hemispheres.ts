@@ -16,7 +16,7 @@ export const isNegative = (side: Hemisphere) => side === 'S' || side === 'W';
 export const otherAxis = (axis: Axis): Axis => (axis === 'lat' ? 'lon' : 'lat');
 
 /** The hemispheres that each angle may lie in. Any choice comes with a doubt. */
-export interface Sides {
+interface Sides {
   choices: [Hemisphere[], Hemisphere[]];
   doubt?: Refused;
 }
