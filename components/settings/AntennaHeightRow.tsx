@@ -1,0 +1,34 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import {useSetting} from '../../redux/hooks/hooks';
+import ActionRow from '../common/ActionRow';
+import Sheet from '../common/Sheet';
+import AntennaHeightForm from './AntennaHeightForm';
+
+const AntennaHeightRow = () => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const antennaHeightM = useSetting('antennaHeightM');
+  const [editingHeight, setEditingHeight] = useState(false);
+  const closeSheet = () => setEditingHeight(false);
+
+  return (
+    <>
+      {' '}
+      <ActionRow
+        opens
+        label={t('settings.antennaHeight')}
+        value={format.length(antennaHeightM, antennaHeightM > 0 ? 3 : 0).text}
+        onPress={() => setEditingHeight(true)}
+      />
+      {editingHeight && (
+        <Sheet title={t('settings.antennaHeight')} onClose={closeSheet}>
+          <AntennaHeightForm onDone={closeSheet} />
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+export default AntennaHeightRow;
