@@ -3,6 +3,7 @@ import type {Settings} from '../../models/settings';
 import {stageBackup} from '../../services/backup/stageBackup';
 import {writeBackup} from '../../services/backup/writeBackup';
 import type {PickedFile} from '../../services/files/exchange';
+import {withPickedFile} from '../../services/files/withPickedFile';
 import {StorageWriteError} from '../../services/storage/writeQueue';
 import {createDateFormatter} from '../../utils/dates';
 import {selectSettingsUnread} from '../slices/storageSlice';
@@ -88,12 +89,8 @@ export const restoreBackup =
     if (!(await dispatch(requireLibrary()))) {
       return;
     }
-    let file;
     try {
-      file = await exchange.pickFile();
-      if (file) {
-        await dispatch(restoreFile(file));
-      }
+      await withPickedFile(exchange, file => dispatch(restoreFile(file)));
     } catch (error) {
       dispatch(
         showMessage({
@@ -102,6 +99,4 @@ export const restoreBackup =
         }),
       );
     }
-    // The system clears a copy that stays behind.
-    await file?.discard().catch(() => {});
   };

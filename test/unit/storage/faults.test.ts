@@ -6,6 +6,7 @@ import {
   requireLibrary,
   saveTrack,
 } from '../../../redux/actions/libraryActions';
+import {startRecording} from '../../../redux/actions/recordingActions';
 import {retryStorageOnRequest} from '../../../redux/actions/storageActions';
 import {addWaypoint} from '../../../redux/actions/waypointActions';
 import {settingsChanged} from '../../../redux/slices/settingsSlice';
@@ -196,6 +197,23 @@ describe('deleting all data', () => {
 
     phone.dispatch(addWaypoint(draftNamed('Hut')));
     expect((await restart(phone)).names()).toEqual(['Hut']);
+  });
+
+  test('ends a running recording for good', async () => {
+    const phone = await stocked({});
+    const walk = (...steps) =>
+      steps.forEach(i =>
+        phone.services.sensors.emit('location', locationAt(i)),
+      );
+    await phone.dispatch(startRecording());
+    walk(0, 1, 2, 3);
+    expect(phone.runtime.recorder.track().pointCount).toBe(4);
+
+    await phone.dispatch(deleteAllData());
+    walk(4, 5, 6);
+    await settled();
+    expect([...phone.disk.keys()]).toEqual([]);
+    expect(phone.services.backgroundRecording.end).toHaveBeenCalled();
   });
 
   test('says so if it fails, and is finished before any later save', async () => {
