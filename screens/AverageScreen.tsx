@@ -2,6 +2,7 @@ import React, {useTransition} from 'react';
 import {useTranslation} from 'react-i18next';
 import HoldBanner from '../components/average/HoldBanner';
 import ProgressCard from '../components/average/ProgressCard';
+import RestartButton from '../components/average/RestartButton';
 import ResultCard from '../components/average/ResultCard';
 import {useAveraging} from '../components/average/useAveraging';
 import Button from '../components/common/Button';
@@ -10,6 +11,7 @@ import LocationBanner from '../components/common/LocationBanner';
 import Screen from '../components/common/Screen';
 import SwitchRow from '../components/common/SwitchRow';
 import ReceiverBanner from '../components/receiver/ReceiverBanner';
+import AntennaHeightRow from '../components/settings/AntennaHeightRow';
 import {useDiscardQuestion} from '../context/useDiscardQuestion';
 import {useKeepAwake} from '../context/useKeepAwake';
 import type {Average} from '../geo/averaging';
@@ -26,10 +28,11 @@ const AverageScreen = ({navigation}: StackScreen<'Average'>) => {
   const {average, hold, rtkFixedOnly, setRtkFixedOnly, restart} =
     useAveraging();
   const [saving, startSaving] = useTransition();
-  const waiveQuestion = useDiscardQuestion(
-    (average?.fixCount ?? 0) >= WORTH_KEEPING_FIXES,
-    {title: t('average.discardTitle'), keep: t('average.keep')},
-  );
+  const worthKeeping = (average?.fixCount ?? 0) >= WORTH_KEEPING_FIXES;
+  const waiveQuestion = useDiscardQuestion(worthKeeping, {
+    title: t('average.discardTitle'),
+    keep: t('average.keep'),
+  });
   useKeepAwake();
 
   const save = ({fix, fixCount}: Average) =>
@@ -62,13 +65,9 @@ const AverageScreen = ({navigation}: StackScreen<'Average'>) => {
           checked={rtkFixedOnly}
           onChange={setRtkFixedOnly}
         />
+        <AntennaHeightRow />
       </Card>
-      <Button
-        kind="secondary"
-        icon="rotate-ccw"
-        label={t('average.restart')}
-        onPress={restart}
-      />
+      <RestartButton asksFirst={worthKeeping} onRestart={restart} />
     </Screen>
   );
 };

@@ -1,5 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import Card from '../components/common/Card';
 import Divider from '../components/common/Divider';
 import LocationBanner from '../components/common/LocationBanner';
@@ -21,14 +22,20 @@ import {selectSourceName} from '../redux/slices/receiverSlice';
 
 const DashboardScreen = () => {
   const {t} = useTranslation();
+  const largeText = useWindowDimensions().fontScale > 1.15;
   // An external receiver's name and corrections must show without scrolling.
   const external = useAppSelector(selectSourceName) !== null;
 
   return (
     <Screen
       title={t('tabs.Dashboard')}
-      description={<ClockButton />}
-      headerEnd={<SignalBadge />}
+      description={
+        <>
+          <ClockButton />
+          {largeText && <SignalBadge underTitle />}
+        </>
+      }
+      headerEnd={!largeText && <SignalBadge />}
       footer={<MarkButtons />}>
       <LocationBanner />
       <ReceiverBanner />

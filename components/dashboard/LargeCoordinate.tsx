@@ -7,9 +7,11 @@ const FONT_SIZE = {least: 15, most: 32};
 /** Of the font size. Rubik's tabular digits are this wide, and the rest no wider on average. */
 const CHARACTER_WIDTH = 0.6;
 
-/** Breaks before the longitude, or before a northing that has centimetres. */
-export const inTwoLines = (coordinate: string) =>
-  coordinate.replace(/([°′″] [NS]|\d{6}\.\d+) /, '$1\n');
+/** Breaks before the longitude, or before a northing with centimetres. Whole metres stay together. */
+export const withLineBreaks = (coordinate: string) =>
+  coordinate
+    .replace(/([°′″] [NS]|\d{6}\.\d+) /, '$1\n')
+    .replace(/ (\d+)$/, '\u00a0$1');
 
 interface LargeCoordinateProps {
   text: string;
@@ -20,7 +22,7 @@ interface LargeCoordinateProps {
 const LargeCoordinate = ({text, color}: LargeCoordinateProps) => {
   const {fontScale} = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
-  const shown = inTwoLines(text);
+  const shown = withLineBreaks(text);
   const longest = Math.max(...shown.split('\n').map(line => line.length));
   const fitting = width / (longest * CHARACTER_WIDTH * fontScale);
   const fontSize = Math.max(FONT_SIZE.least, Math.min(FONT_SIZE.most, fitting));

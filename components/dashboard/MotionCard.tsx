@@ -1,7 +1,8 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
+import {SIZES} from '../../context/ThemeContext';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {selectDeclinationDeg} from '../../redux/slices/positionSlice';
 import Card from '../common/Card';
@@ -25,7 +26,7 @@ const MotionCard = () => {
 
   return (
     <Card>
-      <FigureRow>
+      <View style={styles.row}>
         <Touchable
           accessibilityHint={t('dashboard.heightHint')}
           onPress={() => setOnEllipsoid(!onEllipsoid)}
@@ -42,22 +43,29 @@ const MotionCard = () => {
             color={color}
           />
         </Touchable>
-        <Figure
-          label={t('dashboard.speed')}
-          quantity={format.speed(current?.speedMps)}
-        />
-        <Figure
-          label={t('dashboard.course')}
-          quantity={format.direction(current?.courseDeg, declinationDeg)}
-        />
-      </FigureRow>
+        <View style={styles.motion}>
+          <FigureRow>
+            <Figure
+              label={t('dashboard.speed')}
+              quantity={format.speed(current?.speedMps)}
+            />
+            <Figure
+              label={t('dashboard.course')}
+              quantity={format.direction(current?.courseDeg, declinationDeg)}
+            />
+          </FigureRow>
+        </View>
+      </View>
       <AntennaCaveat />
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  altitude: {paddingEnd: 8},
+  row: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SIZES.gap},
+  altitude: {minWidth: '33.3%', maxWidth: '100%', paddingEnd: SIZES.padding},
+  // Room is kept for a course, so that nothing jumps when one appears.
+  motion: {flexBasis: 156, flexGrow: 1},
 });
 
 export default MotionCard;

@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useFormat} from '../../context/FormatContext';
 import {useCoordinateText} from '../../context/useCoordinateText';
@@ -17,7 +17,7 @@ import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import Touchable from '../common/Touchable';
 import Caveat from './Caveat';
-import LargeCoordinate, {inTwoLines} from './LargeCoordinate';
+import LargeCoordinate, {withLineBreaks} from './LargeCoordinate';
 import NoPosition from './NoPosition';
 import {useShownFix} from './useShownFix';
 
@@ -27,6 +27,7 @@ const PositionReadout = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const format = useFormat();
+  const {fontScale} = useWindowDimensions();
   const coordinateText = useCoordinateText();
   const chosen = useSetting('coordFormat');
   const rough = useAppSelector(selectSignalState) === 'searching';
@@ -73,14 +74,15 @@ const PositionReadout = () => {
         </Touchable>
         <View style={styles.lastLine}>
           {second !== null && (
-            <AppText
-              ltr
-              variant="caption"
-              color="muted"
-              onLongPress={() => copy(second)}
-              style={styles.second}>
-              {inTwoLines(second)}
-            </AppText>
+            <View style={[styles.second, {flexBasis: 112 * fontScale}]}>
+              <AppText
+                ltr
+                variant="caption"
+                color="muted"
+                onLongPress={() => copy(second)}>
+                {withLineBreaks(second)}
+              </AppText>
+            </View>
           )}
           <View style={styles.buttons}>
             <IconButton
@@ -113,7 +115,7 @@ const styles = StyleSheet.create({
     marginBottom: -10,
     marginEnd: -14,
   },
-  second: {alignSelf: 'center', maxWidth: '100%'},
+  second: {alignSelf: 'center', flexGrow: 1, flexShrink: 1},
   buttons: {flexDirection: 'row', marginStart: 'auto'},
 });
 

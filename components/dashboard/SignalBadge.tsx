@@ -13,7 +13,7 @@ import AppText from '../common/AppText';
 import {MAX_HEADER_TEXT_SCALE} from '../common/HeaderBar';
 
 /** The signal state, with the fix type while it is live and its age once it is not. */
-const SignalBadge = () => {
+const SignalBadge = ({underTitle}: {underTitle?: boolean}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -34,7 +34,10 @@ const SignalBadge = () => {
       accessible
       role="group"
       aria-label={t('signal.label', {state})}
-      style={styles.badge}>
+      style={[
+        styles.badge,
+        underTitle ? styles.underTitle : styles.besideTitle,
+      ]}>
       <View
         style={[
           styles.light,
@@ -55,7 +58,6 @@ const SignalBadge = () => {
 
 const useStyles = themedStyles(colors => ({
   badge: {
-    maxWidth: '48%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -64,6 +66,8 @@ const useStyles = themedStyles(colors => ({
     borderRadius: 16,
     backgroundColor: colors.card,
   },
+  besideTitle: {maxWidth: '48%'},
+  underTitle: {alignSelf: 'flex-start', maxWidth: '100%', marginTop: 4},
   light: {
     width: 10,
     height: 10,

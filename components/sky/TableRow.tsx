@@ -30,8 +30,8 @@ const TableRow = ({
     <View {...props} style={[styles.row, style]}>
       <View style={[styles.name, {flexBasis: 92 * fontScale}]}>{name}</View>
       <View style={[styles.figures, {flexBasis: 160 * fontScale}]}>
-        <View style={styles.angle}>{elevation}</View>
-        <View style={styles.angle}>{azimuth}</View>
+        <View style={styles.elevation}>{elevation}</View>
+        <View style={styles.azimuth}>{azimuth}</View>
         <View style={styles.strength}>{strength}</View>
         <View style={styles.used}>{used}</View>
       </View>
@@ -53,7 +53,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  angle: {flex: 4},
+  elevation: {flex: 4},
+  azimuth: {flex: 5},
   strength: {flex: 5, flexDirection: 'row', alignItems: 'center', gap: 4},
   used: {flex: 3.5, alignItems: 'flex-end'},
 });

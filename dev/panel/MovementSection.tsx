@@ -7,7 +7,7 @@ import {destination, distanceM} from '../../geo/sphere';
 import type {LatLon} from '../../models/position';
 import {selectTarget} from '../../redux/slices/waypointSlice';
 import type {AppStore} from '../../redux/store/store';
-import {stopReplay} from '../world/replay';
+import {replay, stopReplay} from '../world/replay';
 import {skipOneSecond} from '../world/time';
 import {
   changeWalker,
@@ -54,12 +54,15 @@ function activityOf(walker: Walker) {
 
 const TruePosition = () => {
   const walker = useObserved(shownWalker);
+  const activity = useObserved(replay).playing
+    ? 'Replaying'
+    : activityOf(walker);
 
   return (
     <output aria-label="True position" aria-live="off">
       {formatCoordinate(walker, 'DD')}
       <br />
-      {activityOf(walker)} · {walker.altitudeM.toFixed(1)} m high · facing{' '}
+      {activity} · {walker.altitudeM.toFixed(1)} m high · facing{' '}
       {walker.headingDeg.toFixed(0)}°
     </output>
   );

@@ -1,5 +1,5 @@
 import React from 'react';
-import {stopReplay} from '../world/replay';
+import {replay, stopReplay} from '../world/replay';
 import {
   playScenario,
   scenario,
@@ -9,7 +9,8 @@ import {
 import {Choice, Section, Toggle, useObserved} from './controls';
 
 const ScenarioSection = () => {
-  const playing = useObserved(scenario).name;
+  const chosen = useObserved(scenario).name;
+  const replaying = useObserved(replay).playing;
 
   return (
     <Section title="Scenario">
@@ -17,7 +18,7 @@ const ScenarioSection = () => {
         {(Object.keys(SCENARIOS) as ScenarioName[]).map(name => (
           <button
             key={name}
-            aria-pressed={name === playing}
+            aria-pressed={name === chosen && !replaying}
             onClick={() => {
               stopReplay();
               playScenario(name);

@@ -7,7 +7,7 @@ import {createAntenna, type Epoch} from '../world/antenna';
 import {logRequest} from '../world/phoneLog';
 import {onReplayedEpoch, replay} from '../world/replay';
 import {running, setRunning} from '../world/running';
-import {SOLUTIONS} from '../world/scenarios';
+import {SOLUTIONS} from '../world/solutions';
 import {switches} from '../world/switches';
 import {onTick, TICK_MS} from '../world/time';
 

@@ -5,7 +5,7 @@ import type {LatLon, SatelliteStatus} from '../../models/position';
 import type {RawLocation} from '../../services/position/phoneSensors';
 import {positionSentences, skySentences} from './nmeaWriter';
 import {gaussian, seededRandom, wanderingError} from './noise';
-import type {Reception, Solution} from './scenarios';
+import type {Reception, Solution} from './solutions';
 import {skyAt} from './sky';
 import {switches} from './switches';
 import {currentWalker} from './walker';

@@ -1,7 +1,7 @@
 import type {Constellation, SatelliteStatus} from '../../models/position';
 import type {RawLocation} from '../../services/position/phoneSensors';
 import {SPEED_UNIT} from '../../utils/units';
-import type {Solution} from './scenarios';
+import type {Solution} from './solutions';
 
 export interface Measurement {
   location: RawLocation;

@@ -8,7 +8,7 @@ import type {Fix, LatLon} from '../../models/position';
 import type {TrackPoint} from '../../models/track';
 import type {RawLocation} from '../../services/position/phoneSensors';
 import {epochOf, geoidAt, type Epoch} from './antenna';
-import {OPEN_SKY, SOLUTIONS} from './scenarios';
+import {OPEN_SKY, SOLUTIONS} from './solutions';
 import {simulatedTimeMs} from './time';
 import {WALKING_MPS} from './walker';
 

@@ -11,7 +11,7 @@ export const running = observable({
   'Keep awake': false,
 });
 
-export type Facility = keyof ReturnType<typeof running.get>;
+type Facility = keyof ReturnType<typeof running.get>;
 
 export function setRunning(facility: Facility, on: boolean) {
   if (running.get()[facility] !== on) {

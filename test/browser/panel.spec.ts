@@ -1,3 +1,5 @@
+import {positionSentences} from '../../dev/world/nmeaWriter';
+import {SOLUTIONS} from '../../dev/world/solutions';
 import {expect, test} from '../support/app';
 
 test.use({viewport: {width: 320, height: 640}});
@@ -23,4 +25,50 @@ test('on a narrow window the app fills it, and the world outlives a restart', as
   );
   await expect(panel.switchedOn).toHaveText('On: Location');
   await expect(panel.requests('Asked for')).toHaveCount(0);
+});
+
+const asFile = (name: string, text: string) => ({
+  name,
+  mimeType: 'text/plain',
+  buffer: Buffer.from(text),
+});
+
+test('a receiver log is replayed with its own fix type', async ({
+  app,
+  panel,
+}) => {
+  const log = Array.from({length: 600}, (_, second) => {
+    const timeMs = Date.UTC(2024, 0, 1, 12, 0, second);
+    const location = {lat: -33.5, lon: -70.25, ellipsoidalHeightM: 500, timeMs};
+    return positionSentences(
+      timeMs,
+      {location, solution: SOLUTIONS.rtkFloat, geoidM: 30},
+      [],
+    );
+  });
+  await app.open();
+  await panel.replay(asFile('survey.nmea', log.flat().join('')));
+  await expect(app.figure('Signal')).toHaveText('3D · RTK Float');
+  await expect(app.button('33.50000000° S 70.25000000° W')).toBeVisible();
+});
+
+test('a GPX route is walked to its end', async ({app, panel}) => {
+  await app.open();
+  await panel.choose('Replay speed', '50×');
+  await panel.replay(
+    asFile(
+      'route.gpx',
+      '<gpx><rte><rtept lat="47" lon="11"/><rtept lat="47.001" lon="11"/></rte></gpx>',
+    ),
+  );
+  await panel.replayEnd();
+  await expect(app.button(/^47\.00099\d° N 11\.000000° E$/)).toBeVisible();
+});
+
+test('demo data appears only when it is loaded', async ({app, panel}) => {
+  await app.open();
+  await app.goTo('Waypoints');
+  await expect(app.heading('No waypoints yet')).toBeVisible();
+  await panel.press('Load demo data');
+  await expect(app.text('Summit cross')).toBeVisible();
 });

@@ -1,0 +1,72 @@
+import {expect, test, type App} from '../support/app';
+
+const fixesUsed = async (app: App) =>
+  Number((await app.figure('Fixes used').innerText()).replace(/\D/g, ''));
+
+test('an averaged point is saved at ground level, better than one fix', async ({
+  app,
+  panel,
+}) => {
+  await app.open();
+  await app.button('Average').click();
+  await expect(panel.switchedOn).toContainText('Keep awake');
+  await app.button(/^Antenna height/).click();
+  await app.field('Antenna height (m)').fill('2');
+  await app.sheet.getByRole('button', {name: 'Save'}).click();
+  await expect(app.text('Antenna height of 2.000 m taken off')).toBeVisible();
+  await expect(app.figure('Altitude')).toContainText('2,960.0 m');
+
+  await panel.choose('Replay speed', '50×');
+  await expect(app.figure('Accuracy')).toContainText(/±[012]\./);
+  await panel.choose('Replay speed', '1×');
+  await app.button('Save').click();
+  await expect(app.field('Coordinate')).toHaveValue(
+    '47.421070° N 10.985365° E',
+  );
+  await expect(app.field('Altitude (m)')).toHaveValue('2960');
+  await expect(panel.switchedOn).not.toContainText('Keep awake');
+
+  await app.back();
+  await expect(app.button(/above sea level/)).toContainText('2,960.0 m');
+  await expect(app.text('Antenna height of 2.000 m taken off')).toBeVisible();
+});
+
+test('averaging waits while the user moves, and is not left without a question', async ({
+  app,
+  panel,
+}) => {
+  await app.open();
+  await app.button('Average').click();
+  await panel.choose('Replay speed', '10×');
+  await expect.poll(() => fixesUsed(app)).toBeGreaterThan(20);
+  await panel.walkAlong(90, 5000);
+  await expect(app.text('You are moving')).toBeVisible();
+  await panel.jumpTo('47.422, 10.986');
+  await expect(app.text('The position has shifted')).toBeVisible();
+  await expect(app.figure('Position')).toContainText(
+    '47.421070° N 10.985365° E',
+  );
+
+  await app.back();
+  await app.button('Keep averaging').click();
+  await app.button('Start again').click();
+  await app.sheet.getByRole('button', {name: 'Start again'}).click();
+  await expect(app.figure('Position')).toContainText(
+    '47.422000° N 10.986000° E',
+  );
+});
+
+test('an average that begins with RTK Fixed takes nothing less', async ({
+  app,
+  panel,
+}) => {
+  await panel.press('RTK');
+  await app.open();
+  await expect(app.figure('Fix type')).toContainText('RTK Fixed');
+  await app.button('Average').click();
+  await expect(app.byRole('switch', 'RTK Fixed only')).toBeChecked();
+  await expect(app.figure('Accuracy')).toContainText('±0.01 m');
+  await panel.press('Standing still');
+  await expect(app.text('Waiting for RTK Fixed')).toBeVisible();
+  await expect(app.figure('Fix type')).toContainText('RTK Fixed');
+});
