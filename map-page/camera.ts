@@ -1,11 +1,14 @@
 import type {Map as MapLibre} from 'maplibre-gl';
+import {wrap180} from '../geo/angles';
 import type {Bounds, FollowMode} from '../models/map';
 import type {Handlers, MapCommands, MapPosition} from '../models/mapMessages';
 import type {LatLon} from '../models/position';
 import {tellApp} from './bridge';
 import {createExtent} from './extent';
+import {inWorldInView} from './geometry';
 
 const WALKING_ZOOM = 15;
+const REGIONAL_ZOOM = 9;
 const CLOSEST_FRAMING_ZOOM = 20;
 /** Of the clear part of the map, on each side of what is framed. */
 const FRAME_MARGIN = 0.18;
@@ -14,12 +17,13 @@ const GLIDE_MS = 250;
 /** Decides what the map looks at. Until it is `placed`, that is whatever it has been offered. */
 export function createCamera(map: MapLibre, placed: boolean) {
   const offeredExtent = createExtent();
-  let follow: FollowMode = 'free';
+  let follow: FollowMode | undefined;
   let position: MapPosition | null = null;
   /** Stays in view while the sheet or the window changes size. */
   let framed: Bounds | null = null;
   let held = false;
-  let arriving = false;
+  /** The user has asked to follow again, and the map has yet to go there. */
+  let resumed = false;
 
   function frame(bounds: Bounds) {
     framed = bounds;
@@ -41,20 +45,30 @@ export function createCamera(map: MapLibre, placed: boolean) {
 
   function keepUp() {
     // Moving the camera would cut a gesture or a zoom short.
-    if (!position || follow === 'free' || held || map.isZooming()) {
+    if (!position || !follow || follow === 'free' || held || map.isZooming()) {
       return;
     }
-    const {lat, lon, courseDeg} = position;
-    const inView = map.getBounds().contains({lat, lon});
-    const zoomIn = !placed || (arriving && map.getZoom() < WALKING_ZOOM - 6);
-    map.easeTo({
-      center: {lat, lon},
-      bearing: follow === 'northUp' ? 0 : (courseDeg ?? map.getBearing()),
-      ...(zoomIn && {zoom: WALKING_ZOOM}),
-      duration: inView && !zoomIn ? GLIDE_MS : 0,
-    });
+    const center = inWorldInView(map, position);
+    const bearing =
+      follow === 'northUp' ? 0 : (position.courseDeg ?? map.getBearing());
+    const zoomIn = !placed || (resumed && map.getZoom() < REGIONAL_ZOOM);
+    const offCentrePoints = map
+      .project(center)
+      .dist(map.project(map.getCenter()));
     settle();
-    arriving = false;
+    resumed = false;
+    if (zoomIn || !map.getBounds().contains(center)) {
+      map.jumpTo({
+        center,
+        bearing,
+        zoom: zoomIn ? WALKING_ZOOM : map.getZoom(),
+      });
+    } else if (
+      offCentrePoints > 0.5 ||
+      Math.abs(wrap180(bearing - map.getBearing())) > 0.01
+    ) {
+      map.easeTo({center, bearing, duration: GLIDE_MS});
+    }
   }
 
   function settle() {
@@ -69,8 +83,10 @@ export function createCamera(map: MapLibre, placed: boolean) {
   }
 
   const refit = () => (framed ? frame(framed) : keepUp());
+  const keepUpSoon = () => requestAnimationFrame(keepUp);
 
   map.on('resize', refit);
+  map.on('zoomend', keepUpSoon);
   map.on('movestart', ({originalEvent}) => {
     if (
       originalEvent instanceof KeyboardEvent &&
@@ -95,6 +111,7 @@ export function createCamera(map: MapLibre, placed: boolean) {
     /** While a finger is on the map. */
     hold(holding: boolean) {
       held = holding;
+      keepUpSoon();
     },
     keepUpWith(latest: MapPosition | null) {
       position = latest;
@@ -111,8 +128,8 @@ export function createCamera(map: MapLibre, placed: boolean) {
     },
     commands: {
       setFollow(command) {
+        resumed = follow === 'free';
         follow = command.follow;
-        arriving = position !== null;
         keepUp();
       },
       setInset({bottom}) {

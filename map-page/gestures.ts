@@ -1,14 +1,12 @@
-import type {LngLat, Map as MapLibre} from 'maplibre-gl';
-import {wrap180} from '../geo/angles';
+import type {Map as MapLibre} from 'maplibre-gl';
 import {tellApp} from './bridge';
 import type {Camera} from './camera';
+import {toLatLon} from './geometry';
 import type {Pins} from './layers/pins';
 
 /** How many points a finger may slip in a tap or a long press. */
 export const TAP_SLOP = 8;
 const LONG_PRESS_MS = 550;
-
-export const toLatLon = ({lat, lng}: LngLat) => ({lat, lon: wrap180(lng)});
 
 export function listenToGestures(map: MapLibre, pins: Pins, camera: Camera) {
   const fingers = new Set<number>();

@@ -3,7 +3,7 @@ import type {Map as MapLibre} from 'maplibre-gl';
 import {toRadians} from '../geo/angles';
 import {EARTH_RADIUS_M} from '../geo/sphere';
 import {tellApp} from './bridge';
-import {toLatLon} from './gestures';
+import {toLatLon} from './geometry';
 import {PROVIDER_PYRAMID} from './layers/rasters';
 
 const WORLD_POINTS_AT_ZOOM_0 = 512;

@@ -21,11 +21,10 @@ const OwnMapCard = ({map}: {map: OwnMap}) => {
 
   const zoomTo = () => {
     dispatch(showOwnMap(id, true));
-    navigation.navigate(
-      'Tabs',
-      {screen: 'Map', params: {show: framingPoints(map)}},
-      {pop: true},
-    );
+    navigation.popTo('Tabs', {
+      screen: 'Map',
+      params: {show: framingPoints(map)},
+    });
   };
 
   return (

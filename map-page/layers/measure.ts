@@ -1,7 +1,7 @@
 import type {Map as MapLibre} from 'maplibre-gl';
 import type {MapCommands, MapTheme} from '../../models/mapMessages';
 import {closed, feature, line, point, polygon} from '../geometry';
-import {addOverlay, only, stroke} from './overlay';
+import {addOverlay, only, ring, stroke} from './overlay';
 
 export function addMeasure(map: MapLibre, {colors}: MapTheme) {
   const {draw} = addOverlay(map, 'measure', {
@@ -11,15 +11,7 @@ export function addMeasure(map: MapLibre, {colors}: MapTheme) {
     }),
     measuredEdge: only('line', stroke(colors.card, 6)),
     measuredLine: only('line', stroke(colors.action, 3)),
-    measuredVertex: only('vertex', {
-      type: 'circle',
-      paint: {
-        'circle-radius': 4.5,
-        'circle-color': colors.card,
-        'circle-stroke-width': 2.5,
-        'circle-stroke-color': colors.action,
-      },
-    }),
+    measuredVertex: only('vertex', ring(colors.card, colors.action)),
   });
 
   return {

@@ -52,6 +52,16 @@ export const stroke = (
   paint: {'line-color': color, 'line-width': width, ...paint},
 });
 
+export const ring = (fill: string, edge: string): OverlayLayer => ({
+  type: 'circle',
+  paint: {
+    'circle-radius': 4.5,
+    'circle-color': fill,
+    'circle-stroke-width': 2.5,
+    'circle-stroke-color': edge,
+  },
+});
+
 /** Limits a layer to the features that have this role. */
 export const only = (role: string, layer: OverlayLayer): OverlayLayer => ({
   ...layer,

@@ -1,9 +1,8 @@
 import type {Point as GeoJsonPoint} from 'geojson';
 import throttle from 'lodash.throttle';
 import type {MapGeoJSONFeature, Map as MapLibre, Point} from 'maplibre-gl';
-import {wrap180} from '../../geo/angles';
 import type {MapCommands, MapTheme, Pin} from '../../models/mapMessages';
-import {feature, point} from '../geometry';
+import {feature, inWorldInView, point} from '../geometry';
 import {addOverlay, type OverlayLayer} from './overlay';
 import {PIN_SIZE, pinImageId, supplyPinImages} from './pinImages';
 
@@ -99,11 +98,9 @@ export function addPins(
     onTarget(target);
   }, REDRAW_EVERY_MS);
 
-  /** In the copy of the world that is in view. */
   function placeOf({geometry}: MapGeoJSONFeature) {
     const [lon = 0, lat = 0] = (geometry as GeoJsonPoint).coordinates;
-    const {lng} = map.getCenter();
-    return {lat, lon: lng + wrap180(lon - lng)};
+    return inWorldInView(map, {lat, lon});
   }
 
   function nearest({x, y}: Point, layers: string[], heightPoints: number) {

@@ -1,13 +1,13 @@
 import type {Feature} from 'geojson';
 import type {Map as MapLibre} from 'maplibre-gl';
-import type {MapCommands, MapTheme} from '../../models/mapMessages';
-import {feature, line} from '../geometry';
+import type {LinePoint, MapCommands, MapTheme} from '../../models/mapMessages';
+import {feature, line, point} from '../geometry';
 import {createPieceCutter} from '../pieces';
-import {addOverlay, only, stroke} from './overlay';
+import {addOverlay, only, ring, stroke} from './overlay';
 
 interface DrawnLine {
   cut: ReturnType<typeof createPieceCutter>;
-  pieceIds: Set<string>;
+  featureIds: Set<string>;
   /** The piece that a recording is still adding to. */
   tail?: Feature;
 }
@@ -24,6 +24,7 @@ export function addTracks(map: MapLibre, {colors}: MapTheme) {
       savedTrack: only('saved', stroke(colors.warning, 3)),
       followedTrack: only('followed', stroke(colors.danger, 7)),
       recordingTrack: only('recording', recording),
+      trackStart: only('start', ring(colors.card, colors.text)),
     },
     {tolerance: 1},
   );
@@ -31,16 +32,24 @@ export function addTracks(map: MapLibre, {colors}: MapTheme) {
   const tail = addOverlay(map, 'tail', {tailEdge: edge, tail: recording});
   map.moveLayer('tailEdge', 'trackEdge');
 
+  function begin(lineId: string, [lat, lon]: LinePoint) {
+    const drawn: DrawnLine = {
+      cut: createPieceCutter(),
+      featureIds: new Set([lineId]),
+    };
+    lines.set(lineId, drawn);
+    source.updateData({
+      add: [{...feature(point({lat, lon}), {role: 'start'}), id: lineId}],
+    });
+    return drawn;
+  }
+
   return {
     setTrack({lineId, role, added}: MapCommands['setTrack']) {
-      const drawn = lines.get(lineId) ?? {
-        cut: createPieceCutter(),
-        pieceIds: new Set(),
-      };
-      lines.set(lineId, drawn);
+      const drawn = lines.get(lineId) ?? begin(lineId, added[0]!);
       const pieces = [...drawn.cut(added)].map(([index, points]): Feature => {
         const id = `${lineId}/${index}`;
-        drawn.pieceIds.add(id);
+        drawn.featureIds.add(id);
         return {...feature(line(points), {role}), id};
       });
       if (role === 'recording' && pieces.length > 0) {
@@ -58,7 +67,7 @@ export function addTracks(map: MapLibre, {colors}: MapTheme) {
     removeTrack({lineId}: MapCommands['removeTrack']) {
       const drawn = lines.get(lineId);
       lines.delete(lineId);
-      source.updateData({remove: [...(drawn?.pieceIds ?? [])]});
+      source.updateData({remove: [...(drawn?.featureIds ?? [])]});
       if (drawn?.tail) {
         tail.draw([]);
       }

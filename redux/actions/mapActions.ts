@@ -2,7 +2,7 @@ import {addListener} from '@reduxjs/toolkit';
 import type {OwnMap, TileId} from '../../models/map';
 import type {TileLayer} from '../../models/mapMessages';
 import {tileKey} from '../../geo/tiles';
-import type {PickedFile} from '../../services/files/exchange';
+import {withPickedFile} from '../../services/files/withPickedFile';
 import {MapFileRefused} from '../../services/map/mapArchive';
 import {toastShown} from '../slices/messageSlice';
 import {
@@ -90,13 +90,11 @@ const changeOwnMaps =
 export const importOwnMap =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {exchange, ownMapStore, i18n}) => {
-    let file: PickedFile | null = null;
     try {
-      file = await exchange.pickFile();
-      if (file) {
+      await withPickedFile(exchange, async file => {
         const added = await ownMapStore.addFile(file);
         dispatch(changeOwnMaps(maps => [...maps, added]));
-      }
+      });
     } catch (error) {
       const reason =
         error instanceof MapFileRefused ? error.reason : 'notCopied';
@@ -106,8 +104,6 @@ export const importOwnMap =
           body: i18n.t(`offlineMaps.refused.${reason}`),
         }),
       );
-    } finally {
-      await file?.discard().catch(() => {});
     }
   };
 

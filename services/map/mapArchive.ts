@@ -89,6 +89,8 @@ const isSound = (header: Header, sizeBytes: number) =>
   header.minZoom <= header.maxZoom &&
   header.maxZoom <= MAX_ZOOM &&
   header.minLat < header.maxLat &&
+  header.minLon !== header.maxLon &&
+  [header.minLon, header.maxLon].every(lon => Math.abs(lon) <= 180) &&
   [header.minLat, header.maxLat].every(lat => Math.abs(lat) <= 90);
 
 /** Rejects with `MapFileRefused` unless the file is a map that can be shown. */

@@ -3,7 +3,7 @@ import {CELLS, contour, noiseField, type Field} from './landscape';
 
 const PIXELS = 512;
 const SHORE = -0.36;
-const CONTOUR_STEP = 0.03;
+const CONTOUR_STEP = 0.05;
 
 const PHOTO = {
   ground: '#7a8757',
@@ -51,7 +51,7 @@ function shadows(height: Field) {
     for (let column = 0; column < side; column++) {
       const fall = height(column - 1, row - 1) - height(column + 1, row + 1);
       image.data[(row * side + column) * 4 + 3] =
-        34 + 34 * Math.tanh(fall * 22);
+        22 + 34 * Math.tanh(fall * 10);
     }
   }
   context.putImageData(image, 0, 0);
@@ -61,7 +61,7 @@ function shadows(height: Field) {
 /** An imaginary country of hills, woods, lakes and roads, as a base64 JPEG. */
 export function drawTile(tile: TileAddress): string {
   const look = LOOKS[tile.mode];
-  const height = noiseField(tile, 1, 5);
+  const height = noiseField(tile, 1, 4);
   const context = createContext(PIXELS);
   context.scale(PIXELS / CELLS, PIXELS / CELLS);
   context.lineCap = 'round';
@@ -78,11 +78,11 @@ export function drawTile(tile: TileAddress): string {
   }
 
   fill(contour(height, -Infinity).area, look.ground);
-  fill(contour(noiseField(tile, 2, 6), 0).area, look.wood);
+  fill(contour(noiseField(tile, 7, 5, 0.7), 0.05).area, look.wood);
   context.globalAlpha = look.shade;
   context.drawImage(shadows(height), -0.5, -0.5);
   context.globalAlpha = 1;
-  for (let step = 1; look.contours && step < 40; step++) {
+  for (let step = 1; look.contours && step < 25; step++) {
     stroke(
       contour(height, SHORE + step * CONTOUR_STEP).line,
       '#a98d62',
@@ -96,7 +96,7 @@ export function drawTile(tile: TileAddress): string {
       {seed: 5, color: '#fbdc8e', pixels: 10},
     ];
     for (const {seed, color, pixels} of roads) {
-      const {line} = contour(noiseField(tile, seed, 2), 0);
+      const {line} = contour(noiseField(tile, seed, 2, 3), 0);
       stroke(line, '#b9b2a2', pixels + 3);
       stroke(line, color, pixels);
     }

@@ -35,14 +35,15 @@ export function noiseField(
   {z, x, y}: TileId,
   seed: number,
   octaves: number,
+  sizeInHills = 1,
 ): Field {
   // Far out, the same hills would be specks, so every fifth zoom has larger ones.
-  const hillZoom = Math.min(15, Math.floor((z + 2) / 5) * 5);
+  const hillZoom = Math.min(15, Math.floor((z + 2) / 5) * 5) + 0.7;
+  const scale = 2 ** (hillZoom - z) / sizeInHills;
   const side = CELLS + 3;
   const values = Float32Array.from({length: side * side}, (_, index) => {
-    let east = (x + ((index % side) - 1) / CELLS) * 2 ** (hillZoom - z);
-    let south =
-      (y + (Math.floor(index / side) - 1) / CELLS) * 2 ** (hillZoom - z);
+    let east = (x + ((index % side) - 1) / CELLS) * scale;
+    let south = (y + (Math.floor(index / side) - 1) / CELLS) * scale;
     let sum = 0;
     for (let octave = 0; octave < octaves; octave++) {
       sum += smoothNoise(east, south, seed) * 0.45 ** octave;

@@ -1,0 +1,211 @@
+import {createServer} from 'node:http';
+import {once} from 'node:events';
+import {tileKey} from '../../../../geo/tiles';
+import {createProviderTiles} from '../../../../services/map/providerTiles';
+import {createTileCache} from '../../../../services/map/tileCache';
+import {createTileLoader} from '../../../../services/map/tileLoader';
+import {memoryFileSystem} from '../../../support/memoryFileSystem';
+import {plainPng} from '../../../support/pmtilesFile';
+
+const DAY_MS = 86_400_000;
+const TILE = {z: 16, x: 34767, y: 22936};
+const KEY = tileKey('standard', TILE);
+const PICTURE = plainPng('#102030');
+const BASE64 = PICTURE.toString('base64');
+
+const withPicture =
+  (status, picture = PICTURE) =>
+  response =>
+    response.writeHead(status, {'Content-Type': 'image/png'}).end(picture);
+
+let server, origin, answer, requested, nowMs, fileSystem;
+const clock = {nowMs: () => nowMs};
+
+function stopServer() {
+  server.close();
+  server.closeAllConnections();
+}
+
+beforeEach(async () => {
+  answer = withPicture(200);
+  requested = [];
+  nowMs = Date.UTC(2026, 5, 1);
+  fileSystem = memoryFileSystem(clock);
+  server = createServer((request, response) => {
+    requested.push(request.url);
+    answer(response);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  origin = `http://127.0.0.1:${server.address().port}`;
+});
+afterEach(() => {
+  stopServer();
+  jest.useRealTimers();
+});
+
+/** One run of the app with a map open. */
+function openMap({
+  mode = 'standard',
+  online = true,
+  timeoutMs = undefined,
+} = {}) {
+  const cache = createTileCache(fileSystem, clock);
+  const onDownloaded = jest.fn();
+  let onGap = _gap => {};
+  const nextGap = () => new Promise(resolve => (onGap = resolve));
+  const load = createTileLoader({
+    mode,
+    cache,
+    source: online
+      ? createProviderTiles({origin, apiKey: 'a&b'}, timeoutMs)
+      : null,
+    onDownloaded,
+    onGap: gap => onGap(gap),
+  });
+  async function glanceAt(tile) {
+    load([tile]);
+    const gap = await nextGap();
+    load([]);
+    // Whatever it saves is on disk after this.
+    await cache.sizeBytes();
+    return gap;
+  }
+  return {cache, onDownloaded, load, nextGap, glanceAt};
+}
+
+test.each([
+  ['standard', '/maps/streets-v4/256/16/34767/22936@2x.png?key=a%26b'],
+  ['satellite', '/maps/satellite-v4/256/16/34767/22936@2x.jpg?key=a%26b'],
+  ['terrain', '/maps/outdoor-v4/256/16/34767/22936@2x.png?key=a%26b'],
+  ['hybrid', '/maps/hybrid-v4/256/16/34767/22936@2x.jpg?key=a%26b'],
+])('a %s tile in view is requested once, and no other', async (mode, url) => {
+  const map = openMap({mode});
+
+  expect(await map.glanceAt(TILE)).toBeNull();
+  await map.glanceAt(TILE);
+  expect(requested).toEqual([url]);
+  expect(map.onDownloaded.mock.calls).toEqual([[TILE, BASE64]]);
+});
+
+test.each([
+  ['403 with a picture', 'refused', withPicture(403)],
+  [
+    '200 with a web page',
+    'refused',
+    response =>
+      response.writeHead(200, {'Content-Type': 'text/html'}).end('Sign in'),
+  ],
+  [
+    'a body cut short',
+    'offline',
+    response =>
+      response
+        .writeHead(200, {
+          'Content-Type': 'image/png',
+          'Content-Length': PICTURE.length,
+        })
+        .write(PICTURE.subarray(0, 20), () => response.destroy()),
+  ],
+])('%s is neither shown nor kept', async (_name, gap, reply) => {
+  answer = reply;
+  const map = openMap();
+
+  expect(await map.glanceAt(TILE)).toBe(gap);
+  expect(map.onDownloaded).not.toHaveBeenCalled();
+  expect(fileSystem.paths()).toEqual([]);
+});
+
+test('a request that hangs is given up', async () => {
+  answer = () => {};
+
+  expect(await openMap({timeoutMs: 50}).glanceAt(TILE)).toBe('offline');
+});
+
+test('a request is dropped when its tile leaves the view', async () => {
+  answer = () => {};
+  const map = openMap({timeoutMs: DAY_MS});
+  map.load([TILE]);
+  const [, response] = await once(server, 'request');
+  map.load([]);
+  await once(response, 'close');
+
+  expect(response.writableEnded).toBe(false);
+});
+
+test('a failed tile is tried again while it stays in view', async () => {
+  jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']});
+  answer = response => response.destroy();
+  const map = openMap({timeoutMs: DAY_MS});
+  map.load([TILE]);
+  expect(await map.nextGap()).toBe('offline');
+
+  answer = withPicture(200);
+  jest.advanceTimersByTime(5000);
+  expect(await map.nextGap()).toBeNull();
+  expect(map.onDownloaded).toHaveBeenCalledTimes(1);
+});
+
+test('a tile seen once shows after a restart with the server gone, however old', async () => {
+  await openMap().glanceAt(TILE);
+  stopServer();
+  nowMs += 400 * DAY_MS;
+  const map = openMap();
+
+  expect(await map.glanceAt(TILE)).toBeNull();
+  expect(await map.cache.read(KEY)).toBe(BASE64);
+  expect(
+    await map.glanceAt({z: 18, x: TILE.x * 4 + 3, y: TILE.y * 4}),
+  ).toBeNull();
+  expect(await map.glanceAt({...TILE, x: TILE.x + 1})).toBe('offline');
+});
+
+test('an old tile is replaced when it is next viewed', async () => {
+  await openMap().glanceAt(TILE);
+  const newer = plainPng('#ffffff');
+  answer = withPicture(200, newer);
+  nowMs += 15 * DAY_MS;
+  await openMap().glanceAt(TILE);
+
+  expect(await openMap().cache.read(KEY)).toBe(newer.toString('base64'));
+  expect(fileSystem.paths()).toHaveLength(1);
+});
+
+test('without a source nothing is requested', async () => {
+  expect(await openMap({online: false}).glanceAt(TILE)).toBe('notAsked');
+  expect(requested).toEqual([]);
+});
+
+test('a tile that cannot be written whole is shown, but not kept', async () => {
+  fileSystem.writeBase64 = async path => {
+    fileSystem.put(path, PICTURE.subarray(0, 20));
+    throw new Error('The disk is full');
+  };
+  const map = openMap();
+  await map.glanceAt(TILE);
+
+  expect(map.onDownloaded).toHaveBeenCalledWith(TILE, BASE64);
+  expect(await openMap().cache.read(KEY)).toBeNull();
+});
+
+test('the tile used least recently goes first, across restarts too', async () => {
+  const restart = () => {
+    nowMs += DAY_MS;
+    return createTileCache(fileSystem, clock, 2 * PICTURE.length);
+  };
+  await restart().save('first', BASE64);
+  await restart().save('second', BASE64);
+  const reader = restart();
+  await reader.read('first');
+  expect(await reader.sizeBytes()).toBe(2 * PICTURE.length);
+  const cache = restart();
+  await cache.save('third', BASE64);
+
+  expect(
+    await Promise.all(['first', 'second', 'third'].map(cache.read)),
+  ).toEqual([BASE64, null, BASE64]);
+  expect(await cache.sizeBytes()).toBe(2 * PICTURE.length);
+
+  await cache.clear();
+  expect(await cache.sizeBytes()).toBe(0);
+  expect(fileSystem.paths()).toEqual([]);
+});
