@@ -13,7 +13,7 @@ export const fitsBytes = (text: string, maxBytes: number) =>
   new TextEncoder().encode(text).length <= maxBytes;
 
 // These check a million points on a phone, so they neither copy nor explain.
-export type Guard<Value> = (value: unknown) => value is Value;
+type Guard<Value> = (value: unknown) => value is Value;
 export type Guards<Shape> = {[Name in keyof Shape]-?: Guard<Shape[Name]>};
 
 export const isPresent = (value: unknown): value is {} | null =>

@@ -20,8 +20,10 @@ function latestOwn(waypoints: readonly Named[]) {
  * that are taken. Where that has no number, the first free default name.
  */
 export function nextName(waypoints: readonly Named[], defaultStem: string) {
-  const taken = new Set(waypoints.map(({name}) => name));
+  const names = waypoints.map(({name}) => name);
   const firstFree = (start: number, nameOf: (number: number) => string) => {
+    // The first is nearly always free, and a set of 100,000 names is slow to build.
+    const taken = new Set(names.includes(nameOf(start)) ? names : []);
     let number = start;
     while (taken.has(nameOf(number))) {
       number++;

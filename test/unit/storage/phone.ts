@@ -33,8 +33,10 @@ export const keysLike = (disk: Disk, pattern: RegExp) =>
 
 const byName = (a, b) => a.name.localeCompare(b.name);
 
-// An app's repeating timers would outlive the test.
+// The apps' timers would outlive the tests.
 jest.spyOn(globalThis, 'setInterval').mockImplementation();
+const timeouts = jest.spyOn(globalThis, 'setTimeout').mock;
+afterAll(() => timeouts.results.forEach(({value}) => clearTimeout(value)));
 
 /** The whole app on a disk whose every call passes through `phone.intercept`. */
 export function launchPhone(disk: Disk = new Map(), intercept = working) {
