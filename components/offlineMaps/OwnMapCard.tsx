@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useFormat} from '../../context/FormatContext';
 import {framingPoints} from '../../geo/tiles';
 import type {OwnMap} from '../../models/map';
+import type {StackScreen} from '../../navigation/routes';
 import {askToDeleteOwnMap, showOwnMap} from '../../redux/actions/mapActions';
 import {useAppDispatch} from '../../redux/hooks/hooks';
 import Button from '../common/Button';
@@ -16,7 +17,7 @@ const OwnMapCard = ({map}: {map: OwnMap}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackScreen<'OfflineMaps'>['navigation']>();
   const {id, name, sizeBytes, minZoom, maxZoom, shown} = map;
 
   const zoomTo = () => {
