@@ -27,7 +27,7 @@ function translatorFor(languageTag: string) {
   return i18n.t;
 }
 
-function driveApp(page: Page, panel: Panel, languageTag: string) {
+export function driveApp(page: Page, panel: Panel, languageTag: string) {
   const t = translatorFor(languageTag);
   const phone = page.locator('#phone');
   // Screens that are not in front stay in the page, hidden one way or the other.

@@ -1,9 +1,9 @@
-import {createServer} from 'node:http';
 import {once} from 'node:events';
 import {tileKey} from '../../../../geo/tiles';
 import {createProviderTiles} from '../../../../services/map/providerTiles';
 import {createTileCache} from '../../../../services/map/tileCache';
 import {createTileLoader} from '../../../../services/map/tileLoader';
+import {loopbackServer} from '../../../support/loopbackServer';
 import {memoryFileSystem} from '../../../support/memoryFileSystem';
 import {plainPng} from '../../../support/pmtilesFile';
 
@@ -18,30 +18,16 @@ const withPicture =
   response =>
     response.writeHead(status, {'Content-Type': 'image/png'}).end(picture);
 
-let server, origin, answer, requested, nowMs, fileSystem;
+const server = loopbackServer();
+let nowMs, fileSystem;
 const clock = {nowMs: () => nowMs};
 
-function stopServer() {
-  server.close();
-  server.closeAllConnections();
-}
-
-beforeEach(async () => {
-  answer = withPicture(200);
-  requested = [];
+beforeEach(() => {
+  server.answerWith(withPicture(200));
   nowMs = Date.UTC(2026, 5, 1);
   fileSystem = memoryFileSystem(clock);
-  server = createServer((request, response) => {
-    requested.push(request.url);
-    answer(response);
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  origin = `http://127.0.0.1:${server.address().port}`;
 });
-afterEach(() => {
-  stopServer();
-  jest.useRealTimers();
-});
+afterEach(() => jest.useRealTimers());
 
 /** One run of the app with a map open. */
 function openMap({
@@ -57,7 +43,7 @@ function openMap({
     mode,
     cache,
     source: online
-      ? createProviderTiles({origin, apiKey: 'a&b'}, timeoutMs)
+      ? createProviderTiles({origin: server.origin, apiKey: 'a&b'}, timeoutMs)
       : null,
     onDownloaded,
     onGap: gap => onGap(gap),
@@ -83,7 +69,7 @@ test.each([
 
   expect(await map.glanceAt(TILE)).toBeNull();
   await map.glanceAt(TILE);
-  expect(requested).toEqual([url]);
+  expect(server.requests).toEqual([url]);
   expect(map.onDownloaded.mock.calls).toEqual([[TILE, BASE64]]);
 });
 
@@ -107,7 +93,7 @@ test.each([
         .write(PICTURE.subarray(0, 20), () => response.destroy()),
   ],
 ])('%s is neither shown nor kept', async (_name, gap, reply) => {
-  answer = reply;
+  server.answerWith(reply);
   const map = openMap();
 
   expect(await map.glanceAt(TILE)).toBe(gap);
@@ -116,16 +102,15 @@ test.each([
 });
 
 test('a request that hangs is given up', async () => {
-  answer = () => {};
+  server.answerWith(() => {});
 
   expect(await openMap({timeoutMs: 50}).glanceAt(TILE)).toBe('offline');
 });
 
 test('a request is dropped when its tile leaves the view', async () => {
-  answer = () => {};
   const map = openMap({timeoutMs: DAY_MS});
   map.load([TILE]);
-  const [, response] = await once(server, 'request');
+  const response = await new Promise(server.answerWith);
   map.load([]);
   await once(response, 'close');
 
@@ -134,12 +119,12 @@ test('a request is dropped when its tile leaves the view', async () => {
 
 test('a failed tile is tried again while it stays in view', async () => {
   jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']});
-  answer = response => response.destroy();
+  server.answerWith(response => response.destroy());
   const map = openMap({timeoutMs: DAY_MS});
   map.load([TILE]);
   expect(await map.nextGap()).toBe('offline');
 
-  answer = withPicture(200);
+  server.answerWith(withPicture(200));
   jest.advanceTimersByTime(5000);
   expect(await map.nextGap()).toBeNull();
   expect(map.onDownloaded).toHaveBeenCalledTimes(1);
@@ -147,7 +132,7 @@ test('a failed tile is tried again while it stays in view', async () => {
 
 test('a tile seen once shows after a restart with the server gone, however old', async () => {
   await openMap().glanceAt(TILE);
-  stopServer();
+  await server.stop();
   nowMs += 400 * DAY_MS;
   const map = openMap();
 
@@ -162,7 +147,7 @@ test('a tile seen once shows after a restart with the server gone, however old',
 test('an old tile is replaced when it is next viewed', async () => {
   await openMap().glanceAt(TILE);
   const newer = plainPng('#ffffff');
-  answer = withPicture(200, newer);
+  server.answerWith(withPicture(200, newer));
   nowMs += 15 * DAY_MS;
   await openMap().glanceAt(TILE);
 
@@ -172,7 +157,7 @@ test('an old tile is replaced when it is next viewed', async () => {
 
 test('without a source nothing is requested', async () => {
   expect(await openMap({online: false}).glanceAt(TILE)).toBe('notAsked');
-  expect(requested).toEqual([]);
+  expect(server.requests).toEqual([]);
 });
 
 test('a tile that cannot be written whole is shown, but not kept', async () => {
