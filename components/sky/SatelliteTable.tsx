@@ -12,7 +12,7 @@ const hasBlank = (satellite: SatelliteStatus) =>
   Object.values(satellite).includes(null);
 
 const heading = (text: string) => (
-  <AppText variant="tiny" color="muted">
+  <AppText variant="tiny" color="muted" maxFontSizeMultiplier={1.5}>
     {text}
   </AppText>
 );
