@@ -17,7 +17,7 @@ const SPEED_SPIKE_MPS = 1;
 
 function createSegmentMeter(first: Sample) {
   const steady = createSteadier(first);
-  const path = createPathLength(placeOf(first, first, null));
+  const path = createPathLength(placeOf(first, first));
   let last = first;
   let maxSpeedMps = 0;
   let movingTimeS = 0;

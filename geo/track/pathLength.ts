@@ -1,4 +1,5 @@
-import {distanceM} from '../sphere';
+import {toDegrees, toRadians, wrap180} from '../angles';
+import {distanceM, EARTH_RADIUS_M} from '../sphere';
 import {secondsBetween} from './sample';
 import {noiseBetweenM, type Place} from './steadying';
 
@@ -7,6 +8,7 @@ const CORNER_SHARE_OF_NOISE = 0.5;
 /** Long legs along a straight way, since noise lengthens each leg a little. */
 const STEPS_PER_LEG = 3;
 const MAX_TRAIL_LENGTH = 64;
+const REST_S = 90;
 
 /** A move too long for noise to explain. */
 export interface Step {
@@ -14,22 +16,25 @@ export interface Step {
   spanS: number;
 }
 
-/** The index of the place farthest from the line between two others, if it is far enough. */
+/** The place farthest from the line between two others, if it is far enough. */
 function findCorner(from: Place, trail: Place[], to: Place, leastM: number) {
-  const lineM = distanceM(from, to);
-  let corner = -1;
-  let farthestM2 = leastM * leastM;
-  for (let index = 0; index < trail.length; index++) {
-    const outM = distanceM(from, trail[index]!);
-    const backM = distanceM(trail[index]!, to);
-    const alongM = (outM * outM - backM * backM + lineM * lineM) / (2 * lineM);
-    const offsetM2 =
-      alongM > 0 && alongM < lineM
-        ? outM * outM - alongM * alongM
-        : Math.min(outM, backM) ** 2;
-    if (offsetM2 > farthestM2) {
-      farthestM2 = offsetM2;
-      corner = index;
+  // A flat sketch in degrees is quick, and only picks the corner. It measures no leg.
+  const lonScale = Math.cos(toRadians(from.lat));
+  const lineX = wrap180(to.lon - from.lon) * lonScale;
+  const lineY = to.lat - from.lat;
+  const lineSquared = lineX * lineX + lineY * lineY;
+  let farthestSquared = toDegrees(leastM / EARTH_RADIUS_M) ** 2;
+  let corner: Place | null = null;
+  for (const place of trail) {
+    const x = wrap180(place.lon - from.lon) * lonScale;
+    const y = place.lat - from.lat;
+    const along = (x * lineX + y * lineY) / lineSquared;
+    const foot = along > 0 ? Math.min(along, 1) : 0;
+    const offX = x - foot * lineX;
+    const offY = y - foot * lineY;
+    if (offX * offX + offY * offY > farthestSquared) {
+      farthestSquared = offX * offX + offY * offY;
+      corner = place;
     }
   }
   return corner;
@@ -45,6 +50,7 @@ export function createPathLength(start: Place) {
   let legStart = start;
   let stepEnd = start;
   let stepSpanS = 0;
+  let restNoiseM = 0;
   let stepsInLeg = 0;
   let legNoiseM = 0;
   /** The places since the leg's start, any of which may turn out a corner. */
@@ -53,7 +59,9 @@ export function createPathLength(start: Place) {
   function closeLegAt(end: Place) {
     closedM += distanceM(legStart, end);
     legStart = end;
-    trail = trail.filter(place => place.timeMs > end.timeMs);
+    // A rest's places would pass for corners beside the short steps that follow it.
+    const sinceMs = Math.max(end.timeMs, stepEnd.timeMs);
+    trail = trail.filter(place => place.timeMs >= sinceMs);
     stepsInLeg = 1;
   }
 
@@ -63,10 +71,12 @@ export function createPathLength(start: Place) {
 
   function takeStep(place: Place, noiseM: number) {
     legNoiseM = Math.max(legNoiseM, noiseM);
-    const corner =
-      trail[
-        findCorner(legStart, trail, place, CORNER_SHARE_OF_NOISE * legNoiseM)
-      ];
+    const corner = findCorner(
+      legStart,
+      trail,
+      place,
+      CORNER_SHARE_OF_NOISE * legNoiseM,
+    );
     if (corner || ++stepsInLeg > STEPS_PER_LEG) {
       closeLegAt(corner ?? stepEnd);
       legNoiseM = noiseM;
@@ -87,10 +97,12 @@ export function createPathLength(start: Place) {
       const movedM = distanceM(stepEnd, place);
       const spanS = secondsBetween(stepEnd, place);
       const noiseM = noiseBetweenM(stepEnd, place);
-      const stepped = movedM > noiseM;
+      // A step out of a rest may have been noise at its widest, and then the way back is none.
+      const stepped = movedM > noiseM && movedM > restNoiseM;
       if (stepped) {
         takeStep(place, noiseM);
         stepSpanS = spanS;
+        restNoiseM = spanS > REST_S ? noiseM : 0;
       }
       // Until the next step is overdue, the traveller is taken to be under way.
       if (spanS <= 1.5 * stepSpanS) {

@@ -11,9 +11,9 @@ import {
 /** A pole held in the hand sways this much, however good the fix. */
 const MIN_ACCURACY_M = 0.1;
 /** Two fixes taken at rest, long apart, hardly ever differ by more. */
-const WANDER_ACCURACIES = 3.8;
+const WANDER_ACCURACIES = 4.5;
 /** A receiver's error changes slowly, over about this long. */
-const WANDER_S = 45;
+const WANDER_S = 65;
 /** The fastest that a position carried by speed and course strays at rest. */
 const DRIFT_MPS = 0.6;
 /** The worse the fix, the more gently it pulls. */
@@ -25,6 +25,9 @@ const JITTER_SAMPLES = 20;
 /** At rest the noise in the velocity averages out, and the place is held. */
 const STILLNESS_S = 5;
 const STILL_UNDER_MPS = 0.15;
+/** A move that the velocity vouches for need not outgrow a whole rest's wander. */
+const UNDER_WAY_ABOVE_MPS = 0.35;
+const UNDER_WAY_S_PER_ACCURACY_M = 2.5;
 
 /** A position with as much of the noise taken out as its source allows. */
 export interface Place extends LatLon {
@@ -32,23 +35,30 @@ export interface Place extends LatLon {
   accuracyM: number;
   /** The scatter from fix to fix. Null where speed and course have removed it. */
   jitterM: number | null;
+  /** The speed and course have pointed one way for some seconds. */
+  underWay: boolean;
 }
 
 export const placeOf = (
   {timeMs, accuracyM}: Sample,
   {lat, lon}: LatLon,
-  jitterM: number | null,
+  jitterM: number | null = null,
+  underWay = false,
 ): Place => ({
   lat,
   lon,
   timeMs,
   accuracyM: Math.max(accuracyM, MIN_ACCURACY_M),
   jitterM,
+  underWay,
 });
 
 /** How far apart noise alone could put two places. It grows with the time between them. */
 export function noiseBetweenM(from: Place, to: Place): number {
-  const spanS = secondsBetween(from, to);
+  const spanS = Math.min(
+    secondsBetween(from, to),
+    to.underWay ? UNDER_WAY_S_PER_ACCURACY_M * to.accuracyM : Infinity,
+  );
   const wanderM = WANDER_ACCURACIES * Math.max(from.accuracyM, to.accuracyM);
   const jitterM = to.jitterM ?? from.jitterM;
   return jitterM === null
@@ -98,6 +108,7 @@ export function createSteadier(first: Sample) {
   let jitterCount = 0;
   let meanEastMps = 0;
   let meanNorthMps = 0;
+  const meanSpeedMps = () => Math.hypot(meanEastMps, meanNorthMps);
 
   function reckon(sample: Sample, spanS: number): LatLon | null {
     const velocity = velocityOf(sample);
@@ -110,7 +121,7 @@ export function createSteadier(first: Sample) {
     const weight = 1 - Math.exp(-spanS / STILLNESS_S);
     meanEastMps += weight * (speedMps * Math.sin(course) - meanEastMps);
     meanNorthMps += weight * (speedMps * Math.cos(course) - meanNorthMps);
-    if (Math.hypot(meanEastMps, meanNorthMps) < STILL_UNDER_MPS) {
+    if (meanSpeedMps() < STILL_UNDER_MPS) {
       return pull(position, sample, 1);
     }
     return pull(
@@ -143,6 +154,8 @@ export function createSteadier(first: Sample) {
     position = reckoned ?? smooth(sample, spanS);
     earlier = last;
     last = sample;
-    return placeOf(sample, position, reckoned ? null : jitterM);
+    return reckoned
+      ? placeOf(sample, position, null, meanSpeedMps() > UNDER_WAY_ABOVE_MPS)
+      : placeOf(sample, position, jitterM);
   };
 }

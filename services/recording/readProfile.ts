@@ -1,7 +1,10 @@
 import {createProfiler} from '../../geo/track/profile';
 import type {Track} from '../../models/track';
+import {inGroups} from '../storage/groups';
 import type {TrackStore} from '../storage/trackStore';
 import {createPacer} from '../system/pacer';
+
+const SLICE_POINTS = 200;
 
 /** Null if it was called off. Rejects if the points cannot be read. */
 export async function readProfile(
@@ -12,11 +15,13 @@ export async function readProfile(
   const pace = createPacer();
   const profiler = createProfiler(track);
   for await (const points of trackStore.readPoints(track.id)) {
-    await pace();
     if (signal.aborted) {
       return null;
     }
-    points.forEach(profiler.add);
+    for (const slice of inGroups(points, SLICE_POINTS)) {
+      await pace();
+      slice.forEach(profiler.add);
+    }
   }
   return profiler.finish();
 }

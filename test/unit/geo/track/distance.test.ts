@@ -51,6 +51,7 @@ describe('a 500 m walk measures 500 ± 25 m', () => {
     ['round blocks', legs(10, 50, 1.4, leg => leg * 90), {}],
     ['in circles', legs(400, 1.25, 1.25, leg => leg * 3.6), {}],
     ['on 15 m switchbacks', zigzag(33, 1.3), {}],
+    ['with a rest and no speed', withRest(600), {reportsSpeed: false}],
     ['on slow switchbacks', zigzag(20, 0.8), {}],
     [
       'under trees',
@@ -98,9 +99,22 @@ describe('a 500 m walk measures 500 ± 25 m', () => {
   });
 });
 
+test('a few paces after a long rest are counted', () => {
+  expectWithin(
+    travel([...rest(600), ...straight(10, 1.25)], {}).distanceM,
+    10,
+    2,
+  );
+});
+
 describe.each([true, false])('speed reported: %s', reportsSpeed => {
   test('a 5 m square at RTK accuracy is 20 m', () => {
     const square = [...rest(5), ...legs(4, 5, 1, leg => leg * 90), ...rest(60)];
+    expectWithin(travel(square, {...RTK, reportsSpeed}).distanceM, 20, 0.1);
+  });
+
+  test('so is one walked slowly from the first fix to the last', () => {
+    const square = legs(4, 5, 0.25, leg => leg * 90);
     expectWithin(travel(square, {...RTK, reportsSpeed}).distanceM, 20, 0.1);
   });
 
