@@ -15,7 +15,6 @@ const AntennaHeightRow = () => {
 
   return (
     <>
-      {' '}
       <ActionRow
         opens
         label={t('settings.antennaHeight')}

@@ -15,8 +15,12 @@ import {
   tileAt,
 } from '../support/pmtilesFile';
 import {willPick} from './support/nativeFiles';
+import {setAppState} from './support/nativeModules';
 
 const {runtime, store, started} = launch(createDeviceServices());
+
+// A visible app keeps a timer running.
+afterAll(() => setAppState('background'));
 
 const gpx = (encoding, name, lat) =>
   `<?xml version="1.0" encoding="${encoding}"?><gpx><wpt lat="${lat}" lon="42"><name>${name}</name></wpt></gpx>`;

@@ -1,6 +1,6 @@
 import {NativeModules} from 'react-native';
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {reportLocation, showApp} from './support/app';
+import {act, screen} from '@testing-library/react-native';
+import {allowLocation, reportLocation, showApp} from './support/app';
 import {setAppState} from './support/nativeModules';
 
 const {Positioning} = NativeModules;
@@ -9,8 +9,7 @@ test('from a first launch, a fix from the native module reaches the Dashboard', 
   await showApp();
   expect(Positioning.startLocation).not.toHaveBeenCalled();
 
-  fireEvent.press(screen.getByRole('button', {name: 'Allow location'}));
-  await waitFor(() => expect(Positioning.startLocation).toHaveBeenCalled());
+  await allowLocation();
   await reportLocation();
   expect(await screen.findAllByText(/48\.249479°\sN/)).not.toEqual([]);
   expect(Positioning.startHeading).not.toHaveBeenCalled();

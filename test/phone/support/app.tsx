@@ -1,8 +1,18 @@
 import React from 'react';
 import {AppRegistry, NativeModules} from 'react-native';
-import {act, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import App from '../../../App';
 import TabBar from '../../../navigation/TabBar';
+
+const {Positioning} = NativeModules;
+
+jest.useFakeTimers();
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../../index');
@@ -16,12 +26,17 @@ export async function showApp() {
   return screen.UNSAFE_getByType(App).props;
 }
 
+export async function allowLocation() {
+  fireEvent.press(screen.getByRole('button', {name: 'Allow location'}));
+  await waitFor(() => expect(Positioning.startLocation).toHaveBeenCalled());
+}
+
 export const tabNavigation = () =>
   screen.UNSAFE_getByType(TabBar).props.navigation;
 
 export const reportLocation = (changes = {}) =>
   act(async () =>
-    NativeModules.Positioning.onLocation.emit({
+    Positioning.onLocation.emit({
       lat: 48.249479,
       lon: 16.414501,
       ellipsoidalHeightM: 245,
