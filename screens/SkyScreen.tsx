@@ -9,7 +9,7 @@ import FixTypeRow from '../components/dashboard/FixTypeRow';
 import ReceiverBanner from '../components/receiver/ReceiverBanner';
 import ConstellationCounts from '../components/sky/ConstellationCounts';
 import NoFeedBanner from '../components/sky/NoFeedBanner';
-import {tallyOf} from '../components/sky/readings';
+import {describeTally} from '../components/sky/readings';
 import SatelliteTable from '../components/sky/SatelliteTable';
 import SkyPlot from '../components/sky/SkyPlot';
 import {useAppSelector} from '../redux/hooks/hooks';
@@ -23,7 +23,7 @@ const SkyScreen = () => {
     <Screen
       back
       title={t('sky.title')}
-      description={satellites && t('sky.tally', tallyOf(satellites))}>
+      description={satellites && describeTally(satellites, t)}>
       <LocationBanner />
       <ReceiverBanner />
       {!satellites && <NoFeedBanner />}

@@ -9,7 +9,7 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import IconBadge from '../common/IconBadge';
 import Touchable from '../common/Touchable';
-import {strengthPercent, tallyOf} from '../sky/readings';
+import {strengthPercent, describeTally} from '../sky/readings';
 
 const MAX_BARS = 12;
 
@@ -27,7 +27,7 @@ const SatellitesButton = () => {
       <View style={styles.texts}>
         <AppText weight="medium">{t('dashboard.satellites')}</AppText>
         <AppText variant="caption" color="muted">
-          {satellites ? t('sky.tally', tallyOf(satellites)) : t('sky.noData')}
+          {satellites ? describeTally(satellites, t) : t('sky.noData')}
         </AppText>
       </View>
       <View aria-hidden style={styles.bars}>

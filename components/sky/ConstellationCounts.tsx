@@ -9,7 +9,7 @@ import {
 } from '../../models/position';
 import {UNKNOWN} from '../../utils/formatter';
 import AppText from '../common/AppText';
-import {CONSTELLATION_LETTERS, tallyOf} from './readings';
+import {CONSTELLATION_LETTERS, describeTally, tallyOf} from './readings';
 
 /** Used and visible by constellation, and the key to the plot's letters and colours. */
 const ConstellationCounts = ({
@@ -30,7 +30,7 @@ const ConstellationCounts = ({
       {names.map(name => {
         const tally = tallyOf(membersOf(name));
         const spoken = satellites
-          ? t('sky.tally', tally)
+          ? describeTally(membersOf(name), t)
           : t('common.notAvailable');
         return (
           <View

@@ -1,9 +1,15 @@
+import type {TFunction} from 'i18next';
 import type {Constellation, SatelliteStatus} from '../../models/position';
 
 export const tallyOf = (satellites: SatelliteStatus[]) => ({
   used: satellites.filter(({usedInFix}) => usedInFix).length,
   visible: satellites.length,
 });
+
+export function describeTally(satellites: SatelliteStatus[], t: TFunction) {
+  const tally = tallyOf(satellites);
+  return t('sky.tally', {...tally, count: tally.used});
+}
 
 const WEAKEST_DB_HZ = 10;
 const STRONGEST_DB_HZ = 50;

@@ -1,3 +1,5 @@
+import ar from '../../assets/locales/ar.json';
+import de from '../../assets/locales/de.json';
 import {expect, test} from '../support/app';
 import {chooseSetting, fromStart, navigateTo} from '../support/journeys';
 
@@ -95,4 +97,31 @@ test('deleting all data asks first, then leaves a fresh install', async ({
   await app.open();
   await app.goTo('Waypoints');
   await expect(app.heading('No waypoints yet')).toBeVisible();
+});
+
+test('Acceptance check 11: the time switches to UTC, and the language changes with no restart', async ({
+  app,
+}) => {
+  await app.open();
+  await app.button(/Show UTC$/).click();
+  await expect(app.button(/Show local time$/)).toHaveText(
+    /^\d\d:\d\d:\d\d UTC$/,
+  );
+
+  const tabs = app.byRole('tab');
+  const leftOf = async tab => (await tab.boundingBox()).x;
+  await chooseSetting(app, 'Language', 'Deutsch');
+  await expect(tabs).toHaveText(Object.values(de.tabs));
+  await tabs.first().click();
+  await expect(app.figure(de.dashboard.speed)).toContainText('0,0');
+
+  await tabs.last().click();
+  await app
+    .byRole('combobox', de.settings.language)
+    .selectOption({label: 'العربية'});
+  await expect(tabs).toHaveText(Object.values(ar.tabs));
+  expect(await leftOf(tabs.first())).toBeGreaterThan(await leftOf(tabs.last()));
+  await app.restart();
+  await expect(app.heading(ar.tabs.Dashboard)).toBeVisible();
+  await expect(app.phone).toContainText('47.421070° N');
 });
