@@ -1,5 +1,6 @@
 import type {FixType} from '../models/position';
 import type {FixQuality} from '../models/waypoint';
+import {isCount} from './json';
 
 /** As files name them, in every language. */
 export const FIX_TYPE_NAMES: Record<FixType, string> = {
@@ -18,6 +19,8 @@ export type QualityFigure = Exclude<keyof FixQuality, 'fixType' | 'time'>;
 export const readFixType = (name: string | undefined) =>
   FIX_TYPES.find(type => FIX_TYPE_NAMES[type] === name);
 
+const asCount = (value: number | null) => (isCount(value) ? value : null);
+
 export const readQuality = (
   time: string,
   fixType: FixType,
@@ -30,9 +33,9 @@ export const readQuality = (
   hdop: figure('hdop'),
   vdop: figure('vdop'),
   pdop: figure('pdop'),
-  satellitesUsed: figure('satellitesUsed'),
+  satellitesUsed: asCount(figure('satellitesUsed')),
   ellipsoidalHeightM: figure('ellipsoidalHeightM'),
   correctionAgeS: figure('correctionAgeS'),
   antennaHeightM: figure('antennaHeightM') ?? 0,
-  fixCount: figure('fixCount') ?? 1,
+  fixCount: asCount(figure('fixCount')) ?? 1,
 });

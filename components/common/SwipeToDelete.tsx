@@ -1,8 +1,9 @@
-import React, {useRef, type PropsWithChildren} from 'react';
+import React, {useRef, useState, type PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {SwipingContext} from '../../context/SwipingContext';
 import {SIZES, themedStyles, useTheme} from '../../context/ThemeContext';
 import DirectedView from './DirectedView';
 import Icon from './Icon';
@@ -20,6 +21,7 @@ const SwipeToDelete = ({
   const styles = useStyles();
   const {direction} = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [swiping, setSwiping] = useState(false);
   const renderBin = () => (
     <View aria-hidden style={styles.bin}>
       <Icon name="trash-2" color="onAction" />
@@ -33,10 +35,14 @@ const SwipeToDelete = ({
         ref={swipeable}
         renderLeftActions={direction === 'rtl' ? renderBin : undefined}
         renderRightActions={direction === 'ltr' ? renderBin : undefined}
+        onSwipeableOpenStartDrag={() => setSwiping(true)}
+        onSwipeableClose={() => setSwiping(false)}
         onSwipeableWillOpen={onDelete}
         onSwipeableOpen={() => swipeable.current?.close()}
         containerStyle={styles.unclipped}>
-        <DirectedView dir={direction}>{children}</DirectedView>
+        <DirectedView dir={direction}>
+          <SwipingContext value={swiping}>{children}</SwipingContext>
+        </DirectedView>
       </Swipeable>
     </DirectedView>
   );

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {useContext} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {SwipingContext} from '../../context/SwipingContext';
 import {SIZES} from '../../context/ThemeContext';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -13,10 +14,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** Whatever can be tapped: large enough for a gloved thumb, and dims when pressed. */
-const Touchable = ({style, ...props}: TouchableProps) => (
+const Touchable = ({style, onPress, ...props}: TouchableProps) => (
   <Pressable
     role="button"
     {...props}
+    onPress={useContext(SwipingContext) ? undefined : onPress}
     style={({pressed}) => [
       styles.target,
       style,

@@ -1,0 +1,20 @@
+import type {App} from './app';
+
+export const textFile = (name: string, text: string) => ({
+  name,
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from(text),
+});
+
+async function chooseInMenu(app: App, labelKey: string) {
+  await app.goTo('Waypoints');
+  await app.button(app.t('waypoints.menu')).click();
+  await app.sheet.getByRole('button', {name: app.t(labelKey)}).click();
+}
+
+/** Leaves the summary, or the refusal, on screen. */
+export const importFile = (app: App, file: Parameters<App['pickFile']>[0]) =>
+  app.pickFile(file, () => chooseInMenu(app, 'waypoints.importGpx'));
+
+export const exportAll = (app: App, format: string) =>
+  app.sharedFile(() => chooseInMenu(app, `waypoints.exportAll.${format}`));
