@@ -3,17 +3,21 @@ type Tidy = (text: string) => string;
 // Spreadsheets run a cell that starts with one of these. An apostrophe makes it text.
 const FORMULA = /^['\s]*[=+\-@＝＋－＠]/;
 
+// Fixed-width exports pad with NUL, and other programs lose every row after one.
+const withoutNul = (text: string) => text.replaceAll('\0', '');
+
 /** The apostrophe also marks text that reading would otherwise tidy. */
 function needsGuard(text: string, tidy: Tidy) {
   const bare = text.replace(/^'+/, '');
-  return FORMULA.test(text) || text.includes('\0') || tidy(bare) !== bare;
+  return FORMULA.test(text) || tidy(bare) !== bare;
 }
 
-export const writeCellText = (text: string, tidy: Tidy) =>
-  needsGuard(text, tidy) ? `'${text}` : text;
+export function writeCellText(text: string, tidy: Tidy) {
+  const cell = withoutNul(text);
+  return needsGuard(cell, tidy) ? `'${cell}` : cell;
+}
 
 export const readCellText = (cell: string, tidy: Tidy) =>
   cell.startsWith("'") && needsGuard(cell.slice(1), tidy)
     ? cell.slice(1)
-    : // Fixed-width exports pad with NUL.
-      tidy(cell.replaceAll('\0', ''));
+    : tidy(withoutNul(cell));

@@ -16,6 +16,14 @@ export interface PositionCells {
   hemisphere: string;
 }
 
+/** Typed degrees and minutes need a hemisphere, but under a header the sign is enough. */
+function lettered(angle: string, [positive, negative]: string) {
+  const unsigned = angle.replace(/^[-−–]/, '');
+  return /^\d\P{L}*$/u.test(unsigned)
+    ? `${unsigned} ${unsigned === angle ? positive : negative}`
+    : angle;
+}
+
 /** Plain numbers skip the reader of typed text, which is many times slower. */
 export function fromDegrees({
   first: lat,
@@ -26,7 +34,10 @@ export function fromDegrees({
   if (latDeg !== null && lonDeg !== null) {
     return validPosition(latDeg, lonDeg);
   }
-  return lat && lon ? parseCoordinate(`LAT ${lat} LON ${lon}`).position : null;
+  return lat && lon
+    ? parseCoordinate(`LAT ${lettered(lat, 'NS')} LON ${lettered(lon, 'EW')}`)
+        .position
+    : null;
 }
 
 /** In a table, the N or S after a UTM zone is as often the hemisphere as the band. */

@@ -14,6 +14,7 @@ import {
 } from './readPosition';
 
 const FEET = /(^|[^a-z])(ft|feet)([^a-z]|$)/i;
+const SOUTH_OR_WEST = /[([](°|deg\w*)? ?(s|w|south|west)[)\]]/i;
 const UNIT = /\s*(m|ft|feet)$/i;
 const MAY_BE_THOUSANDS = /^[+-]?\d{1,3}[.,]\d{3}$/;
 const HIGHEST_SUMMIT_FT = 29_100;
@@ -54,9 +55,16 @@ const plainCell = (cell: string) =>
     .replace(/^'/, '')
     .replace(/^\(([\d.,]+)\)$|^([\d.,]+)-$/, '-$1$2');
 
+/** Under "Longitude (°W)", 70.6 is −70.6. */
+const signed = (cell: string, isNegative?: boolean) =>
+  isNegative && /^\d[^a-z]*$/i.test(cell) ? `-${cell}` : cell;
+
 export function createRowReader(layout: Layout, contents: FileContents) {
   const {columns} = layout;
   const [firstColumn, secondColumn] = positionColumns(columns)!;
+  const [firstIsNegative, secondIsNegative] = [columns.lat, columns.lon].map(
+    index => firstColumn === 'lat' && SOUTH_OR_WEST.test(headers[index!]!),
+  );
 
   function readPosition(cells: PositionCells) {
     if (firstColumn === 'easting') {
@@ -70,8 +78,8 @@ export function createRowReader(layout: Layout, contents: FileContents) {
       cells[(column && columns[column]) ?? cells.length] ?? '';
     const cell = (column?: Column) => plainCell(whole(column));
     const name = readCellText(whole('name'), tidyName);
-    const first = cell(firstColumn);
-    const second = cell(secondColumn);
+    const first = signed(cell(firstColumn), firstIsNegative);
+    const second = signed(cell(secondColumn), secondIsNegative);
     const position = readPosition({
       row,
       first,

@@ -1,0 +1,50 @@
+import {
+  exportLibrary,
+  importFile,
+  type ExportFormat,
+} from '../../redux/actions/fileActions';
+import {messageAnswered, selectMessage} from '../../redux/slices/messageSlice';
+import {launch} from '../../redux/store/launch';
+import {fakeServices} from './fakeServices';
+
+/** The app on a phone in memory, worked through its Import and Export commands. */
+export async function libraryApp(services = fakeServices()) {
+  const {runtime, store, started} = launch(services);
+  await started;
+
+  /** Reads the message on screen and answers it. */
+  async function answer(choiceId: string | null = null) {
+    const message = selectMessage(store.getState());
+    store.dispatch(messageAnswered({id: message?.id, choiceId}));
+    await Promise.resolve();
+    return message;
+  }
+
+  async function withPoints(track) {
+    const points = [];
+    for await (const chunk of runtime.trackStore.readPoints(track.id)) {
+      points.push(...chunk);
+    }
+    return {...track, points};
+  }
+
+  return {
+    services,
+    runtime,
+    store,
+    answer,
+    waypoints: () => runtime.waypointStore.all(),
+    tracks: () => Promise.all(runtime.trackStore.all().map(withPoints)),
+    /** Gives what the user reads afterwards, the details included. */
+    async import(content: string | Uint8Array, name = 'file.gpx') {
+      services.exchange.willPick(name, content);
+      await store.dispatch(importFile());
+      const {title, body} = (await answer('details')) ?? {};
+      return {title, body, details: (await answer())?.body || undefined};
+    },
+    async export(format: ExportFormat) {
+      await store.dispatch(exportLibrary(format));
+      return services.exchange.sharedFiles.pop().bytes;
+    },
+  };
+}

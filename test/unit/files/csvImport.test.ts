@@ -1,0 +1,130 @@
+import fc from 'fast-check';
+import {createCsvReader} from '../../../formats/csv/read';
+import {isWaypoint} from '../../../formats/library/records';
+import {distanceM} from '../../../geo/sphere';
+import {libraryApp} from '../../support/libraryApp';
+
+const VIENNA = {lat: 48.249479, lon: 16.414501};
+const SANTIAGO = {lat: -33.4372, lon: -70.6506};
+
+let app;
+beforeEach(async () => {
+  app = await libraryApp();
+});
+
+const importTable = content => app.import(content, 'points.csv');
+
+test.each([
+  ['Name,Lat,Lon\nPeg,48.249479,16.414501', VIENNA],
+  ['lng\tlat\tname\r16.414501\t48.249479\tPeg\r', VIENNA],
+  [
+    'sep=;\r\nKoordinaten;;\r\n;;\r\nName;Breite;Länge\r\n\r\n Peg ;48,249479;16,414501\r\n;;\r\n',
+    VIENNA,
+  ],
+  ['ID,X,Y,Name\n7,16.414501,48.249479,Peg', VIENNA],
+  ['名称,纬度,经度\nPeg,４８.２４９４７９,１６.４１４５０１', VIENNA],
+  ['Name,Latitude (WGS84),LON_DD\nPeg,48°14′58.12″,16° 24\' 52.20" E', VIENNA],
+  ['Name;Lat;Lon\nPeg;33,4372 S;70,6506 W', SANTIAGO],
+  ['Name,Lat (S),Longitude (°W)\nPeg,33.4372,70.6506', SANTIAGO],
+  ['Name,Lat,Lon\nPeg,-33° 26.232′,-70:39:02.16', SANTIAGO],
+  ['Name,Lat,Lon\nPeg,(33.4372),70.6506-', SANTIAGO],
+  ["Name,Lat,Lon\nPeg,'-33.4372,−70.6506", SANTIAGO],
+  ['Name,Coordinates\nPeg,"48.249479, 16.414501"', VIENNA],
+  ['Name,MGRS\nPeg,33UXP0500444996', VIENNA],
+  ['Point;Northing;Easting;Zone\nPeg;5.344.996,5;605.004,5;33U', VIENNA],
+  ['Name,Zone,E,N\nPeg,33N,6.050045E+05,5344996.5', VIENNA],
+  [
+    'Name,Zone,Hemisphere,Easting,Northing\nPeg,33,North,605004.5,5344996.5',
+    VIENNA,
+  ],
+  ['Name,Zone,Easting,Northing\nPeg,19S,346564,6299026', SANTIAGO],
+])('reads %j', async (table, place) => {
+  expect((await importTable(table)).title).toBe('Imported 1, skipped 0');
+  const [waypoint] = app.waypoints();
+  expect(waypoint.name).toBe('Peg');
+  expect(distanceM(waypoint, place)).toBeLessThan(1);
+});
+
+test('reads Excel’s Unicode text, whatever the file is called', async () => {
+  await app.import(
+    Buffer.from('\ufeffName\tLat\tLon\r\nТочка\t1\t2\r\n', 'utf16le'),
+    'points.gpx',
+  );
+  expect(app.waypoints()).toMatchObject([{name: 'Точка', lat: 1, lon: 2}]);
+});
+
+test.each([
+  ['Lat,Lon,Elevation\n1.5,2.5,"3,128"', 3128],
+  ['Lat,Lon,Elevation\n1.5,2.5,3.128', 3.128],
+  ['Lat;Lon;Höhe\n1,5;2,5;3.128', 3128],
+  ['Lat;Lon;Höhe\n1,5;2,5;3,128', 3.128],
+  ['Lat;Lon;Höhe\n1.5;2.5;3,128', null],
+  ['Lat,Lon,Elevation (ft)\n1,2,1000', 304.8],
+  ['Lat,Lon,elev_ft\n1,2,12 m', 12],
+])('reads the altitude in %j', async (table, altitudeM) => {
+  const {details = ''} = await importTable(table);
+  expect(app.waypoints()).toMatchObject([{altitudeM}]);
+  expect(details.includes('Altitudes left out')).toBe(altitudeM === null);
+});
+
+test('names the rows and columns that it leaves out', async () => {
+  expect(await importTable('Name,Lat,Lon,Owner\nA,1,2,x\n\nB,,2,y')).toEqual({
+    title: 'Imported 1, skipped 1',
+    details:
+      'Skipped for invalid coordinates: 1\n• Row 4: B\n\nColumns left out: 1\n• Owner',
+  });
+});
+
+test.each([
+  ['Peg,48.2,16.4', 'No row names the columns'],
+  ['Name,Lat,Other\nPeg,1,2', 'position: Name, Lat, Other'],
+  ['Lat,Lon,Lat,Lon\n1,2,3,4', 'called “Lat”'],
+  ['Name,X,Y\nPeg,605004,5344996', 'no UTM zone'],
+  [
+    'Zone,Easting,Northing\n33,605004,5344996',
+    'Row 2: 33 605004 5344996 could be north or south',
+  ],
+  ['Name,UTM\nPeg,19S 545000 3927000', 'could be north or south'],
+  ['Name,Lat,Lon\nA,1,2\nB,48,2,16,4', 'Row 3 has more cells'],
+  ['Name,Lat,Lon\n"A,1,2\nB,3,4', 'Row 2 has a quotation mark'],
+  [Buffer.from('Name,Lat,Lon\nHütte,1,2', 'latin1'), 'CSV UTF-8'],
+])('refuses %j, naming the cause', async (table, cause) => {
+  expect((await importTable(table)).body).toMatch(cause);
+  expect(app.waypoints()).toEqual([]);
+});
+
+test('gives the same wherever the text is cut', () => {
+  const table = 'Lat,Lon,Notes\r\n1,2,"a\r\n""b"", c"\r\n3,4,d\r\n5,6,""';
+  for (let cut = 0; cut <= table.length; cut++) {
+    const reader = createCsvReader(table);
+    reader.write(table.slice(0, cut));
+    reader.write(table.slice(cut));
+    expect(reader.end().waypoints.map(({notes}) => notes)).toEqual([
+      'a\n"b", c',
+      'd',
+      '',
+    ]);
+  }
+});
+
+test('any rows are refused or give sound records', async () => {
+  const rows = fc.string({
+    unit: fc.constantFrom(...',,,\n".-e19 NS', '33U', '605004', '1e999'),
+    maxLength: 60,
+    size: 'max',
+  });
+  const header = fc.constantFrom(
+    'Lat,Lon,Alt,Name,,,',
+    'Zone,E,N,Z,,,',
+    'Position,Name,,,',
+  );
+  await fc.assert(
+    fc.asyncProperty(header, rows, async (...lines) => {
+      expect((await importTable(lines.join('\n'))).title).toMatch(
+        /^(Imported|The table)/,
+      );
+    }),
+    {numRuns: 300},
+  );
+  expect(app.waypoints().every(isWaypoint)).toBe(true);
+});
