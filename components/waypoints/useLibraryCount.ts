@@ -12,6 +12,7 @@ export function useLibraryCount(foundCount: number, savedCount: number) {
   return loading
     ? t('waypoints.loading')
     : t(foundCount < savedCount ? 'waypoints.found' : 'waypoints.saved', {
+        count: savedCount,
         found: format.number(foundCount).text,
         number: format.number(savedCount).text,
       });

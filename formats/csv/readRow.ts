@@ -60,7 +60,7 @@ const signed = (cell: string, isNegative?: boolean) =>
   isNegative && /^\d[^a-z]*$/i.test(cell) ? `-${cell}` : cell;
 
 export function createRowReader(layout: Layout, contents: FileContents) {
-  const {columns} = layout;
+  const {columns, headers} = layout;
   const [firstColumn, secondColumn] = positionColumns(columns)!;
   const [firstIsNegative, secondIsNegative] = [columns.lat, columns.lon].map(
     index => firstColumn === 'lat' && SOUTH_OR_WEST.test(headers[index!]!),

@@ -73,10 +73,10 @@ export const importFile =
     if (!(await dispatch(requireLibrary()))) {
       return null;
     }
-    let file;
     try {
-      file = await exchange.pickFile();
-      const added = file && (await dispatch(importPicked(file)));
+      const added = await withPickedFile(exchange, file =>
+        dispatch(importPicked(file)),
+      );
       if (added) {
         dispatch(showOutcome(added));
       }
@@ -84,9 +84,6 @@ export const importFile =
     } catch (error) {
       dispatch(showMessage(describeFailure(error, i18n.t)));
       return null;
-    } finally {
-      // The system empties its temporary folder in the end.
-      await file?.discard().catch(() => {});
     }
   };
 

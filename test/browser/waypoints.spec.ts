@@ -1,6 +1,6 @@
 import {expect, START, test, type App} from '../support/app';
 import {gpxOf, trackGpx, waypointsGpx} from '../support/generatedGpx';
-import {exportAll, importFile, textFile} from '../support/files';
+import {exportAll, importFile, textFile} from '../support/libraryMenu';
 
 const wpt = (name: string, lat: number, lon = START.lon, notes = '') =>
   `<wpt lat="${lat}" lon="${lon}"><name>${name}</name><desc>${notes}</desc></wpt>`;

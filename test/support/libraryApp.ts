@@ -9,6 +9,8 @@ import {fakeServices} from './fakeServices';
 
 /** The app on a phone in memory, worked through its Import and Export commands. */
 export async function libraryApp(services = fakeServices()) {
+  // Hidden, the app runs no timer that would outlive the test.
+  services.visibility.set(false);
   const {runtime, store, started} = launch(services);
   await started;
 
