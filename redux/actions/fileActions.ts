@@ -10,6 +10,7 @@ import {
   describeRemarks,
 } from '../../services/files/importWording';
 import {stageImport} from '../../services/files/stageImport';
+import {withPickedFile} from '../../services/files/withPickedFile';
 import {
   writeLibrary,
   type LibraryPart,
