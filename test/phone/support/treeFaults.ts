@@ -1,4 +1,5 @@
 import {processColor, StyleSheet} from 'react-native';
+// eslint-disable-next-line @react-native/no-deep-imports -- the list has no public name
 import nativeStyles from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
 
 const isUnreadable = ([name, value]) =>
