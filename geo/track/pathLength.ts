@@ -69,7 +69,8 @@ export function createPathLength(start: Place) {
     lengthM = Math.max(lengthM, closedM + distanceM(legStart, place));
   }
 
-  function takeStep(place: Place, noiseM: number) {
+  function takeStep(place: Place, spanS: number, noiseM: number) {
+    const rested = spanS > REST_S;
     legNoiseM = Math.max(legNoiseM, noiseM);
     const corner = findCorner(
       legStart,
@@ -77,11 +78,14 @@ export function createPathLength(start: Place) {
       place,
       CORNER_SHARE_OF_NOISE * legNoiseM,
     );
-    if (corner || ++stepsInLeg > STEPS_PER_LEG) {
+    // A leg that began at a rest would take the wander behind it for a corner.
+    if (corner || (!rested && ++stepsInLeg > STEPS_PER_LEG)) {
       closeLegAt(corner ?? stepEnd);
       legNoiseM = noiseM;
     }
     stepEnd = place;
+    stepSpanS = spanS;
+    restNoiseM = rested ? noiseM : 0;
   }
 
   return {
@@ -100,9 +104,7 @@ export function createPathLength(start: Place) {
       // A step out of a rest may have been noise at its widest, and then the way back is none.
       const stepped = movedM > noiseM && movedM > restNoiseM;
       if (stepped) {
-        takeStep(place, noiseM);
-        stepSpanS = spanS;
-        restNoiseM = spanS > REST_S ? noiseM : 0;
+        takeStep(place, spanS, noiseM);
       }
       // Until the next step is overdue, the traveller is taken to be under way.
       if (spanS <= 1.5 * stepSpanS) {
