@@ -13,7 +13,8 @@ const DRAWN_WINDOW = 3;
 
 const countOf = (ranked: RankedWaypoints) => ranked.length;
 const itemAt = (ranked: RankedWaypoints, rank: number) => ranked.at(rank);
-const keyOf = ({id}: Waypoint) => id;
+// By rank, so that a new order refills the rows that are drawn and mounts none.
+const keyOf = (_waypoint: Waypoint, rank: number) => String(rank);
 const renderRow = ({item}: {item: Waypoint}) => <WaypointRow waypoint={item} />;
 
 interface WaypointListProps {
