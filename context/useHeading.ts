@@ -4,12 +4,9 @@ import {useRuntime} from './RuntimeContext';
 import {useIsOnScreen} from './useIsOnScreen';
 
 /** Runs the compass while this screen is in front. Null says that it has stopped. */
-export function useHeadingEvents(
-  listener: (heading: Heading | null) => void,
-  wanted = true,
-) {
+export function useHeadingEvents(listener: (heading: Heading | null) => void) {
   const {position} = useRuntime();
-  const running = useIsOnScreen() && wanted;
+  const running = useIsOnScreen();
   const onHeading = useEffectEvent(listener);
 
   useEffect(() => {

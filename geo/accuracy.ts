@@ -18,6 +18,7 @@ const TYPICAL_ACCURACY_M: Record<FixType, number> = {
 export const workingAccuracyM = ({hAccM, fixType}: Graded): number =>
   hAccM ?? TYPICAL_ACCURACY_M[fixType];
 
+/** Satellites are only ever above, so heights are about half as good. */
 export const workingVerticalAccuracyM = (fix: Graded & Pick<Fix, 'vAccM'>) =>
   fix.vAccM ?? 2 * workingAccuracyM(fix);
 

@@ -1,10 +1,8 @@
 import type {Fix} from '../models/position';
 import {workingAccuracyM, workingVerticalAccuracyM} from './accuracy';
-import {toRadians, wrap180} from './angles';
+import {toDegrees, toRadians} from './angles';
 import {correlatedMean, type Reading} from './correlatedMean';
-import {EARTH_RADIUS_M} from './sphere';
-
-const METRES_PER_DEGREE = toRadians(EARTH_RADIUS_M);
+import {bearingDeg, destination, distanceM} from './sphere';
 
 export interface TimedFix extends Fix {
   timeMs: number;
@@ -77,13 +75,17 @@ export function averageOf(fixes: TimedFix[]): Average | null {
   if (!origin) {
     return null;
   }
-  const eastPerDegree = METRES_PER_DEGREE * Math.cos(toRadians(origin.lat));
-  const readings = fixes.map((fix): Reading => ({
-    x: wrap180(fix.lon - origin.lon) * eastPerDegree,
-    y: (fix.lat - origin.lat) * METRES_PER_DEGREE,
-    accuracy: workingAccuracyM(fix),
-    timeMs: fix.timeMs,
-  }));
+  // By range and bearing, since degrees of longitude cannot be averaged round a pole.
+  const readings = fixes.map((fix): Reading => {
+    const rangeM = distanceM(origin, fix);
+    const bearing = toRadians(bearingDeg(origin, fix));
+    return {
+      x: rangeM * Math.sin(bearing),
+      y: rangeM * Math.cos(bearing),
+      accuracy: workingAccuracyM(fix),
+      timeMs: fix.timeMs,
+    };
+  });
   const mean = correlatedMean(readings);
   const kept = fixes.filter((_, index) => mean.kept[index]);
   const typical = representative(kept);
@@ -91,8 +93,11 @@ export function averageOf(fixes: TimedFix[]): Average | null {
   return {
     fix: {
       ...typical,
-      lat: origin.lat + mean.y / METRES_PER_DEGREE,
-      lon: wrap180(origin.lon + mean.x / eastPerDegree),
+      ...destination(
+        origin,
+        toDegrees(Math.atan2(mean.x, mean.y)),
+        Math.hypot(mean.x, mean.y),
+      ),
       hAccM: typical.hAccM === null ? null : mean.accuracy,
       ...averageHeights(kept),
     },

@@ -68,7 +68,7 @@ const RadioScreen = () => {
               <Figure
                 label={t('radio.fixAge')}
                 quantity={
-                  ageS === null
+                  ageS === null && !stale
                     ? quantity(`<${STALE_AFTER_S}`, t('units.seconds'))
                     : format.duration(ageS)
                 }

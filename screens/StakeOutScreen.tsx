@@ -13,7 +13,7 @@ import {useKeepAwake} from '../context/useKeepAwake';
 import {isSurveyGrade} from '../geo/accuracy';
 import {stakeOutOffsets} from '../geo/guidance/stakeOut';
 import {useAppSelector, useSetting} from '../redux/hooks/hooks';
-import {selectCurrentFix, selectStaleAgeS} from '../redux/slices/positionSlice';
+import {selectCurrentFix, selectIsFixLive} from '../redux/slices/positionSlice';
 import {selectTarget} from '../redux/slices/waypointSlice';
 
 const StakeOutScreen = () => {
@@ -22,7 +22,7 @@ const StakeOutScreen = () => {
   const target = useAppSelector(selectTarget);
   // A pole moves further than a centimetre in the seconds that make a fix stale.
   const fix = useAppSelector(state =>
-    selectStaleAgeS(state) === null ? selectCurrentFix(state) : null,
+    selectIsFixLive(state) ? selectCurrentFix(state) : null,
   );
   const antennaHeightM = useSetting('antennaHeightM');
   const offsets = fix && target && stakeOutOffsets(fix, target, antennaHeightM);

@@ -2,15 +2,13 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Hold} from '../../geo/averagingRun';
 import {useAppSelector} from '../../redux/hooks/hooks';
-import {selectLastFix, selectStaleAgeS} from '../../redux/slices/positionSlice';
+import {selectIsFixLive} from '../../redux/slices/positionSlice';
 import Banner from '../common/Banner';
 
 /** Says why the average has stopped growing. */
 const HoldBanner = ({hold}: {hold: Hold | null}) => {
   const {t} = useTranslation();
-  const silent = useAppSelector(
-    state => !selectLastFix(state) || selectStaleAgeS(state) !== null,
-  );
+  const silent = !useAppSelector(selectIsFixLive);
   const reason = silent && hold !== 'complete' ? 'noFix' : hold;
 
   return (

@@ -6,14 +6,13 @@ import {useShownFix} from './useShownFix';
 
 const DopFigures = () => {
   const format = useFormat();
-  const {current, ageS} = useShownFix();
-  const live = ageS === null ? current : null;
+  const {current} = useShownFix();
 
   return (
     <FigureRow>
-      <Figure label="HDOP" quantity={format.number(live?.hdop, 1)} />
-      <Figure label="VDOP" quantity={format.number(live?.vdop, 1)} />
-      <Figure label="PDOP" quantity={format.number(live?.pdop, 1)} />
+      <Figure label="HDOP" quantity={format.number(current?.hdop, 1)} />
+      <Figure label="VDOP" quantity={format.number(current?.vdop, 1)} />
+      <Figure label="PDOP" quantity={format.number(current?.pdop, 1)} />
     </FigureRow>
   );
 };

@@ -5,9 +5,7 @@ import {useShownFix} from './useShownFix';
 
 const FixTypeRow = () => {
   const {t} = useTranslation();
-  const {current, ageS} = useShownFix();
-  const stale = current !== null && ageS !== null;
-  const fixType = stale ? 'unknown' : (current?.fixType ?? 'none');
+  const fixType = useShownFix().current?.fixType ?? 'none';
 
   return (
     <DetailRow label={t('receiver.fixType')} value={t(`fixType.${fixType}`)} />

@@ -10,9 +10,7 @@ const SourceRows = () => {
   const {t} = useTranslation();
   const format = useFormat();
   const receiverName = useAppSelector(selectSourceName);
-  const {current, ageS} = useShownFix();
-  const correctionAgeS =
-    current && ageS === null ? current.correctionAgeS : null;
+  const correctionAgeS = useShownFix().current?.correctionAgeS ?? null;
 
   return (
     <>

@@ -1,6 +1,7 @@
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {
   selectCurrentFix,
+  selectIsFixLive,
   selectLastFix,
   selectStaleAgeS,
 } from '../../redux/slices/positionSlice';
@@ -10,6 +11,8 @@ export function useShownFix() {
   const last = useAppSelector(selectLastFix);
   const current = useAppSelector(selectCurrentFix);
   const ageS = useAppSelector(selectStaleAgeS);
-  const color = ageS === null ? undefined : ('muted' as const);
+  const color = useAppSelector(selectIsFixLive)
+    ? undefined
+    : ('muted' as const);
   return {last, current, ageS, color};
 }

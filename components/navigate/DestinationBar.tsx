@@ -10,7 +10,7 @@ import {
   selectWay,
 } from '../../redux/slices/guidanceSelectors';
 import {selectFollowProgress} from '../../redux/slices/guidanceSlice';
-import {selectStaleAgeS} from '../../redux/slices/positionSlice';
+import {selectIsFixLive} from '../../redux/slices/positionSlice';
 import AppText from '../common/AppText';
 import ContentColumn from '../common/ContentColumn';
 import Icon from '../common/Icon';
@@ -25,7 +25,7 @@ const DestinationBar = () => {
   const name = useAppSelector(selectDestinationName);
   const status = useAppSelector(state => {
     const progress = selectFollowProgress(state);
-    const way = selectStaleAgeS(state) === null ? selectWay(state) : null;
+    const way = selectIsFixLive(state) ? selectWay(state) : null;
     if (way && progress?.state === 'offTrack') {
       return t('navigate.offTrack', {
         distance: format.distance(progress.offM).text,

@@ -4,7 +4,7 @@ import {useIsListening} from '../../context/useIsListening';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {
   selectSignalState,
-  selectStaleAgeS,
+  selectIsFixLive,
 } from '../../redux/slices/positionSlice';
 import Banner from '../common/Banner';
 
@@ -14,8 +14,7 @@ const NoFeedBanner = () => {
   const listening = useIsListening();
   const hasGoodFix = useAppSelector(
     state =>
-      ['2D', '3D'].includes(selectSignalState(state)) &&
-      selectStaleAgeS(state) === null,
+      ['2D', '3D'].includes(selectSignalState(state)) && selectIsFixLive(state),
   );
 
   return (

@@ -1,12 +1,5 @@
 import type {Fix, FixStatus, SatelliteStatus} from '../../models/position';
-import {
-  dateMs,
-  decimal,
-  directionDeg,
-  dop,
-  notNegative,
-  positive,
-} from './fields';
+import {decimal, directionDeg, dop, notNegative, positive} from './fields';
 import {identify, systemOf, type System} from './numbering';
 import type {Fields} from './splitter';
 
@@ -32,10 +25,6 @@ export const readRmcMotion = (fields: Fields) =>
 /** `GPVTG,225.8,T,224.4,M,6.3,N,11.7,K,A`: 6.3 kn on 225.8°. */
 export const readVtg = (fields: Fields) =>
   fields[9] === 'N' ? null : motion(fields[5], fields[1]);
-
-/** `GNZDA,003956.00,12,04,2019,00,00`: 12 April 2019. */
-export const readZdaDateMs = (fields: Fields) =>
-  dateMs(fields.slice(2, 5).join(''));
 
 export type Errors = Pick<Fix, 'hAccM' | 'vAccM'>;
 

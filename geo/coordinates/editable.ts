@@ -1,32 +1,33 @@
 import type {LatLon} from '../../models/position';
 import type {CoordinateFormat} from '../../models/settings';
 import {distanceM} from '../sphere';
-import {formatCoordinate} from './format';
+import {formatCoordinate, withExtraDecimals} from './format';
 import {parseCoordinate, type ParsedCoordinate} from './parse';
 
 const EXACT_M = 1e-6;
 
 /**
  * A stored position as the text of a field, and what that text stands for. It is
- * in degrees beyond the grid, and has the extra decimals if it was typed with them.
+ * in degrees beyond the grid, and keeps typed decimals down to the millimetre.
  */
 export function editableCoordinate(
   position: LatLon,
   format: CoordinateFormat,
   surveyGrade: boolean,
 ): {text: string; reading: ParsedCoordinate} {
-  const plain = formatCoordinate(position, format);
-  const precise = formatCoordinate(position, format, {precise: true});
-  if (!plain || !precise) {
+  const rounded = formatCoordinate(position, format, {precise: surveyGrade});
+  if (!rounded) {
     return editableCoordinate(position, 'DD', surveyGrade);
   }
-  const isExact = (text: string) => {
-    const readBack = parseCoordinate(text).position;
-    return readBack !== null && distanceM(position, readBack) < EXACT_M;
+  const isExact = (text: string | null) => {
+    const readBack = text && parseCoordinate(text).position;
+    return readBack && distanceM(position, readBack) < EXACT_M;
   };
+  const typed = (surveyGrade ? [] : [0, 2, 3])
+    .map(extra => withExtraDecimals(position, format, extra))
+    .find(isExact);
   return {
-    text:
-      surveyGrade || (isExact(precise) && !isExact(plain)) ? precise : plain,
+    text: typed ?? rounded,
     reading: {position, format, offers: []},
   };
 }

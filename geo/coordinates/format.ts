@@ -13,15 +13,21 @@ export interface CoordinateOptions {
 }
 
 /** Null for UTM and MGRS north of 84° N and south of 80° S. */
-export function formatCoordinate(
+export const formatCoordinate = (
   position: LatLon,
   format: CoordinateFormat,
   {precise}: CoordinateOptions = {},
+) => withExtraDecimals(position, format, precise ? 2 : 0);
+
+export function withExtraDecimals(
+  position: LatLon,
+  format: CoordinateFormat,
+  extra: number,
 ): string | null {
   if (format === 'MGRS') {
     return formatMgrs(position);
   }
-  const decimals = DECIMALS[format] + (precise ? 2 : 0);
+  const decimals = DECIMALS[format] + extra;
   return format === 'UTM'
     ? formatUtm(position, decimals)
     : formatDegrees(position, format, decimals);

@@ -23,7 +23,11 @@ export function readGridReference(text: string, near?: LatLon): Reading | null {
   const bare = withoutCaption(
     text.replace(PUNCTUATION, ' ').replace(/^[ ']+|[ '.,]+$/g, ''),
   );
-  return (
-    readShortReference(bare, near) ?? readMgrs(bare) ?? readUtm(bare, near)
-  );
+  const reference = readShortReference(bare, near) ?? readMgrs(bare);
+  if (reference?.position) {
+    return reference;
+  }
+  // "18 SUR 277617 8667488" begins as square UR in band S would.
+  const utm = readUtm(bare, near);
+  return utm?.position ? utm : (reference ?? utm);
 }

@@ -16,7 +16,7 @@ const KINDS: {link: RegExp; places: RegExp[]}[] = [
     // Android writes geo:0,0?q=… for a labelled place or a search.
     places: [
       new RegExp(`[?&]q=(?:loc:)?${PAIR}(?= ?[()&]|$)`),
-      /^geo:(?![0.]+,[0.]+(?:\?|\?.*&)q=)([-+]?[\d.]+),([-+]?[\d.]+)(?:,-?[\d.]+)?(?!,?[\d.])/i,
+      /^geo:(?![0.]+,[0.]+(?:\?|\?.*&)q=)([-+]?[\d.]+),([-+]?[\d.]+)(?:,-?[\d.]+)?(?!,?[\d.]|[a-z])/i,
     ],
   },
   {
@@ -36,12 +36,18 @@ const KINDS: {link: RegExp; places: RegExp[]}[] = [
   {
     link: /^\w+:\/\/(?:www\.)?(?:openstreetmap\.org|osm\.org|osmand\.net)[/?]/i,
     places: [
-      /^(?=.*[?&]m?lat=(-?[\d.]+)).*[?&]m?lon=(-?[\d.]+)/,
+      /^(?=.*[?&]m?lat=([^&#]+)).*[?&]m?lon=([^&#]+)/,
       parameter('pin'),
       /#(?:map=)?[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/,
     ],
   },
 ];
+
+// Java and JavaScript write a longitude beside Greenwich as -5.0E-4.
+const withoutExponents = (link: string) =>
+  link.replace(/\d(?:\.\d{1,20})?e-\d\d?(?!\d)/gi, small =>
+    Number(small).toFixed(12),
+  );
 
 function decoded(link: string): string {
   try {
@@ -52,7 +58,7 @@ function decoded(link: string): string {
 }
 
 function positionTextIn(encoded: string): string | Refused {
-  const link = decoded(encoded);
+  const link = withoutExponents(decoded(encoded));
   const [, datum] = /;crs=(?!wgs84\b)([\w-]+)/i.exec(link) ?? [];
   if (datum) {
     return refuse('otherDatum', datum);

@@ -76,7 +76,14 @@ function readInBand(
   // Many write S for the southern hemisphere, though band S is in the north.
   const south = {zone, south: true};
   const southern = band === 'S' ? withBand(metres, south, 'southern') : [];
+  const within = `${latitudeName(southDeg)} – ${latitudeName(northDeg)}`;
 
+  if (metres.markedSouth && !projection.south) {
+    return refuse('outsideBand', band, {
+      within,
+      offers: withBand(metres, south, 'southern'),
+    });
+  }
   if (outsideDeg <= BAND_SLACK_DEG) {
     const bandIsNearer =
       near &&
@@ -85,7 +92,7 @@ function readInBand(
   }
   const inNextBand = outsideDeg < northDeg - southDeg;
   return refuse('outsideBand', band, {
-    within: `${latitudeName(southDeg)} – ${latitudeName(northDeg)}`,
+    within,
     offers:
       band === 'S' && !inNextBand
         ? southern
@@ -135,7 +142,7 @@ export function readUtm(text: string, near?: LatLon): Reading | null {
     return readInBand(metres, zone, band, near);
   }
   const [side] = hemispheresOf(letters);
-  if (side !== 'N' && side !== 'S') {
+  if (side !== 'S' && (side !== 'N' || metres.markedSouth)) {
     return refuse('bandMissing', '', {
       offers: [false, true].flatMap(south => withBand(metres, {zone, south})),
     });

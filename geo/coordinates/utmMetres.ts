@@ -4,12 +4,15 @@ import {hemispheresOf, kindOf} from './words';
 export interface Metres {
   easting: string;
   northing: string;
+  /** The northing is marked S, as Google Earth does south of the equator. */
+  markedSouth: boolean;
 }
 
 const AXIS_LABELS: Record<string, string> = {
   M: '',
   ME: 'E',
   MN: 'N',
+  MS: 'S',
   X: 'E',
   Y: 'N',
   EASTING: 'E',
@@ -42,10 +45,11 @@ export function readMetres(text: string): Metres | null {
   const [first, second] = numbersIn(
     text.replace(/[A-Z ]+/g, ' ').replace(/^[ ,]+|[ ,]+$/g, ''),
   );
-  if (!first || !second || !['', 'EN', 'NE'].includes(order)) {
+  if (!first || !second || !/^(?:E[NS]|[NS]E)?$/.test(order)) {
     return null;
   }
-  return order === 'NE'
-    ? {easting: second, northing: first}
-    : {easting: first, northing: second};
+  const markedSouth = order.includes('S');
+  return order.endsWith('E')
+    ? {easting: second, northing: first, markedSouth}
+    : {easting: first, northing: second, markedSouth};
 }

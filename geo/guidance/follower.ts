@@ -48,7 +48,8 @@ const leastBy = <Item>(items: Item[], costOf: (item: Item) => number) =>
 export function createFollower(line: Line, resumeAtM: number | null) {
   const totalM = lengthM(line);
   let reachedM = resumeAtM;
-  let strayed = false;
+  /** While off track, the part of the line that the user is keeping beside. */
+  let besideM: number | null = null;
   let rivals: Rival[] = [];
   let previous: LatLon | null = null;
 
@@ -89,6 +90,7 @@ export function createFollower(line: Line, resumeAtM: number | null) {
   function provenRival(
     here: LatLon,
     own: Pass,
+    lostM: number,
     toleranceM: number,
   ): Pass | undefined {
     const before = rivals;
@@ -100,14 +102,16 @@ export function createFollower(line: Line, resumeAtM: number | null) {
       );
       return {...pass, sinceM: Math.min(same?.sinceM ?? Infinity, pass.alongM)};
     });
-    // After a gap in the fixes there is no walk to judge by.
+    // After a gap in the fixes, as in a pocket, there is no walk to judge by.
     const reappeared =
-      own.offM > toleranceM &&
+      (own.offM > toleranceM || lostM > PROOF_M) &&
       (!previous || distanceM(previous, here) > PROOF_M);
     return continuationOf(
       own.alongM,
-      rivals.filter(
-        ({alongM, sinceM}) => reappeared || alongM - sinceM >= PROOF_M,
+      rivals.filter(({alongM, sinceM}) =>
+        reappeared
+          ? Math.abs(alongM - own.alongM) > Math.max(0, lostM)
+          : alongM - sinceM >= PROOF_M,
       ),
     );
   }
@@ -116,9 +120,12 @@ export function createFollower(line: Line, resumeAtM: number | null) {
     if (reachedM === null) {
       return entryPass(here);
     }
-    const own = ownPass(here, reachedM);
-    if (own.offM > toleranceM || reachedM - own.alongM > RETREAT_M / 2) {
-      return provenRival(here, own, toleranceM) ?? own;
+    const left = ownPass(here, reachedM);
+    const beside = besideM === null ? left : ownPass(here, besideM);
+    const own = left.offM + BACK_ON_TRACK_M < beside.offM ? left : beside;
+    const lostM = reachedM - own.alongM;
+    if (own.offM > toleranceM || lostM > RETREAT_M / 2) {
+      return provenRival(here, own, lostM, toleranceM) ?? own;
     }
     rivals = [];
     return own;
@@ -126,13 +133,14 @@ export function createFollower(line: Line, resumeAtM: number | null) {
 
   return function follow(here: Whereabouts): FollowProgress {
     const toleranceM =
-      (strayed ? BACK_ON_TRACK_M : OFF_TRACK_M) + here.accuracyM;
+      (besideM === null ? OFF_TRACK_M : BACK_ON_TRACK_M) + here.accuracyM;
     const {alongM, offM} = locate(here, toleranceM);
     const onTrack = offM <= toleranceM;
     if (onTrack) {
       reachedM = Math.min(Math.max(reachedM ?? 0, alongM), alongM + RETREAT_M);
     }
-    strayed = !onTrack && reachedM !== null;
+    const strayed = !onTrack && reachedM !== null;
+    besideM = strayed ? alongM : null;
     previous = here;
     const aheadM = onTrack
       ? Math.max(LOOK_AHEAD_M, (here.speedMps ?? 0) * LOOK_AHEAD_S)

@@ -5,6 +5,8 @@ import {bearingDeg, distanceM, EARTH_RADIUS_M} from '../sphere';
 const COURSE_ABOVE_MPS = 1.2;
 const COMPASS_BELOW_MPS = 0.8;
 const ETA_ABOVE_MPS = 0.5;
+/** A leg begun at its own end, as after marking a place, points wherever the noise does. */
+const SHORTEST_LEG_M = 20;
 
 export type ArrowReference = 'compass' | 'course';
 
@@ -30,7 +32,10 @@ export function crossTrackM(
   legStart: LatLon,
   target: LatLon,
   position: LatLon,
-): number {
+): number | null {
+  if (distanceM(legStart, target) < SHORTEST_LEG_M) {
+    return null;
+  }
   const arc = distanceM(legStart, position) / EARTH_RADIUS_M;
   const offCourse = toRadians(
     bearingDeg(legStart, position) - bearingDeg(legStart, target),

@@ -2,10 +2,13 @@ import type {LatLon} from '../../models/position';
 import type {TrackPoint} from '../../models/track';
 import {toRadians} from '../angles';
 import {bearingDeg, destination, distanceM, EARTH_RADIUS_M} from '../sphere';
+import {createTrackMeasurer} from '../track/measure';
+import {ASSUMED_ACCURACY_M, MOVING_ABOVE_MPS} from '../track/sample';
 
-const STEP_PER_ACCURACY = 2.5;
-const MAX_STEP_M = 30;
-const UNSTATED_ACCURACY_M = 4;
+const SCATTER_ACCURACIES = 2.5;
+const MAX_SCATTER_M = 30;
+/** No receiver at rest wanders this far. */
+const SURE_STEP_ACCURACIES = 6;
 
 interface Vertex extends LatLon {
   /** From the start of the line. */
@@ -22,26 +25,46 @@ export interface Pass {
 }
 
 /**
- * Builds a line from a track's points. Recorded points closer together than
- * their own noise are left out, or every rest would lengthen the way.
+ * How far a point must lie from the last vertex to be more than noise. Unless
+ * the track's own distance has grown, it is a rest, which would knot the line.
  */
+function leastStepM(point: TrackPoint, grownM: number): number {
+  const accuracyM = point.accuracyM ?? ASSUMED_ACCURACY_M;
+  if (point.timeMs === null) {
+    return 0;
+  }
+  if (Math.abs(grownM) < accuracyM) {
+    return SURE_STEP_ACCURACIES * accuracyM;
+  }
+  return (point.speedMps ?? 0) > MOVING_ABOVE_MPS
+    ? 0
+    : Math.min(SCATTER_ACCURACIES * accuracyM, MAX_SCATTER_M);
+}
+
+/** Builds a line from a track's points. */
 export function createLineBuilder() {
   const vertices: Vertex[] = [];
+  const measurer = createTrackMeasurer();
+  let measuredAtVertexM = 0;
   let latest: LatLon | undefined;
 
   const extendTo = ({lat, lon}: LatLon, minStepM: number) => {
     const last = vertices[vertices.length - 1];
     const stepM = last ? distanceM(last, {lat, lon}) : 0;
-    if (!last || stepM > minStepM) {
+    const extended = !last || stepM > minStepM;
+    if (extended) {
       vertices.push({lat, lon, alongM: (last?.alongM ?? 0) + stepM});
     }
+    return extended;
   };
 
   return {
-    add(point: Pick<TrackPoint, 'lat' | 'lon' | 'accuracyM' | 'timeMs'>) {
-      const noiseM =
-        point.timeMs === null ? 0 : (point.accuracyM ?? UNSTATED_ACCURACY_M);
-      extendTo(point, Math.min(noiseM * STEP_PER_ACCURACY, MAX_STEP_M));
+    add(point: TrackPoint) {
+      measurer.add(point);
+      const measuredM = measurer.soFar().distanceM;
+      if (extendTo(point, leastStepM(point, measuredM - measuredAtVertexM))) {
+        measuredAtVertexM = measuredM;
+      }
       latest = point;
     },
     finish(reversed: boolean): Line | null {

@@ -1,11 +1,9 @@
 import type {Fix} from '../../models/position';
 import type {Waypoint} from '../../models/waypoint';
-import {workingAccuracyM} from '../accuracy';
+import {workingAccuracyM, workingVerticalAccuracyM} from '../accuracy';
 import {toRadians} from '../angles';
 import {geodesicBetween} from '../ellipsoid';
 
-// Satellites are only ever above, so heights are about half as good.
-const VERTICAL_PER_HORIZONTAL_ERROR = 2;
 const SMALLEST_RING = 0.1;
 
 type Target = Pick<Waypoint, 'lat' | 'lon' | 'altitudeM'>;
@@ -35,7 +33,7 @@ export function stakeOutOffsets(
     /** Negative for a cut. */
     fillM: heightToGoM(fix, target, antennaHeightM),
     errorM,
-    verticalErrorM: fix.vAccM ?? errorM * VERTICAL_PER_HORIZONTAL_ERROR,
+    verticalErrorM: workingVerticalAccuracyM(fix),
     withinError: distanceM <= errorM,
   };
 }

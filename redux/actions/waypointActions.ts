@@ -3,7 +3,7 @@ import type {Fix} from '../../models/position';
 import type {Waypoint, WaypointDraft} from '../../models/waypoint';
 import {isoTime, newWaypoint} from '../../services/storage/records';
 import {nextName} from '../../utils/nextName';
-import {selectCurrentFix} from '../slices/positionSlice';
+import {selectCurrentFix, selectLastFix} from '../slices/positionSlice';
 import {settingsChanged} from '../slices/settingsSlice';
 import {selectWaypoints, waypointsChanged} from '../slices/waypointSlice';
 import type {AppThunk} from '../store/store';
@@ -87,6 +87,7 @@ export const markFix =
 /** Saves the fix of this moment. Null without one. */
 export const markPosition =
   (): AppThunk<Promise<Waypoint | null>> => async (dispatch, getState) => {
-    const fix = selectCurrentFix(getState());
+    // An ageing fix shows no fix type or DOP, but it was taken with them.
+    const fix = selectCurrentFix(getState()) && selectLastFix(getState());
     return fix && dispatch(markFix(fix));
   };

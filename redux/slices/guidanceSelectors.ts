@@ -21,7 +21,7 @@ export function selectDestinationName(state: RootState) {
 }
 
 export const selectArrowReference = (state: RootState) =>
-  selectHasCompass(state) === false ? 'course' : state.guidance.arrowReference;
+  selectHasCompass(state) ? state.guidance.arrowReference : 'course';
 
 /** A fix that is hundreds of metres out proves neither arrival nor progress. */
 export const selectSettledFix = (state: RootState) =>

@@ -126,7 +126,9 @@ export const positionSlice = createSlice({
     selectCurrentFix: currentFix,
     /** However old, for showing greyed and labelled. */
     selectLastFix: state => state.fix,
+    /** Null while the fix is live, and also while its age is unknown. */
     selectStaleAgeS: state => state.staleAgeS,
+    selectIsFixLive: state => currentFix(state) !== null && !isStale(state),
     selectSignalState: state => signalStateOf(currentFix(state)),
     selectDeclinationDeg: state =>
       currentFix(state) ? state.declinationDeg : null,
@@ -151,6 +153,7 @@ export const {
   selectCurrentFix,
   selectLastFix,
   selectStaleAgeS,
+  selectIsFixLive,
   selectSignalState,
   selectDeclinationDeg,
   selectSatellites,

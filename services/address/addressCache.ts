@@ -26,17 +26,21 @@ export function placeOf(key: string): LatLon {
 export const isSamePlace = (one: LatLon, other: LatLon) =>
   distanceM(one, other) <= SAME_PLACE_M;
 
-/** The newest entry for this place. The cache is kept newest first. */
-export const addressAt = (
+/** The nearest entry that stands for this place. */
+export function addressAt(
   cache: CachedAddress[],
   position: LatLon,
   language: string,
-) =>
-  cache.find(
-    entry =>
-      entry.language === language && isSamePlace(placeOf(entry.key), position),
-  );
+) {
+  const awayM = ({key}: CachedAddress) => distanceM(placeOf(key), position);
+  return cache
+    .filter(
+      entry => entry.language === language && awayM(entry) <= SAME_PLACE_M,
+    )
+    .sort((one, other) => awayM(one) - awayM(other))[0];
+}
 
+/** The cache is kept newest first. */
 export const pruned = (cache: CachedAddress[], nowMs: number) =>
   cache
     .filter(

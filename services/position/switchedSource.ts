@@ -34,6 +34,7 @@ export function createSwitchedSource(
   let receiver: Receiver | undefined;
   let receiverSubscriptions: Unsubscribe[] = [];
   let compassSubscriptions: Unsubscribe[] = [];
+  let heading: MagneticHeading | null = null;
   let held = false;
   let release: Release | undefined;
 
@@ -42,7 +43,7 @@ export function createSwitchedSource(
     release = held ? receiver?.hold() : undefined;
   }
 
-  function emitHeading(heading: MagneticHeading | null) {
+  function emitHeading() {
     if (heading) {
       const eastDeg = declination.get();
       events.emit('heading', {
@@ -51,6 +52,12 @@ export function createSwitchedSource(
           eastDeg === null ? null : wrap360(heading.magneticDeg + eastDeg),
       });
     }
+  }
+
+  /** An invalid reading leaves the last one standing, marked unreliable. */
+  function turnTo(reading: MagneticHeading | null) {
+    heading = reading ?? (heading && {...heading, accuracy: 0});
+    emitHeading();
   }
 
   return {
@@ -63,13 +70,14 @@ export function createSwitchedSource(
     holdHeading: countHolds(isHeld => {
       if (isHeld) {
         compassSubscriptions = [
-          sensors.on('heading', raw => emitHeading(fromCoreLocation(raw))),
-          sensors.on('attitude', raw => emitHeading(fromAttitude(raw))),
+          sensors.on('heading', raw => turnTo(fromCoreLocation(raw))),
+          sensors.on('attitude', raw => turnTo(fromAttitude(raw))),
         ];
         sensors.startHeading();
       } else {
         compassSubscriptions.forEach(unsubscribe => unsubscribe());
         sensors.stopHeading();
+        heading = null;
       }
     }),
     switchTo(next) {
@@ -79,8 +87,13 @@ export function createSwitchedSource(
       receiver = next;
       receiverSubscriptions = [
         next.on('fix', fix => {
+          const hadNorth = declination.get() !== null;
           declination.set(declinationDeg(fix, clock.nowMs()));
           events.emit('fix', fix);
+          // An iPhone at rest may send no new heading to carry true north.
+          if (!hadNorth) {
+            emitHeading();
+          }
         }),
         next.on('satellites', sky => events.emit('satellites', sky)),
       ];

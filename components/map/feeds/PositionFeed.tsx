@@ -4,8 +4,8 @@ import {nextArrowReference} from '../../../geo/guidance/leg';
 import {useAppSelector} from '../../../redux/hooks/hooks';
 import {
   selectCurrentFix,
+  selectIsFixLive,
   selectLastFix,
-  selectStaleAgeS,
 } from '../../../redux/slices/positionSlice';
 import type {MapLink} from '../../../services/map/mapLink';
 import {useMapCommand} from '../useMapLink';
@@ -17,7 +17,7 @@ const PositionFeed = ({link}: {link: MapLink}) => {
   const {t} = useTranslation();
   const lastFix = useAppSelector(selectLastFix);
   const currentFix = useAppSelector(selectCurrentFix);
-  const live = useAppSelector(state => selectStaleAgeS(state) === null);
+  const live = useAppSelector(selectIsFixLive);
   const compassDeg = useHeadingValue(heading =>
     typeof heading?.trueDeg === 'number'
       ? Math.round(heading.trueDeg / HEADING_STEP_DEG) * HEADING_STEP_DEG

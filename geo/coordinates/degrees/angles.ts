@@ -121,11 +121,11 @@ function faultIn(angle: Angle): Refused | undefined {
       return refuse(unit, part.digits);
     }
   }
-  // "48, 20 N" is 48°20′, or 48.20° with a stray space.
+  // "48, 20 N" and "48°,20 N" are 48°20′ or 48.20°.
   const [degrees, minutes, seconds] = angle;
   return minutes &&
     !seconds &&
-    !degrees.unit &&
+    !minutes.unit &&
     follows(minutes, 'separator') &&
     !hasDecimals(minutes)
     ? refuse('ambiguousComma', `${degrees.digits}, ${minutes.digits}`)

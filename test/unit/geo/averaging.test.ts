@@ -170,3 +170,12 @@ describe('a run', () => {
     expect(withFix(run, fixAt(300)).hold).toBeNull();
   });
 });
+
+test('fixes scattered round the South Pole average to the pole', () => {
+  const round = series(8, i =>
+    fixAt(i, 0, 0, {lat: -89.99998, lon: i * 45 - 180}),
+  );
+  expect(distanceM(averageOf(round).fix, {lat: -90, lon: 0})).toBeLessThan(
+    0.001,
+  );
+});

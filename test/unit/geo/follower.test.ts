@@ -7,6 +7,7 @@ import {
   pointAt,
 } from '../../../geo/guidance/line';
 import {bearingDeg, destination, distanceM} from '../../../geo/sphere';
+import {legs, rest, simulateFixes, straight} from '../../support/simulatedTrip';
 
 const ALPS = {lat: 47.4, lon: 11};
 const at = (eastM, northM, origin = ALPS) =>
@@ -261,8 +262,15 @@ test('the nearest pass is the one that looking at every metre finds', () => {
 
 test('jitter during a rest does not lengthen a recorded line', () => {
   const builder = createLineBuilder();
+  let timeMs = 0;
   const record = position =>
-    builder.add({...position, accuracyM: 5, timeMs: 0});
+    builder.add({
+      ...position,
+      accuracyM: 5,
+      speedMps: null,
+      courseDeg: null,
+      timeMs: (timeMs += 1000),
+    });
   for (let step = 0; step <= 400; step++) {
     record(
       step > 100 && step < 300
@@ -271,4 +279,70 @@ test('jitter during a rest does not lengthen a recorded line', () => {
     );
   }
   expect(lengthM(builder.finish(false))).toBeLessThan(203);
+});
+
+function wayBackOver(moves, receiver = {}) {
+  const builder = createLineBuilder();
+  simulateFixes(moves, {start: ALPS, ...receiver}).forEach(fix =>
+    builder.add({
+      ...fix,
+      segment: 0,
+      accuracyM: fix.hAccM,
+      timeMs: Date.parse(fix.time),
+    }),
+  );
+  return builder.finish(true);
+}
+
+test.each([
+  ['under open sky', {}],
+  ['in a forest', {wanderM: 7, hAccM: 11}],
+  ['in a file without speeds', {reportsSpeed: false}],
+])('the way back leads straight through an hour of rest %s', (_, receiver) => {
+  const north = straight(500, 1.25, 0);
+  const line = wayBackOver([...north, ...rest(3600), ...north], receiver);
+  const reports = walk(createFollower(line, 0), [
+    [0, 1000],
+    [0, 0],
+  ]);
+  expect(lengthM(line)).toBeLessThan(1100);
+  expect(reports.filter(({state}) => state !== 'onTrack')).toEqual([]);
+});
+
+test('the way back keeps the length of tight switchbacks', () => {
+  const line = wayBackOver(legs(25, 20, 1.2, leg => (leg % 2 ? 75 : 285)));
+  expect(Math.abs(lengthM(line) - 500)).toBeLessThan(60);
+});
+
+test('walking home with the phone in a pocket is believed at the next look', () => {
+  const follow = createFollower(
+    lineThrough([
+      [0, 0],
+      [0, 3000],
+      [0, 0],
+    ]),
+    null,
+  );
+  const leftM = [0, 800, 500, 200].map(
+    northM => follow(seen(at(0, northM))).remainingM,
+  );
+  expect(leftM.map(Math.round)).toEqual([6000, 5200, 500, 200]);
+});
+
+test('a boat that keeps 80 m beside a route still counts down along it', () => {
+  const route = lineThrough([
+    [0, 0],
+    [0, 3000],
+    [500, 3000],
+    [500, 0],
+  ]);
+  const beside = walk(createFollower(route, null), [
+    [0, 0],
+    [-80, 0],
+    [-80, 3080],
+    [580, 3080],
+    [580, 1000],
+  ]).at(-1);
+  expect(beside.offM).toBeCloseTo(80, 0);
+  expect(beside.remainingM).toBeCloseTo(1080, 0);
 });

@@ -42,3 +42,10 @@ test('there is an ETA only while moving', () => {
   expect(etaS(300, {speedMps: 0.1})).toBeNull();
   expect(etaS(300, {speedMps: null})).toBeNull();
 });
+
+test('there is no cross-track error from a leg begun at the waypoint', () => {
+  const marked = {lat: 45, lon: 13};
+  expect(
+    crossTrackM({lat: 45.00002, lon: 13}, marked, {lat: 45, lon: 13.01}),
+  ).toBeNull();
+});

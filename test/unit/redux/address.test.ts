@@ -122,3 +122,10 @@ test('a reply that comes after all data was deleted is not kept', async () => {
   await jest.advanceTimersByTimeAsync(10_000);
   expect([...keyValueStore.values.values()].join()).not.toContain('Street');
 });
+
+test('between two known addresses the nearer shows, not the newer', async () => {
+  const {stay, shownAt} = await openCompass();
+  await stay(60, north);
+  expect(shownAt(north(15))).toBe('Street at 48.2082');
+  expect(shownAt(north(45))).toBe('Street at 48.2087');
+});

@@ -1,5 +1,7 @@
+import {markPosition} from '../../../redux/actions/waypointActions';
 import {
   selectCurrentFix,
+  selectIsFixLive,
   selectLastFix,
   selectSatellites,
   selectSignalState,
@@ -162,8 +164,10 @@ test('a fix is stale after 5 s and lost after 30 s', async () => {
 test('nothing is left looking current for the return from sleep', () => {
   sendAndroidStatus();
   app.locate();
+  expect(app.read(selectIsFixLive)).toBe(true);
   app.visibility.set(false);
   expect(app.read(selectCurrentFix)).toBeNull();
+  expect(app.read(selectIsFixLive)).toBe(false);
 
   jest.setSystemTime(Date.now() + 3_600_000);
   app.visibility.set(true);
@@ -217,7 +221,6 @@ test('the compass runs only while held, and knows true north only with a fix', a
   const releases = [position.holdHeading(), position.holdHeading()];
   turn();
   app.locate();
-  turn();
   releases[0]();
   await pass(30);
   turn();
@@ -227,4 +230,34 @@ test('the compass runs only while held, and knows true north only with a fix', a
   expect(heard).toEqual([null, expect.closeTo(3.4, 0), null]);
   expect(app.sensors.startHeading).toHaveBeenCalledTimes(1);
   expect(app.sensors.stopHeading).toHaveBeenCalledTimes(1);
+});
+
+test('a heading that turns invalid is no longer vouched for', () => {
+  const heard = [];
+  app.runtime.position.on('heading', heading => heard.push(heading.accuracy));
+  app.runtime.position.holdHeading();
+  app.sensors.emit('heading', {magneticDeg: 90, errorDeg: 5});
+  app.sensors.emit('heading', {magneticDeg: -1, errorDeg: null});
+  expect(heard).toEqual([3, 0]);
+});
+
+test('a waypoint from an ageing fix keeps the quality that the fix had', async () => {
+  sendAndroidStatus();
+  app.locate();
+  await pass(8);
+  expect((await app.dispatch(markPosition())).quality).toMatchObject({
+    fixType: 'dgps',
+    hdop: 0.9,
+  });
+  await pass(22);
+  expect(await app.dispatch(markPosition())).toBeNull();
+});
+
+test('the height that a 2D fix repeats is no altitude', () => {
+  app.sensors.emit('nmea', nmea(gga('120000'), GSA.replace('A,3', 'A,2')));
+  app.locate({vAccM: null});
+  expect(app.read(selectCurrentFix)).toMatchObject({
+    altitudeM: null,
+    ellipsoidalHeightM: null,
+  });
 });

@@ -233,3 +233,8 @@ describe('offers', () => {
     ]);
   });
 });
+
+test('a comma after the degree sign may begin decimals, unless minutes are marked', () => {
+  expectRefused('48°,20 N 16°,37 E', 'ambiguousComma');
+  expectRead("48°, 30' N 16°, 15' E", 48.5, 16.25);
+});

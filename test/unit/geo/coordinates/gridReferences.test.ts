@@ -139,3 +139,20 @@ describe('short references', () => {
     ]);
   });
 });
+
+test.each([
+  '56 H 334900.00 m E 6252290.00 m S',
+  '56H 6252290mS 334900mE',
+  'Zona 56 Sur 334900 6252290',
+  'Fuso 56 Sul E 334900 N 6252290',
+])('%j is UTM in the south', text =>
+  expectRead(text, -33.85678867, 151.21529408),
+);
+
+test.each(['19S 545000 mE 3927000 mS', '19 north 545000 E 3927000 S'])(
+  'a northing marked south is never read in the north: %j',
+  text => {
+    expect(positionOf(text)).toBeNull();
+    expect(offersFor(text)).toContain('19F 545000 3927000');
+  },
+);

@@ -18,6 +18,14 @@ test.each([
   '48.2082, 16.3738\nhttps://maps.app.goo.gl/abc123',
 ])('%j is Vienna', text => expectRead(text, VIENNA.lat, VIENNA.lon));
 
+test.each([
+  'geo:51.47,-5.0E-4',
+  'geo:0,0?q=51.47,-5e-04',
+  'https://www.google.com/maps/@51.47,-5.0E-4,15z',
+  'https://www.openstreetmap.org/?mlat=51.47&mlon=-5.0E-4',
+  'https://www.openstreetmap.org/#map=17/51.47/-5e-4',
+])('%j is Greenwich', text => expectRead(text, 51.47, -0.0005));
+
 test('whole degrees in a link are not one decimal number', () =>
   expectRead('geo:48,16', 48, 16));
 
@@ -25,6 +33,8 @@ test.each([
   ['geo:0,0?q=Stephansplatz+3', 'linkWithoutPosition', ''],
   ['geo:0,0?z=3&q=12,5th+Avenue', 'linkWithoutPosition', ''],
   ['geo:48,2082,16,3738', 'linkWithoutPosition', ''],
+  ['geo:48.2082,16.37O8', 'linkWithoutPosition', ''],
+  ['https://osm.org/?mlat=48,20&mlon=16,37', 'ambiguousComma', '48, 20'],
   ['geo:91,16', 'latitude', '91°'],
   ['geo:48.2,16.4;crs=moon-2011', 'otherDatum', 'moon-2011'],
   ['https://maps.app.goo.gl/abc123', 'linkWithoutPosition', ''],

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {editableCoordinate} from '../../../../geo/coordinates/editable';
 import {formatCoordinate} from '../../../../geo/coordinates/format';
 import {formatMgrs} from '../../../../geo/coordinates/mgrs';
 import {parseCoordinate} from '../../../../geo/coordinates/parse';
@@ -119,4 +120,13 @@ test('no text gives a crash or a position off the globe', () => {
     }),
     {numRuns: 5000},
   );
+});
+
+test.each([
+  ['UTM', '33U 605004.253 5344996.758'],
+  ['DD', '48.249479191° N 16.414501143° E'],
+  ['DMS', '48°14′58.12508″ N 16°24′52.20411″ E'],
+])('a control point typed in %s keeps its millimetres', (format, typed) => {
+  const {position} = parseCoordinate(typed);
+  expect(editableCoordinate(position, format, false).text).toBe(typed);
 });
