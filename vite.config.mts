@@ -1,10 +1,10 @@
+import {spawnSync} from 'node:child_process';
 import {readFile} from 'node:fs/promises';
 import {resolve} from 'node:path';
 import {transformAsync} from '@babel/core';
 import {transform as svgToJsx} from '@svgr/core';
 import react from '@vitejs/plugin-react';
 import {defineConfig, transformWithOxc, type Plugin} from 'vite';
-import {buildMapPage} from './scripts/mapPage';
 
 // React Native libraries keep their browser code in ".web" files.
 const extensions = [
@@ -66,15 +66,29 @@ const worklets = (): Plugin => ({
   },
 });
 
+const MAP_PAGE_SOURCES = ['map-page', 'geo', 'models'].map(name =>
+  resolve(name),
+);
+
+const buildMapPage = () =>
+  spawnSync(
+    process.execPath,
+    ['--import', 'tsx', 'scripts/generateMapPage.ts'],
+    {stdio: 'inherit'},
+  );
+
 /** Rebuilds the map page when its source changes, which Vite then reloads. */
 const freshMapPage = (): Plugin => ({
   name: 'fresh-map-page',
-  buildStart: buildMapPage,
+  buildStart() {
+    if (buildMapPage().status !== 0) {
+      this.error('The map page does not build');
+    }
+  },
   configureServer({watcher}) {
-    watcher.add(resolve('map-page')).on('change', path => {
-      if (path.startsWith(resolve('map-page'))) {
-        // esbuild has printed what is wrong.
-        buildMapPage().catch(() => {});
+    watcher.add(MAP_PAGE_SOURCES).on('change', path => {
+      if (MAP_PAGE_SOURCES.some(folder => path.startsWith(folder))) {
+        buildMapPage();
       }
     });
   },

@@ -122,6 +122,12 @@ export function createCamera(map: MapLibre, placed: boolean) {
         frame(offeredExtent(points));
       }
     },
+    lookAt(bounds: Bounds | undefined) {
+      if (bounds) {
+        release();
+        frame(bounds);
+      }
+    },
     zoomInto(centre: LatLon, zoom: number) {
       release();
       map.easeTo({center: centre, zoom});

@@ -1,4 +1,4 @@
-// What scripts/mapPage.ts supplies when it bundles the page.
+// What scripts/generateMapPage.ts supplies when it bundles the page.
 
 declare module '*/maplibre-gl-worker.mjs' {
   const script: string;

@@ -51,6 +51,7 @@ function furnish(map: MapLibre, start: Start): Handlers<Commands> {
       tracks.setTrack(command);
       camera.offer(command.added.map(([lat, lon]) => ({lat, lon})));
     },
+    showTrack: ({lineId}) => camera.lookAt(tracks.boundsOf(lineId)),
     removeTrack: tracks.removeTrack,
   };
 }

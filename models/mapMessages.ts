@@ -73,6 +73,7 @@ export interface MapCommands {
   setTarget: {pinId: string | null};
   /** Adds points to the end of a line, which begins with its first use. */
   setTrack: {lineId: string; role: LineRole; added: LinePoint[]};
+  showTrack: {lineId: string};
   removeTrack: {lineId: string};
   setMeasure: {measurement: Measurement | null; filled: boolean};
   tileRead: {requestId: number; picture: string | null};

@@ -1,3 +1,43 @@
-import {buildMapPage} from './mapPage';
+import {createHash} from 'node:crypto';
+import {mkdir, readFile, writeFile} from 'node:fs/promises';
+import {build} from 'esbuild';
+import {symbolIcon} from '../components/common/symbolIcons';
+import {WAYPOINT_SYMBOLS} from '../models/waypoint';
+
+const readSymbolDrawings = async () =>
+  Object.fromEntries(
+    await Promise.all(
+      WAYPOINT_SYMBOLS.map(async symbol => [
+        symbol,
+        await readFile(`assets/svgs/${symbolIcon(symbol)}.svg`, 'utf8'),
+      ]),
+    ),
+  );
+
+/** Bundles map-page/ into one HTML string, which needs no file and no network. */
+async function buildMapPage() {
+  const {outputFiles} = await build({
+    entryPoints: ['map-page/main.ts'],
+    bundle: true,
+    minify: true,
+    format: 'iife',
+    target: ['chrome91', 'ios15.1'],
+    loader: {'.ttf': 'dataurl'},
+    define: {SYMBOL_DRAWINGS: JSON.stringify(await readSymbolDrawings())},
+    outdir: 'generated',
+    write: false,
+  });
+  const [script = '', style = ''] = ['.js', '.css'].map(
+    extension => outputFiles.find(({path}) => path.endsWith(extension))?.text,
+  );
+  const hash = createHash('sha256').update(script).digest('base64');
+  const html = (await readFile('map-page/index.html', 'utf8'))
+    .replace('%SCRIPT_HASH%', `sha256-${hash}`)
+    // As functions, since "$" has a meaning in a replacement string.
+    .replace('<!-- style -->', () => `<style>${style}</style>`)
+    .replace('<!-- script -->', () => `<script>${script}</script>`);
+  await mkdir('generated', {recursive: true});
+  await writeFile('generated/mapPage.json', JSON.stringify(html));
+}
 
 buildMapPage();

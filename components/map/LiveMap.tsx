@@ -57,7 +57,7 @@ const LiveMap = ({measuring, bottomInset}: LiveMapProps) => {
       note={<PositionNote />}
       buttons={
         <>
-          <LayersButton />
+          <LayersButton link={link} />
           <FollowButtons link={link} follow={follow} onChange={setFollow} />
           <IconButton
             kind="floating"

@@ -1,9 +1,11 @@
 import React, {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMapHost, type MapHostHandle} from '../../context/MapHostContext';
-import {useTheme} from '../../context/ThemeContext';
+import {SIZES, useTheme} from '../../context/ThemeContext';
 import {useIsOnScreen} from '../../context/useIsOnScreen';
 import type {MapLink} from '../../services/map/mapLink';
+import Banner from '../common/Banner';
+import ContentColumn from '../common/ContentColumn';
 import {useMapEvent, useMapState} from './useMapLink';
 
 /** Keeps a page alive while it is on screen, in the present theme and language. */
@@ -16,7 +18,8 @@ const MapPage = ({link}: {link: MapLink}) => {
   const Host = useMapHost();
   const host = useRef<MapHostHandle>(null);
   const onScreen = useIsOnScreen();
-  const gone = useMapState(link, ({status}) => status === 'gone');
+  const status = useMapState(link, state => state.status);
+  const gone = status === 'gone';
   const label = t('tabs.Map');
 
   useMapEvent(link, 'ready', () =>
@@ -37,6 +40,14 @@ const MapPage = ({link}: {link: MapLink}) => {
       link.awaitNewPage();
     }
   }, [gone, onScreen, link]);
+
+  if (status === 'unsupported') {
+    return (
+      <ContentColumn style={{paddingTop: SIZES.padding}}>
+        <Banner title={t('map.unsupported')} hint={t('map.unsupportedHint')} />
+      </ContentColumn>
+    );
+  }
 
   return (
     !gone && (

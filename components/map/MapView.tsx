@@ -7,8 +7,6 @@ import {SIZES, themedStyles} from '../../context/ThemeContext';
 import type {MapLink} from '../../services/map/mapLink';
 import {MAP_PROVIDER} from '../../services/map/provider';
 import AppText from '../common/AppText';
-import Banner from '../common/Banner';
-import ContentColumn from '../common/ContentColumn';
 import IconButton from '../common/IconButton';
 import {useTileFeed} from './feeds/useTileFeed';
 import MapNote, {MAX_MAP_TEXT_SCALE} from './MapNote';
@@ -44,20 +42,13 @@ const MapView = ({
 
   useMapCommand(link, {type: 'setInset', bottom: bottomInset});
 
-  if (unsupported) {
-    return (
-      <ContentColumn style={styles.apology}>
-        <Banner title={t('map.unsupported')} hint={t('map.unsupportedHint')} />
-      </ContentColumn>
-    );
-  }
-
   return (
     <View style={styles.map}>
       <MapPage link={link} />
       <View
         style={[
           styles.uncovered,
+          unsupported && styles.hidden,
           {bottom: bottomInset, marginHorizontal: Math.max(left, right)},
         ]}>
         {children}
@@ -101,7 +92,7 @@ const MapView = ({
 
 const useStyles = themedStyles(colors => ({
   map: {flex: 1, backgroundColor: colors.page},
-  apology: {flex: 1, paddingTop: SIZES.padding},
+  hidden: {display: 'none'},
   uncovered: {
     position: 'absolute',
     top: 0,

@@ -12,6 +12,8 @@ export interface TrackLine {
   pointCount?: number;
 }
 
+export const lineIdOf = ({trackId, role}: TrackLine) => `${role} ${trackId}`;
+
 const toLinePoint = ({lat, lon, segment}: TrackPoint): LinePoint => [
   lat,
   lon,
@@ -25,7 +27,7 @@ export function feedTrack(
   {trackId, role, pointCount = Infinity}: TrackLine,
   intervalS: number,
 ) {
-  const lineId = `${role} ${trackId}`;
+  const lineId = lineIdOf({trackId, role});
   let stopped = false;
   let storedSent = false;
   const recorded: TrackPoint[] = [];

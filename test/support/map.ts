@@ -77,6 +77,14 @@ export function driveMap(app: App) {
       await expect(scale).toBeVisible();
     },
 
+    async zoomIn(levels: number) {
+      for (let level = 0; level < levels; level++) {
+        const before = await scale.getAttribute('aria-label');
+        await app.button(app.t('map.zoomIn')).click();
+        await expect(scale).not.toHaveAttribute('aria-label', before!);
+      }
+    },
+
     /** By the scale bar, which must be in metres, with north up. */
     async spotAt(eastM: number, northM: number): Promise<Spot> {
       await expect(scale).toHaveAccessibleName(/\d\sm$/);

@@ -1,0 +1,142 @@
+import {TileType} from 'pmtiles';
+import palette from '../../assets/colors/palette.json';
+import {expect, START, test} from '../support/app';
+import {chooseSetting, fromStart, importWaypoints} from '../support/journeys';
+import {driveMap} from '../support/map';
+import {OWN_MAP_COLOR, pmtilesFile} from '../support/pmtilesFile';
+
+const BLANK = palette.light.page;
+const OFFLINE = 'Offline · no saved tiles here';
+const SPOT = [-80, 80];
+
+const expectTiles = map =>
+  expect.poll(() => map.colorsAt(SPOT, 100)).not.toContain(BLANK);
+
+async function openLayers(app) {
+  await driveMap(app).open();
+  await app.button('Map layers').click();
+}
+
+async function importMap(app, file) {
+  await openLayers(app);
+  await app.button(/^Offline maps/).click();
+  await app.pickFile(file, () => app.button('Import map file').click());
+}
+
+test('each mode has tiles of its own, with the credit', async ({
+  app,
+  panel,
+}) => {
+  const map = driveMap(app);
+  await app.open();
+  for (const mode of ['Satellite', 'Terrain', 'Hybrid', 'Standard']) {
+    await openLayers(app);
+    await app.radio(mode).click();
+    await expect(
+      panel.requests(`Tile: ${mode.toLowerCase()} 16/`),
+    ).not.toHaveCount(0);
+    await expectTiles(map);
+  }
+  await expect(
+    app.text('© MapTiler © OpenStreetMap contributors'),
+  ).toBeVisible();
+});
+
+test('viewed tiles show offline, enlarged too, until they are cleared', async ({
+  app,
+  panel,
+}) => {
+  const map = driveMap(app);
+  await app.open();
+  await map.open();
+  await expectTiles(map);
+  await app.goTo('Settings');
+  await expect(app.button(/^Clear saved map tiles/)).toContainText(
+    /[1-9]\d+\skB/,
+  );
+
+  await panel.choose('Network', 'Off');
+  await app.restart();
+  await map.open();
+  await map.zoomIn(2);
+  await expectTiles(map);
+  await expect(app.text(OFFLINE)).toHaveCount(0);
+
+  await app.goTo('Settings');
+  await app.button(/^Clear saved map tiles/).click();
+  await app.sheet.getByRole('button', {name: 'Delete'}).click();
+  await expect(app.button(/^Clear saved map tiles/)).toContainText(/\D0\skB/);
+  await app.restart();
+  await map.open();
+  await expect(app.text(OFFLINE)).toBeVisible();
+  await map.shows(BLANK, SPOT, 10);
+
+  await panel.choose('Network', 'On');
+  await expect(app.text(OFFLINE)).toHaveCount(0);
+  await expectTiles(map);
+});
+
+test('with no key and no position, the map shows the world and says why it has no tiles', async ({
+  app,
+  panel,
+}) => {
+  const map = driveMap(app);
+  await panel.toggle('Map key', false);
+  await app.restart();
+  await app.open({allowLocation: false});
+  await map.open();
+
+  await expect(app.text(/^No map key/)).toBeVisible();
+  await map.shows(palette.light.card, [0, 0], 20);
+  await map.shows(palette.light.tint, [-70, 0], 10);
+  await expect(app.text(/MapTiler/)).toHaveCount(0);
+});
+
+test('at night the map is red only', async ({app}) => {
+  const map = driveMap(app);
+  await app.open();
+  await importWaypoints(app, {Tent: fromStart(60, 60)});
+  await chooseSetting(app, 'Theme', 'Night (red)');
+  await map.open();
+  await map.shows(palette.night.action, await map.spotAt(60, 60), 40);
+  await expect
+    .poll(async () => (await map.colorsAt(SPOT, 100)).length)
+    .toBeGreaterThan(10);
+
+  const colors = await map.colorsAt([0, 0], 240);
+  expect(colors.filter(color => !/^#..[0-3].[0-3].$/.test(color))).toEqual([]);
+});
+
+test('an own map is zoomed to, kept, hidden and deleted', async ({app}) => {
+  const map = driveMap(app);
+  await app.open();
+  await importMap(
+    app,
+    pmtilesFile({lat: 60, lon: 8}, {minZoom: 14, maxZoom: 15, reachDeg: 0.1}),
+  );
+  await expect(app.text(/kB · zoom 14–15$/)).toBeVisible();
+  await app.restart();
+  await openLayers(app);
+  await app.button(/^Offline maps/).click();
+  await app.button('Zoom to').click();
+  await map.shows(OWN_MAP_COLOR, SPOT);
+
+  await openLayers(app);
+  await app.button(/^Offline maps/).click();
+  await app.byRole('switch', 'Show on map').click();
+  await app.back();
+  await expect.poll(() => map.colorsAt(SPOT)).not.toContain(OWN_MAP_COLOR);
+
+  await openLayers(app);
+  await app.button(/^Offline maps/).click();
+  await app.button('Delete').click();
+  await app.sheet.getByRole('button', {name: 'Delete'}).click();
+  await expect(app.heading('No map files yet')).toBeVisible();
+});
+
+test('a vector map is refused with the reason', async ({app}) => {
+  await app.open();
+  await importMap(app, pmtilesFile(START, {tileType: TileType.Mvt}));
+
+  await expect(app.sheet).toContainText('This file holds vector tiles');
+});
