@@ -1,17 +1,19 @@
 import type {TrackPoint} from '../models/track';
+import {isNumber} from './json';
 
-const DECIMAL = /^\s*[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?\s*$/i;
 const DATE_TIME =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,3})?)?)\d* ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
 const MAY_BE_DECOMPOSED = /[\u0300-\u03ff\u0483-\uffff]/;
 
 /** Null unless it is a finite number. Some programs leak their language's decimal comma. */
 export function readDecimal(text: string | undefined): number | null {
-  if (text === undefined || !DECIMAL.test(text)) {
-    return null;
-  }
-  const value = Number(text.replace(',', '.'));
-  return Number.isFinite(value) ? value : null;
+  // Without a point, Number also takes blank text and "0x10".
+  const value = text?.includes('.')
+    ? Number(text)
+    : text &&
+      /^[^box\d]*\d[^box]*$/i.test(text) &&
+      Number(text.replace(',', '.'));
+  return isNumber(value) ? value : null;
 }
 
 /** The fewest digits that read back as the same number, never with an exponent. */

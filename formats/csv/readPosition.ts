@@ -1,5 +1,6 @@
 import {parseCoordinate} from '../../geo/coordinates/parse';
 import {fold, hemispheresOf} from '../../geo/coordinates/words';
+import {withPlainCharacters} from '../../geo/plainCharacters';
 import type {LatLon} from '../../models/position';
 import {validPosition} from '../contents';
 import {Refusal} from '../refusal';
@@ -18,10 +19,9 @@ export interface PositionCells {
 
 /** Typed degrees and minutes need a hemisphere, but under a header the sign is enough. */
 function lettered(angle: string, [positive, negative]: string) {
-  const unsigned = angle.replace(/^[-−–]/, '');
-  return /^\d\P{L}*$/u.test(unsigned)
-    ? `${unsigned} ${unsigned === angle ? positive : negative}`
-    : angle;
+  const [, sign, unsigned] =
+    /^([+-]?) ?(\d\P{L}*)$/u.exec(withPlainCharacters(angle)) ?? [];
+  return unsigned ? `${unsigned} ${sign === '-' ? negative : positive}` : angle;
 }
 
 /** Plain numbers skip the reader of typed text, which is many times slower. */

@@ -57,8 +57,13 @@ export async function dropDuplicateWaypoints(
   }
 }
 
-const pointKey = (point: TrackPoint | undefined) =>
-  point && `${point.lat} ${wrap180(point.lon)} ${point.timeMs}`;
+const isSamePoint = (point: TrackPoint, other: TrackPoint | undefined) =>
+  point.lat === other?.lat &&
+  wrap180(point.lon) === wrap180(other.lon) &&
+  point.timeMs === other.timeMs;
+
+const outline = (count: number, last?: TrackPoint | null) =>
+  last ? `${count} ${last.lat} ${wrap180(last.lon)} ${last.timeMs}` : '';
 
 /** Drops those with the points of a saved track, whatever it has been renamed to. */
 export async function dropDuplicateTracks(
@@ -68,17 +73,12 @@ export async function dropDuplicateTracks(
 ): Promise<void> {
   const incoming = contents.tracks.splice(0);
   const counts = new Set(incoming.map(({points}) => points.length));
-  const outline = (count: number, last: TrackPoint | undefined) =>
-    `${count} ${pointKey(last)}`;
 
   // Only a track with the same length and end is read whole.
   const idsByOutline = new Map<string, string[]>();
   for (const {id, pointCount} of trackStore.all()) {
     if (counts.has(pointCount)) {
-      const key = outline(
-        pointCount,
-        (await trackStore.readLastPoint(id)) ?? undefined,
-      );
+      const key = outline(pointCount, await trackStore.readLastPoint(id));
       idsByOutline.set(key, [...(idsByOutline.get(key) ?? []), id]);
       await progress(0);
     }
@@ -87,9 +87,7 @@ export async function dropDuplicateTracks(
   async function holds(id: string, points: TrackPoint[], fraction: number) {
     let compared = 0;
     for await (const chunk of trackStore.readPoints(id)) {
-      if (
-        chunk.some(point => pointKey(point) !== pointKey(points[compared++]))
-      ) {
+      if (chunk.some(point => !isSamePoint(point, points[compared++]))) {
         return false;
       }
       await progress(fraction);

@@ -17,7 +17,7 @@ export const numberUpTo = (limit: number) =>
 const figure = fc.option(fc.nat(99_999).map(thousandths => thousandths / 1000));
 
 export const arbitraryDraft = fc.record({
-  name: text(12).filter(name => name.trim() !== ''),
+  name: text(12).filter(name => name.replaceAll('\0', '').trim() !== ''),
   lat: numberUpTo(90),
   lon: numberUpTo(180),
   altitudeM: fc.option(numberUpTo(9000)),

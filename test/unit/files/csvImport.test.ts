@@ -27,6 +27,7 @@ test.each([
   ['Name;Lat;Lon\nPeg;33,4372 S;70,6506 W', SANTIAGO],
   ['Name,Lat (S),Longitude (°W)\nPeg,33.4372,70.6506', SANTIAGO],
   ['Name,Lat,Lon\nPeg,-33° 26.232′,-70:39:02.16', SANTIAGO],
+  ['Name,Lat,Lon\nPeg,－３３．４３７２,-70.6506', SANTIAGO],
   ['Name,Lat,Lon\nPeg,(33.4372),70.6506-', SANTIAGO],
   ["Name,Lat,Lon\nPeg,'-33.4372,−70.6506", SANTIAGO],
   ['Name,Coordinates\nPeg,"48.249479, 16.414501"', VIENNA],
