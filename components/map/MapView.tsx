@@ -14,7 +14,9 @@ import MapPage from './MapPage';
 import ScaleBar from './ScaleBar';
 import {useMapCommand, useMapState} from './useMapLink';
 
-const CREDIT = MAP_PROVIDER.credits.map(({text}) => text).join(' ');
+const CREDIT = MAP_PROVIDER.credits
+  .map(({text}) => text.replace(/ /g, '\u00a0'))
+  .join(' ');
 
 interface MapViewProps {
   link: MapLink;

@@ -101,3 +101,15 @@ test('measuring works with location refused', async ({app}) => {
   await app.button('Stop measuring').click();
   await expect(app.text('Location off')).toBeVisible();
 });
+
+test('the whole panel is still in view after another screen', async ({app}) => {
+  await app.open();
+  const map = await measure(app, 'Distance');
+  await app.button('Add a waypoint at the map’s centre').click();
+  await app.button('Save').click();
+  await map.shows(palette.light.action, [-8, -30], 10);
+
+  const button = await app.button('Add my position').boundingBox();
+  const tabs = await app.byRole('tablist').boundingBox();
+  expect(button.y + button.height).toBeLessThan(tabs.y);
+});
