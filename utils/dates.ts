@@ -33,11 +33,11 @@ export function createDateFormatter({
   const intlFormat = (options: Intl.DateTimeFormatOptions) => {
     let format: Intl.DateTimeFormat | undefined;
     return (epochMs: number) => {
-      format ??= new Intl.DateTimeFormat(withLatinDigits(languageTag), {
+      format ??= new Intl.DateTimeFormat(languageTag, {
         ...options,
         timeZone: 'UTC',
       });
-      return format.format(onWallClock(epochMs));
+      return withLatinDigits(format.format(onWallClock(epochMs)));
     };
   };
   const hoursAndMinutes: Intl.DateTimeFormatOptions = {

@@ -1,8 +1,16 @@
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
-/** Digits stay Latin in every language, to match coordinates and charts. */
-export const withLatinDigits = (languageTag: string) =>
-  `${languageTag}-u-nu-latn`;
+// The digits, the decimal and thousands marks, and the direction mark before a sign.
+const ARABIC = '٠١٢٣٤٥٦٧٨٩\u066b\u066c\u061c';
+const LATIN = '0123456789.,\u200e';
+const ANY_ARABIC = new RegExp(`[${ARABIC}]`, 'g');
+
+/**
+ * Digits stay Latin in every language, to match coordinates and charts.
+ * Asking Intl for them has no effect on an iPhone.
+ */
+export const withLatinDigits = (formatted: string) =>
+  formatted.replace(ANY_ARABIC, sign => LATIN.charAt(ARABIC.indexOf(sign)));
 
 export function formatNumber(
   value: number,
@@ -12,14 +20,14 @@ export function formatNumber(
   const key = `${languageTag} ${decimals}`;
   let format = numberFormats.get(key);
   if (!format) {
-    format = new Intl.NumberFormat(withLatinDigits(languageTag), {
+    format = new Intl.NumberFormat(languageTag, {
       minimumFractionDigits: decimals,
       maximumFractionDigits: decimals,
     });
     numberFormats.set(key, format);
   }
-  // Without this, −0.04 would read "−0.0".
-  return format.format(roundTo(value, decimals) === 0 ? 0 : value);
+  // An iPhone would round 2.5 down. Adding 0 keeps −0.04 from reading "−0.0".
+  return withLatinDigits(format.format(roundTo(value, decimals) + 0));
 }
 
 export const roundTo = (value: number, decimals: number) =>

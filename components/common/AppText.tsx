@@ -1,5 +1,5 @@
 import React from 'react';
-import {StyleSheet, Text, type TextProps} from 'react-native';
+import {Platform, StyleSheet, Text, type TextProps} from 'react-native';
 import {FONTS, useTheme, type ColorName} from '../../context/ThemeContext';
 
 export interface AppTextProps extends TextProps {
@@ -11,6 +11,9 @@ export interface AppTextProps extends TextProps {
   ltr?: boolean;
 }
 
+// Android ignores writingDirection and goes by the first letter or mark.
+const DIRECTION_MARKS = {ltr: '\u200e', rtl: '\u200f'};
+
 const AppText = ({
   variant = 'body',
   color = 'text',
@@ -18,6 +21,7 @@ const AppText = ({
   centered,
   ltr,
   style,
+  children,
   ...props
 }: AppTextProps) => {
   const {colors, direction} = useTheme();
@@ -33,8 +37,12 @@ const AppText = ({
         weight && {fontFamily: FONTS[weight]},
         centered ? styles.centered : ltr && styles.atStart,
         style,
-      ]}
-    />
+      ]}>
+      {Platform.OS === 'android' &&
+        direction === 'rtl' &&
+        DIRECTION_MARKS[writingDirection]}
+      {children}
+    </Text>
   );
 };
 
@@ -50,8 +58,12 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  // Live numbers would jitter with proportional digits.
-  text: {fontVariant: ['tabular-nums']},
+  text: {
+    // Live numbers would jitter with proportional digits.
+    fontVariant: ['tabular-nums'],
+    // iOS mirrors only an alignment that is given.
+    ...Platform.select({ios: {textAlign: 'left'}}),
+  },
   centered: {textAlign: 'center'},
   atStart: {alignSelf: 'flex-start'},
 });

@@ -14,14 +14,20 @@ const HeaderCurve = ({height = 96}: {height?: DimensionValue}) => {
     <View aria-hidden style={[styles.behind, {height}]}>
       <View style={[styles.overscroll, {backgroundColor: colors.headerTop}]} />
       <View style={styles.gradient}>
-        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        {/* Stretched, since on a phone a shape sized in percent keeps its first size. */}
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 100 100"
+          preserveAspectRatio="none"
+          style={StyleSheet.absoluteFill}>
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={colors.headerTop} />
               <Stop offset="1" stopColor={colors.headerBottom} />
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          <Rect width={100} height={100} fill={`url(#${gradientId})`} />
         </Svg>
       </View>
       <Svg

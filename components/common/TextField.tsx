@@ -1,5 +1,5 @@
 import React, {useState, type ComponentType} from 'react';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {FONTS, SIZES, themedStyles, useTheme} from '../../context/ThemeContext';
 import AppText from './AppText';
 import DirectedView from './DirectedView';
@@ -13,6 +13,12 @@ export interface TextFieldProps extends TextInputProps {
   /** A sheet passes its own input, which keeps the field above the keyboard. */
   Input?: ComponentType<TextInputProps>;
 }
+
+/** In a field, unlike in other text, left and right are never mirrored. */
+export const INPUT_DIRECTIONS = StyleSheet.create({
+  ltr: {writingDirection: 'ltr', textAlign: 'left'},
+  rtl: {writingDirection: 'rtl', textAlign: 'right'},
+});
 
 const TextField = ({
   label,
@@ -43,6 +49,8 @@ const TextField = ({
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           keyboardAppearance={name === 'light' ? 'light' : 'dark'}
+          // iOS leaves a field that scrolls by itself under the keyboard.
+          scrollEnabled={false}
           {...props}
           onFocus={event => {
             setFocused(true);
@@ -54,7 +62,7 @@ const TextField = ({
           }}
           style={[
             styles.input,
-            {writingDirection},
+            INPUT_DIRECTIONS[writingDirection],
             props.multiline && styles.multiline,
             focused && styles.focused,
             error !== undefined && styles.invalid,

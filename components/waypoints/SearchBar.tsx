@@ -5,6 +5,7 @@ import {FONTS, SIZES, themedStyles, useTheme} from '../../context/ThemeContext';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
+import {INPUT_DIRECTIONS} from '../common/TextField';
 
 interface SearchBarProps {
   query: string;
@@ -37,7 +38,7 @@ const SearchBar = ({
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           keyboardAppearance={name === 'light' ? 'light' : 'dark'}
-          style={[styles.input, {writingDirection: direction}]}
+          style={[styles.input, INPUT_DIRECTIONS[direction]]}
         />
         {query !== '' && (
           <IconButton

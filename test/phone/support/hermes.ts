@@ -22,6 +22,13 @@ for (const name of Object.getOwnPropertyNames(Intl)) {
     delete Intl[name];
   }
 }
+// On iOS a locale's choice of digits is dropped.
+for (const name of ['DateTimeFormat', 'NumberFormat']) {
+  Intl[name] = new Proxy(Intl[name], {
+    construct: (Format, [tag, options]) =>
+      new Format(tag?.replace(/-u-nu-\w+/, ''), options),
+  });
+}
 delete Array.prototype.toSorted;
 delete Object.groupBy;
 delete Map.groupBy;
