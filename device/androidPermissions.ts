@@ -51,12 +51,10 @@ export const androidPermissions: Permissions = {
   checkBackgroundLocation: async () =>
     (await check(backgroundPermission())) === 'granted',
   async requestBackgroundLocation() {
-    const granted = (await request(backgroundPermission())) === 'granted';
-    if (granted) {
-      // A refusal only hides the recording's notification.
-      await requestNotifications();
-    }
-    return granted;
+    // First, since the recording's notification is posted the moment that location
+    // is allowed. A refusal only hides it.
+    await requestNotifications();
+    return (await request(backgroundPermission())) === 'granted';
   },
   openAppSettings: () => openSettings('application'),
   openLocationSettings: () =>

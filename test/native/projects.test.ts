@@ -76,10 +76,22 @@ test('both projects carry the version that About shows', () => {
   );
 });
 
-test('every native library is autolinked on both platforms', () => {
-  const config = JSON.parse(
-    runNode('node_modules/react-native/cli.js', 'config'),
+test('no Android build type is given the debug key', () => {
+  assert.doesNotMatch(
+    read('android/app/build.gradle'),
+    /signingConfigs\.debug/,
   );
+});
+
+const config = JSON.parse(
+  runNode('node_modules/react-native/cli.js', 'config'),
+);
+
+test('"npm run ios" installs the pods itself', () => {
+  assert.equal(config.project.ios.automaticPodsInstallation, true);
+});
+
+test('every native library is autolinked on both platforms', () => {
   assert.equal(config.project.android.packageName, 'app.northing');
   assert.deepEqual(
     Object.values(config.dependencies)

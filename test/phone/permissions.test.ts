@@ -53,10 +53,13 @@ describe('on Android', () => {
     expect(await androidPermissions.requestBackgroundLocation()).toBe(true);
   });
 
-  test('notifications are not asked for without background location', async () => {
+  test("notifications are settled before the recording's service may start", async () => {
+    system.requestNotifications.mockImplementationOnce(async () =>
+      expect(system.request).not.toHaveBeenCalled(),
+    );
     system.request.mockResolvedValueOnce('denied');
     expect(await androidPermissions.requestBackgroundLocation()).toBe(false);
-    expect(system.requestNotifications).not.toHaveBeenCalled();
+    expect(system.requestNotifications).toHaveBeenCalled();
   });
 
   test.each([
