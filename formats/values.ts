@@ -1,6 +1,10 @@
 import type {TrackPoint} from '../models/track';
 import {isNumber} from './json';
 
+/** Both are a tenth of a millimetre, the least that any export keeps. */
+export const DEGREE_DECIMALS = 9;
+export const METRE_DECIMALS = 4;
+
 const DATE_TIME =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,3})?)?)\d* ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
 const MAY_BE_DECOMPOSED = /[\u0300-\u03ff\u0483-\uffff]/;

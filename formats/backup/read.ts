@@ -1,10 +1,10 @@
-import {fitsBytes, isCount, oneOf, parseJson, shapeOf} from '../json';
+import {fitsBytes, numberIn, oneOf, parseJson, shapeOf} from '../json';
 import {isPointRows} from '../library/pointRows';
 import {isTrack, isWaypoint, MAX_WAYPOINT_BYTES} from '../library/records';
 import {
+  addToSummary,
   BACKUP_HEADER,
-  countItem,
-  type BackupCounts,
+  emptySummary,
   type BackupItem,
 } from './lines';
 
@@ -21,7 +21,7 @@ export class BackupError extends Error {
 const isObject = shapeOf<Record<string, unknown>>({});
 const isHeader = shapeOf<typeof BACKUP_HEADER>({
   format: oneOf([BACKUP_HEADER.format]),
-  version: isCount,
+  version: numberIn(1, Infinity),
 });
 
 function itemOf(line: Record<string, unknown>): BackupItem | null {
@@ -43,7 +43,7 @@ function itemOf(line: Record<string, unknown>): BackupItem | null {
 export function createBackupReader(
   onItem: (item: BackupItem) => Promise<void>,
 ) {
-  const counts: BackupCounts = {waypoints: 0, tracks: 0, points: 0};
+  const summary = emptySummary();
   let stage: 'header' | 'items' | 'ended' = 'header';
   let unfinishedLine = '';
 
@@ -52,9 +52,10 @@ export function createBackupReader(
 
   const isEnd = ({end}: Record<string, unknown>) =>
     isObject(end) &&
-    Object.entries(counts).every(([name, count]) => end[name] === count);
+    Object.entries(summary).every(([name, value]) => end[name] === value);
 
-  async function readLine(value: unknown) {
+  async function readLine(line: string) {
+    const value = parseJson(line);
     if (stage === 'header' && isHeader(value)) {
       if (value.version > BACKUP_HEADER.version) {
         throw new BackupError('newer');
@@ -66,10 +67,10 @@ export function createBackupReader(
       stage = 'ended';
     } else {
       const item = itemOf(value);
-      if (!item || ('points' in item && counts.tracks === 0)) {
+      if (!item || ('points' in item && summary.tracks === 0)) {
         throw refusal();
       }
-      countItem(counts, item);
+      addToSummary(summary, item, line.trim());
       await onItem(item);
     }
   }
@@ -83,7 +84,7 @@ export function createBackupReader(
       unfinishedLine = lines.pop() ?? '';
       for (const line of lines) {
         if (line.trim()) {
-          await readLine(parseJson(line));
+          await readLine(line);
         }
       }
       if (unfinishedLine.length > MAX_LINE_LENGTH) {
@@ -92,9 +93,8 @@ export function createBackupReader(
     },
 
     async end() {
-      const last = parseJson(unfinishedLine);
-      if (last !== undefined) {
-        await readLine(last);
+      if (parseJson(unfinishedLine) !== undefined) {
+        await readLine(unfinishedLine);
       }
       if (stage !== 'ended') {
         throw new BackupError(stage === 'items' ? 'truncated' : 'foreign');

@@ -1,4 +1,9 @@
-import {BACKUP_HEADER, countItem, type BackupItem} from './lines';
+import {
+  addToSummary,
+  BACKUP_HEADER,
+  emptySummary,
+  type BackupItem,
+} from './lines';
 
 const escaped = (unit: string) =>
   `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
@@ -9,13 +14,14 @@ const lineOf = (value: object) =>
 
 /** Gives the text of a backup line by line: the header, each item, and the end. */
 export function createBackupWriter() {
-  const counts = {waypoints: 0, tracks: 0, points: 0};
+  const summary = emptySummary();
   return {
     header: () => lineOf(BACKUP_HEADER),
     item(item: BackupItem) {
-      countItem(counts, item);
-      return lineOf(item);
+      const line = lineOf(item);
+      addToSummary(summary, item, line.trim());
+      return line;
     },
-    end: () => lineOf({end: counts}),
+    end: () => lineOf({end: summary}),
   };
 }

@@ -5,14 +5,17 @@ import type {Waypoint} from '../../models/waypoint';
 import {roundTo} from '../../utils/numbers';
 import {decimalMarkOf} from '../../utils/typedNumber';
 import {FIX_TYPE_NAMES} from '../quality';
-import {tidyName, tidyText, writeDecimal} from '../values';
+import {
+  DEGREE_DECIMALS,
+  METRE_DECIMALS,
+  tidyName,
+  tidyText,
+  writeDecimal,
+} from '../values';
 import type {WaypointWriter} from '../writer';
 import {writeCellText} from './cellText';
 import {COLUMNS, HEADERS, type Column} from './headers';
 
-// Both are a tenth of a millimetre.
-const DEGREE_DECIMALS = 9;
-const DECIMALS = 4;
 // Without it, Excel reads the file in the system's old code page.
 const BYTE_ORDER_MARK = '\ufeff';
 
@@ -59,7 +62,9 @@ export function createCsvWriter(languageTag: string): WaypointWriter {
         COLUMNS.map(column => {
           const cell = cells[column] ?? '';
           const decimals =
-            column === 'lat' || column === 'lon' ? DEGREE_DECIMALS : DECIMALS;
+            column === 'lat' || column === 'lon'
+              ? DEGREE_DECIMALS
+              : METRE_DECIMALS;
           return typeof cell === 'number'
             ? writeDecimal(roundTo(cell, decimals)).replace('.', decimalMark)
             : cell;

@@ -6,11 +6,16 @@ import {
 } from '../../services/files/exportFile';
 import {createPacer} from '../../services/system/pacer';
 import type {Progress} from '../../services/system/progress';
-import {jobAdvanced, jobClosed, selectIsJobOpen} from '../slices/jobSlice';
+import {wakeHeld, wakeReleased} from '../slices/appSlice';
+import {
+  jobAdvanced,
+  jobClosed,
+  jobOpened,
+  selectIsJobOpen,
+} from '../slices/jobSlice';
 import type {AppThunk} from '../store/store';
 import {showMessage} from './messageActions';
 
-// Work that is over sooner never flashes the sheet.
 const REPORT_EVERY_MS = 200;
 
 class Cancelled extends Error {}
@@ -25,19 +30,18 @@ export const runJob =
     const id = nanoid();
     const pace = createPacer();
     let reportedMs = Date.now();
-    let opened = false;
+    dispatch(jobOpened({id, title}));
+    // Both phones halt the work while the screen is off.
+    dispatch(wakeHeld());
     try {
       return await work(async fraction => {
         await pace();
-        if (opened && !selectIsJobOpen(getState(), id)) {
+        if (!selectIsJobOpen(getState(), id)) {
           throw new Cancelled();
         }
-        if (Date.now() - reportedMs >= REPORT_EVERY_MS) {
+        if (Math.abs(Date.now() - reportedMs) >= REPORT_EVERY_MS) {
           reportedMs = Date.now();
-          opened = true;
-          dispatch(
-            jobAdvanced({id, title, percent: Math.floor(fraction * 100)}),
-          );
+          dispatch(jobAdvanced({id, percent: Math.floor(fraction * 100)}));
         }
       });
     } catch (error) {
@@ -47,6 +51,7 @@ export const runJob =
       throw error;
     } finally {
       dispatch(jobClosed(id));
+      dispatch(wakeReleased());
     }
   };
 

@@ -1,6 +1,7 @@
 import {addListener} from '@reduxjs/toolkit';
 import type {Track} from '../../models/track';
 import type {FillBatch} from '../../services/storage/library';
+import {allJobsClosed} from '../slices/jobSlice';
 import {toastShown} from '../slices/messageSlice';
 import {settingsChanged, settingsLoaded} from '../slices/settingsSlice';
 import {
@@ -86,12 +87,9 @@ export const deleteTrack =
     return removed;
   };
 
-/** Returns the app to its first launch. */
-export const deleteAllData =
+const eraseEverything =
   (): AppThunk<Promise<void>> => async (dispatch, _getState, runtime) => {
     const {database, waypointStore, trackStore, fileSystem, i18n} = runtime;
-    // A read that is under way would bring back what it had got.
-    await dispatch(isLibraryWhole());
     dispatch(allDataDeleted());
     dispatch(settingsLoaded(firstSettings(runtime.deviceLocale)));
     waypointStore.forget();
@@ -115,4 +113,14 @@ export const deleteAllData =
           : {kind: 'error', text: i18n.t('storage.notAllDeleted')},
       ),
     );
+  };
+
+/** Returns the app to its first launch. */
+export const deleteAllData =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {library}) => {
+    // A read that is under way would bring back what it had got.
+    await dispatch(isLibraryWhole());
+    dispatch(allJobsClosed());
+    await library.inTurn(() => dispatch(eraseEverything()));
   };

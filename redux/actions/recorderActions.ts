@@ -9,7 +9,7 @@ import {
   selectOpenTrack,
 } from '../slices/recordingSlice';
 import {allDataDeleted, libraryRead} from '../slices/storageSlice';
-import {selectTracks} from '../slices/trackSlice';
+import {selectTrackById, selectTracks} from '../slices/trackSlice';
 import type {AppThunk} from '../store/store';
 import {superviseBackground} from './backgroundActions';
 import {deleteTrack, saveTrack} from './libraryActions';
@@ -96,21 +96,22 @@ const offerToResume =
 const recoverTracks =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, {recorder, trackStore}) => {
-    for (const track of selectTracks(getState())) {
-      if (track.state === 'done' || track.id === recorder.track()?.id) {
+    const isAbandoned = ({id, state}: Track) =>
+      state !== 'done' && id !== recorder.track()?.id;
+    for (const {id} of selectTracks(getState()).filter(isAbandoned)) {
+      const lastPoint = await trackStore.readLastPoint(id).catch(() => null);
+      // It may have been changed or deleted meanwhile.
+      const track = selectTrackById(getState(), id);
+      if (!track || !isAbandoned(track)) {
         continue;
       }
-      const lastPoint = await trackStore
-        .readLastPoint(track.id)
-        .catch(() => null);
-      const openId = recorder.track()?.id;
-      if (!openId) {
+      if (!recorder.track()) {
         const paused: Track = {...track, state: 'paused'};
         recorder.open(paused, lastPoint);
         dispatch(saveTrack(paused));
         dispatch(publishRecording());
         dispatch(offerToResume(track));
-      } else if (openId !== track.id) {
+      } else {
         dispatch(
           track.pointCount
             ? saveTrack(finished({track, lastPoint}))

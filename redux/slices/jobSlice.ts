@@ -4,29 +4,38 @@ interface Job {
   id: string;
   title: string;
   percent: number;
+  /** From its first report on, so that quick work never flashes the sheet. */
+  shown: boolean;
 }
 
 export const jobSlice = createSlice({
   name: 'jobs',
   initialState: [] as Job[],
   reducers: {
-    jobAdvanced: (jobs, {payload}: PayloadAction<Job>) => {
+    jobOpened: (jobs, {payload}: PayloadAction<Pick<Job, 'id' | 'title'>>) => {
+      jobs.push({...payload, percent: 0, shown: false});
+    },
+    jobAdvanced: (
+      jobs,
+      {payload}: PayloadAction<Pick<Job, 'id' | 'percent'>>,
+    ) => {
       const job = jobs.find(({id}) => id === payload.id);
       if (job) {
         job.percent = payload.percent;
-      } else {
-        jobs.push(payload);
+        job.shown = true;
       }
     },
     /** Closing a job that is still running cancels it. */
     jobClosed: (jobs, {payload}: PayloadAction<string>) =>
       jobs.filter(({id}) => id !== payload),
+    allJobsClosed: () => [],
   },
   selectors: {
-    selectShownJob: jobs => jobs[0],
+    selectShownJob: jobs => jobs.find(({shown}) => shown),
     selectIsJobOpen: (jobs, jobId: string) => jobs.some(({id}) => id === jobId),
   },
 });
 
-export const {jobAdvanced, jobClosed} = jobSlice.actions;
+export const {jobOpened, jobAdvanced, jobClosed, allJobsClosed} =
+  jobSlice.actions;
 export const {selectShownJob, selectIsJobOpen} = jobSlice.selectors;

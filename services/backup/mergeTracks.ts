@@ -11,8 +11,9 @@ interface OpenTrack {
   lastRow?: PointRow;
 }
 
+// A name may have been changed since, so it counts only for a route, which has no start.
 const contentOf = ({name, startedAt, pointCount, distanceM}: Track) =>
-  JSON.stringify([name, startedAt, pointCount, distanceM.toFixed(3)]);
+  JSON.stringify([startedAt ?? name, pointCount, distanceM.toFixed(3)]);
 
 /** Stages a backup's tracks, but for those of which the phone has every point. */
 export function createTrackMerge(

@@ -1,4 +1,6 @@
+import {DEGREE_DECIMALS, METRE_DECIMALS} from '../../formats/values';
 import {isNewer, type Waypoint} from '../../models/waypoint';
+import {roundTo} from '../../utils/numbers';
 import type {Batch} from '../storage/batch';
 import {inGroups} from '../storage/groups';
 import type {WaypointStore} from '../storage/waypointStore';
@@ -8,7 +10,13 @@ const WAYPOINTS_PER_STEP = 200;
 
 // Stricter than an import's rule: a mark surveyed again a centimetre away is new data.
 const contentOf = ({name, lat, lon, altitudeM, notes}: Waypoint) =>
-  JSON.stringify([name, lat, lon, altitudeM, notes]);
+  JSON.stringify([
+    name,
+    roundTo(lat, DEGREE_DECIMALS),
+    roundTo(lon, DEGREE_DECIMALS),
+    altitudeM && roundTo(altitudeM, METRE_DECIMALS),
+    notes,
+  ]);
 
 /** Stages a backup's waypoints, but for those that the phone has in the same or a later version. */
 export async function createWaypointMerge(

@@ -43,7 +43,7 @@ export function createLibrary(
 ) {
   let lastTurn: Promise<unknown> = Promise.resolve();
 
-  // Otherwise a sweep could take a batch that is being staged for a leftover.
+  /** Otherwise a sweep or an erasure could take half of a batch that is being staged. */
   function inTurn<Result>(work: () => Promise<Result>) {
     const turn = lastTurn.then(work);
     lastTurn = turn.catch(() => {});
@@ -111,6 +111,7 @@ export function createLibrary(
   }
 
   return {
+    inTurn,
     load: (rebuiltAs: RebuiltAs) => inTurn(() => load(rebuiltAs)),
     add: <Result>(fill: FillBatch<Result>) => inTurn(() => add(fill)),
   };

@@ -33,6 +33,17 @@ test('every truncation is refused as such', async () => {
   await expectUntouched(phone);
 });
 
+test('any one changed character is refused', async () => {
+  const backup = await backupWith({waypoints: 1, tracks: [2]});
+  const phone = await startPhone();
+  for (let index = 0; index < backup.trimEnd().length; index++) {
+    const bytes = Buffer.from(backup);
+    bytes[index] += bytes[index] % 2 ? -1 : 1;
+    expect(await restore(phone, bytes)).not.toMatch('restored');
+  }
+  await expectUntouched(phone);
+});
+
 test.each([
   ['nothing in it', () => '', 'not a Northing backup'],
   ['GPX in it', () => '<gpx>\n</gpx>', 'not a Northing backup'],
