@@ -1,5 +1,4 @@
 import {setWorkerUrl, type Map as MapLibre} from 'maplibre-gl';
-import workerScript from 'maplibre-gl/dist/maplibre-gl-worker.mjs' with {type: 'text'};
 import type {Handlers, MapCommand, MapCommands} from '../models/mapMessages';
 import {listenToApp, tellApp} from './bridge';
 import {createCamera} from './camera';
@@ -71,7 +70,7 @@ const furnished = new Promise<Start>(resolve => (begin = resolve)).then(
 );
 
 setWorkerUrl(
-  URL.createObjectURL(new Blob([workerScript], {type: 'text/javascript'})),
+  URL.createObjectURL(new Blob([WORKER_SCRIPT], {type: 'text/javascript'})),
 );
 listenToApp((command: MapCommand) =>
   command.type === 'start'

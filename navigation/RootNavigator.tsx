@@ -32,7 +32,12 @@ const RootNavigator = () => (
           <Stack.Screen name="StakeOut" component={StakeOutScreen} />
           <Stack.Screen name="Sky" component={SkyScreen} />
           <Stack.Screen name="Average" component={AverageScreen} />
-          <Stack.Screen name="TrackSummary" component={TrackSummaryScreen} />
+          <Stack.Screen
+            name="TrackSummary"
+            component={TrackSummaryScreen}
+            // From iOS 26, a drag anywhere on its map would also go back.
+            options={{fullScreenGestureEnabled: false}}
+          />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />

@@ -1,8 +1,17 @@
 import {createHash} from 'node:crypto';
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
-import {build} from 'esbuild';
+import {build, transform} from 'esbuild';
 import {symbolIcon} from '../components/common/symbolIcons';
 import {WAYPOINT_SYMBOLS} from '../models/waypoint';
+
+const WEB_VIEWS = ['chrome91', 'ios15.1'];
+const WORKER = 'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs';
+
+/** As shipped, it has syntax that iOS reads only from 16.4 on. */
+async function compileWorker() {
+  const source = await readFile(WORKER, 'utf8');
+  return (await transform(source, {minify: true, target: WEB_VIEWS})).code;
+}
 
 const readSymbolDrawings = async () =>
   Object.fromEntries(
@@ -21,9 +30,12 @@ async function buildMapPage() {
     bundle: true,
     minify: true,
     format: 'iife',
-    target: ['chrome91', 'ios15.1'],
+    target: WEB_VIEWS,
     loader: {'.ttf': 'dataurl'},
-    define: {SYMBOL_DRAWINGS: JSON.stringify(await readSymbolDrawings())},
+    define: {
+      SYMBOL_DRAWINGS: JSON.stringify(await readSymbolDrawings()),
+      WORKER_SCRIPT: JSON.stringify(await compileWorker()),
+    },
     outdir: 'generated',
     write: false,
   });

@@ -37,7 +37,8 @@ const PolarPlot = ({label, rings, maxSize, children}: PolarPlotProps) => {
       role="img"
       aria-label={label}
       onLayout={({nativeEvent}) => setSize(nativeEvent.layout.width)}
-      style={[styles.square, {maxWidth: maxSize}]}>
+      // On a phone the height follows the width as it was before its limit.
+      style={[styles.square, {maxWidth: maxSize, maxHeight: maxSize}]}>
       {radius > 0 && (
         <Svg
           width={size}

@@ -32,6 +32,14 @@ for (const [language, paths] of Object.entries(SOURCES)) {
   });
 }
 
+test("the map page and its worker have no syntax too new for iOS 15's WebView", () => {
+  const staticBlockOrLookbehind = /\bstatic ?\{|\(\?<[!=]/g;
+  assert.equal(
+    read('generated/mapPage.json').match(staticBlockOrLookbehind),
+    null,
+  );
+});
+
 test('resources and property lists are well-formed', () => {
   for (const folder of [ANDROID_APP, IOS_APP]) {
     for (const path of filesIn(folder, /\.(xml|plist|xcprivacy)$/)) {
