@@ -127,7 +127,9 @@ export function readUtm(text: string, near?: LatLon): Reading | null {
   }
   const fault = faultInGridZone(zone, band);
   if (fault || !metres) {
-    return fault ?? refuse('metresMissing');
+    // Such as a square's letters from a Cyrillic keyboard, which look right.
+    const [foreign] = /[^ -~]+/.exec(rest) ?? [];
+    return fault ?? refuse(foreign ? 'unknownText' : 'metresMissing', foreign);
   }
   const {easting, northing} = metres;
   if (Number(easting) < MIN_EASTING_M || Number(easting) > MAX_EASTING_M) {

@@ -1,4 +1,6 @@
 import {nextArrowReference} from '../../geo/guidance/leg';
+import {distanceM} from '../../geo/sphere';
+import type {Waypoint} from '../../models/waypoint';
 import {
   selectArrived,
   selectSettledFix,
@@ -8,6 +10,7 @@ import {arrowReferenceChanged} from '../slices/guidanceSlice';
 import {selectCurrentFix} from '../slices/positionSlice';
 import {settingsChanged} from '../slices/settingsSlice';
 import {selectTrackById} from '../slices/trackSlice';
+import {selectTarget} from '../slices/waypointSlice';
 import type {AppThunk} from '../store/store';
 import {watchFollowedTrack} from './followActions';
 import {watchState} from './watchState';
@@ -74,15 +77,15 @@ const watchArrival =
     );
   };
 
-/** Guidance goes on whichever screen is in front. */
-export const startGuidance = (): AppThunk => (dispatch, getState) => {
+/** A leg runs from the first good fix after its waypoint was chosen or moved. */
+const watchLeg = (): AppThunk => dispatch => {
+  let before: Waypoint | undefined;
   dispatch(
-    watchState(selectCurrentFix, fix => {
-      const present = getState().guidance.arrowReference;
-      const next = fix ? nextArrowReference(present, fix) : 'compass';
-      if (next !== present) {
-        dispatch(arrowReferenceChanged(next));
+    watchState(selectTarget, target => {
+      if (target && before?.id === target.id && distanceM(before, target) > 0) {
+        dispatch(restartLeg());
       }
+      before = target;
     }),
   );
   dispatch(
@@ -96,6 +99,20 @@ export const startGuidance = (): AppThunk => (dispatch, getState) => {
         dispatch(settingsChanged({legStart: {lat: fix.lat, lon: fix.lon}})),
     ),
   );
+};
+
+/** Guidance goes on whichever screen is in front. */
+export const startGuidance = (): AppThunk => (dispatch, getState) => {
+  dispatch(
+    watchState(selectCurrentFix, fix => {
+      const present = getState().guidance.arrowReference;
+      const next = fix ? nextArrowReference(present, fix) : 'compass';
+      if (next !== present) {
+        dispatch(arrowReferenceChanged(next));
+      }
+    }),
+  );
+  dispatch(watchLeg());
   dispatch(watchFollowedTrack());
   dispatch(watchArrival());
 };

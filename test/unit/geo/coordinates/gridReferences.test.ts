@@ -67,6 +67,7 @@ test.each([
   ['33UXP05O0444996', 'letterAmongDigits', 'O'],
   ['33UXPO500444996', 'letterAmongDigits', 'O'],
   ['33UXP05l0444996', 'letterAmongDigits', 'L'],
+  ['33UХР0500444996', 'unknownText', 'ХР'],
   ['ZAH 00000 00000', 'polarGrid', ''],
 ])('%j is refused: %s', expectRefused);
 
