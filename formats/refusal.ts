@@ -15,6 +15,7 @@ export type RefusalReason =
   | 'noPositionColumns'
   | 'repeatedColumn'
   | 'noZone'
+  | 'otherSystem'
   | 'unclearHemisphere'
   | 'unclosedQuote'
   | 'extraCells';

@@ -21,3 +21,11 @@ export const readCellText = (cell: string, tidy: Tidy) =>
   cell.startsWith("'") && needsGuard(cell.slice(1), tidy)
     ? cell.slice(1)
     : tidy(withoutNul(cell));
+
+/** Undoes a spreadsheet's ways with numbers: '-49.3, (49.3) and 49.3- are all −49.3. */
+export const plainCell = (cell: string) =>
+  cell &&
+  cell
+    .trim()
+    .replace(/^'|^"(.*)"$/, '$1')
+    .replace(/^\(([\d.,]+)\)$|^([\d.,]+)-$/, '-$1$2');

@@ -26,9 +26,14 @@ export const HEADERS = {
   notes: 'Notes',
 };
 
-export type Column = keyof typeof HEADERS;
+export const READ_HEADERS = {
+  ...HEADERS,
+  eastWest: 'E/W',
+  band: 'Band',
+  datum: 'Datum',
+};
 
-export const COLUMNS = Object.keys(HEADERS) as Column[];
+export type Column = keyof typeof READ_HEADERS;
 
 /** What other programs and the app's languages call a column. Of two in one file, the earlier here wins. */
 export const OTHER_HEADERS: Partial<Record<Column, string>> = {
@@ -37,14 +42,18 @@ export const OTHER_HEADERS: Partial<Record<Column, string>> = {
     punktname title label waypoint wpt pointid pointnumber pointno ptid punktnummer punktnr
     point pt punto ponto punkt punt точка nokta titik station site place sampleid sample city
     id number no nr`,
-  lat: `lat gpslatitude decimallatitude latitud breite breitengrad latitudine breedte breedtegraad
+  lat: `lat latd latdeg gpslatitude decimallatitude latitud breite breitengrad latitudine breedte breedtegraad
     szerokość szerokośćgeograficzna широта enlem خطالعرض अक्षांश lintang 纬度 緯度 위도`,
-  lon: `lon lng long gpslongitude decimallongitude longitud länge laenge längengrad longitudine
+  lon: `lon lng long lond londeg longd longdeg
+    gpslongitude decimallongitude longitud länge laenge längengrad longitudine
     lengte lengtegraad długość długośćgeograficzna долгота довгота boylam خطالطول देशांतर bujur
     经度 経度 경도`,
   zone: 'zone gridzone zonenumber zona huso fuso fuseau strefa зона dilim',
-  hemisphere:
-    'hemisferio hemisphäre emisfero halfrond półkula полушарие півкуля ns',
+  band: 'utmband zoneletter utmch',
+  hemisphere: `hemisferio hemisphäre emisfero halfrond półkula полушарие півкуля ns latref latdir
+    latituderef gpslatituderef`,
+  eastWest: 'we eo ow lonref londir longituderef gpslongituderef',
+  datum: 'geodeticdatum mapdatum crs',
   easting:
     'utmeasting utmeast utme utmx east rechtswert ostwert ost este est leste xcoord pointx x e',
   northing:
@@ -53,7 +62,7 @@ export const OTHER_HEADERS: Partial<Record<Column, string>> = {
     latitudelongitude utm usng gridreference gridref grid position gps coordenadas coordonnées
     koordinate koordinaten coördinaten współrzędne координаты координати koordinat koordinatlar
     الإحداثيات निर्देशांक 坐标 座標 좌표 location`,
-  altitudeM: `elevation alt ele elev orthometricheight altitud elevación elevação cota höhe hoehe
+  altitudeM: `elevation alt ele elev gpsaltitude orthometricheight altitud elevación elevação cota höhe hoehe
     altitudine quota hoogte wysokość высота висота yükseklik rakım الارتفاع ऊंचाई ऊँचाई ketinggian
     海拔 高程 標高 高度 고도 height z`,
   createdAt: 'createdat timestamp datetime time',

@@ -1,14 +1,14 @@
 import Papa from 'papaparse';
 import {foldText} from '../../utils/foldText';
 import {Refusal} from '../refusal';
-import {COLUMNS, HEADERS, OTHER_HEADERS, type Column} from './headers';
+import {OTHER_HEADERS, READ_HEADERS, type Column} from './headers';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED = 50;
 const LONGEST_HEADER = 60;
 const ASIDES =
-  /\(.*\)|\[.*\]|[ _,/-](m|ft|feet|met(er|re)s|a?msl|deg(rees)?|decimal|dd|dms|ddm|wgs ?84)(?![a-z])/g;
-const SIGNS = /[\s!-/:-@[-`{-~°\u200b-\u200f]/g;
+  /\(.*\)|\[.*\]|[ _,/-](m|ft|feet|met(er|re)s|a?msl|deg(rees)?|decimal|dd|dms|ddm|wgs ?84|n\/s|e\/w)(?![a-z])/g;
+export const SIGNS = /[\s!-/:-@[-`{-~°\u200b-\u200f]/g;
 
 export type Columns = Partial<Record<Column, number>>;
 
@@ -23,18 +23,19 @@ export interface Layout {
 
 const keyOf = (header: string) =>
   foldText(header.trim().slice(0, LONGEST_HEADER))
+    .replace(/^(lat|long?)[ _]m$/, '$1min')
     .replace(ASIDES, '')
     .replace(SIGNS, '');
 
 const MEANINGS = new Map(
-  COLUMNS.flatMap(column =>
-    [HEADERS[column], ...(OTHER_HEADERS[column]?.split(/\s+/) ?? [])].map(
+  (Object.keys(READ_HEADERS) as Column[]).flatMap(column =>
+    [READ_HEADERS[column], ...(OTHER_HEADERS[column]?.split(/\s+/) ?? [])].map(
       (header, rank) => [keyOf(header), {column, rank}] as const,
     ),
   ),
 );
 
-function findColumns(headers: string[]): Columns {
+export function findColumns(headers: string[]): Columns {
   const ranked = headers
     .flatMap((header, index) => {
       const meaning = MEANINGS.get(keyOf(header));

@@ -1,30 +1,59 @@
 import Papa from 'papaparse';
 import {addRemark, noContents, type FormatReader} from '../contents';
 import {Refusal} from '../refusal';
-import {findLayout} from './layout';
+import {findAngleParts} from './angleCells';
+import {findColumns, findLayout, positionColumns, type Layout} from './layout';
 import {createRowReader} from './readRow';
 
 /** A longer row is a quote that was never closed. Excel's longest cell is a quarter of this. */
 const MAX_ROW_LENGTH = 128 * 1024;
 
+const POSITION_UNIT = /^\W*(deg|(dd|m|met(er|re)s)\W*$)|^\s*[°-]\s*$/i;
+
+const hasDigit = (cell: string) => /\p{Nd}/u.test(cell);
 const isFilled = (cell: string) => cell.trim() !== '';
 
 /** `start` is the beginning of the file, to find the header in. It must be written too. */
 export function createCsvReader(start: string): FormatReader {
-  const layout = findLayout(start);
-  const {delimiter, newline, headerRow, headers, columns} = layout;
+  let layout = findLayout(start);
+  const {delimiter, newline} = layout;
   const contents = noContents();
-  const readRow = createRowReader(layout, contents);
+  let readRow = createRowReader(layout, contents);
   let unread = '';
   let row = 0;
+  let followsGap = false;
 
-  const known = Object.values(columns);
-  headers
+  const known = [layout.columns, findAngleParts(layout)]
+    .flatMap(Object.values)
+    .flat();
+  layout.headers
     .filter((header, index) => isFilled(header) && !known.includes(index))
     .forEach(header => addRemark(contents, 'unknownColumn', header.trim()));
 
   const repeatsHeader = (cells: string[]) =>
-    headers.every((header, index) => header.trim() === cells[index]?.trim());
+    layout.headers.every(
+      (header, index) => header.trim() === cells[index]?.trim(),
+    );
+
+  /** A row without a digit may give the header's units, or begin another table. */
+  function layoutAfter(cells: string[]): Layout | null {
+    const {headers, headerRow} = layout;
+    const positionCells = (positionColumns(layout.columns) ?? []).map(
+      column => cells[layout.columns[column]!] ?? '',
+    );
+    if (row === headerRow + 1 && POSITION_UNIT.test(positionCells[0] ?? '')) {
+      return {
+        ...layout,
+        headers: headers.map((header, at) => `${header} (${cells[at] ?? ''})`),
+      };
+    }
+    const columns = findColumns(cells);
+    const standsApart = followsGap && positionCells.every(isFilled);
+    return ('lat' in columns && 'lon' in columns) ||
+      (standsApart && Object.keys(columns).length > 0)
+      ? {...layout, headers: cells, headerRow: row, columns}
+      : null;
+  }
 
   function takeRow(
     {data: cells, errors}: Papa.ParseStepResult<string[]>,
@@ -34,11 +63,23 @@ export function createCsvReader(start: string): FormatReader {
     if (errors.length > 0) {
       throw new Refusal('unclosedQuote', {row});
     }
-    if (row <= headerRow || !cells.some(isFilled) || repeatsHeader(cells)) {
+    if (row <= layout.headerRow || repeatsHeader(cells)) {
+      return;
+    }
+    if (!cells.some(isFilled)) {
+      followsGap = true;
+      return;
+    }
+    const isWords = !cells.some(hasDigit);
+    const next = isWords && layoutAfter(cells);
+    followsGap &&= isWords;
+    if (next) {
+      layout = next;
+      readRow = createRowReader(layout, contents);
       return;
     }
     // As with decimal commas between commas, where every later cell would be misread.
-    if (cells.slice(headers.length).some(isFilled)) {
+    if (cells.slice(layout.headers.length).some(isFilled)) {
       throw new Refusal('extraCells', {row});
     }
     if (endsInCrLf) {

@@ -6,7 +6,18 @@ import {validPosition} from '../contents';
 import {Refusal} from '../refusal';
 import {readDecimal, writeDecimal} from '../values';
 
-const MIN_EASTING_M = 100_000;
+/** No slip in degrees gives this much, and a site's own grid often begins here. */
+const MIN_GRID_M = 1000;
+/** Datums 50 m or more from WGS84, and angles that would pass for latitude and longitude in degrees. */
+const OTHER_SYSTEM =
+  /\b(nad.?(19)?27|ed.?(19)?50|osgb|p?sad.?[156]|agd|nzgd.?(19)?49|dhdn|ch1903|tokyo|pulkovo|potsdam|gcj|bd.?09|rad(ians)?\b|gon\b|d{1,3}\.mmss)|\((lon|lng)[a-z]*\W+lat/i;
+
+/** For a position's header, or the cell that names its datum. */
+export function refuseOtherSystem(value: string) {
+  if (OTHER_SYSTEM.test(value)) {
+    throw new Refusal('otherSystem', {value});
+  }
+}
 
 /** A row's position cells, and those that say where on the grid they are. */
 export interface PositionCells {
@@ -86,7 +97,7 @@ export function fromGrid(
         })
       : null;
   }
-  if ((readDecimal(x) ?? 0) >= MIN_EASTING_M) {
+  if ([x, y].some(cell => (readDecimal(cell) ?? 0) >= MIN_GRID_M)) {
     throw new Refusal('noZone');
   }
   return fromDegrees({first: y, second: x});

@@ -14,8 +14,9 @@ import {
 } from '../values';
 import type {WaypointWriter} from '../writer';
 import {writeCellText} from './cellText';
-import {COLUMNS, HEADERS, type Column} from './headers';
+import {HEADERS, type Column} from './headers';
 
+const COLUMNS = Object.keys(HEADERS) as Column[];
 // Without it, Excel reads the file in the system's old code page.
 const BYTE_ORDER_MARK = '\ufeff';
 

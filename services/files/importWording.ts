@@ -16,6 +16,7 @@ const TITLES = {
   noPositionColumns: 'invalidCsv',
   repeatedColumn: 'invalidCsv',
   noZone: 'invalidCsv',
+  otherSystem: 'invalidCsv',
   unclearHemisphere: 'invalidCsv',
   unclosedQuote: 'invalidCsv',
   extraCells: 'invalidCsv',

@@ -39,6 +39,26 @@ test.each([
     VIENNA,
   ],
   ['Name,Zone,Easting,Northing\nPeg,19S,346564,6299026', SANTIAGO],
+  ['Name,Zone,Band,Easting,Northing\nPeg,19,H,346564,6299026', SANTIAGO],
+  ['Name,LATITUDE,N/S,LONGITUDE,E/W\nPeg,33.4372,S,70.6506,W', SANTIAGO],
+  ['Name,LATITUDE,N/S,LONGITUDE,E/W\nPeg,-33.4372,S,-70.6506,W', SANTIAGO],
+  ['Name,LATITUDE N/S,LONGITUDE E/W\nPeg,33.4372S,070.6506W', SANTIAGO],
+  ['Name,Lat,Dir,Lon,Dir\nPeg,33 26.232,S,70 39.036,W', SANTIAGO],
+  [
+    'Name,GPSLatitude,GPSLongitude,GPSLatitudeRef,GPSLongitudeRef\nPeg,33.4372,70.6506,South,West',
+    SANTIAGO,
+  ],
+  ['Nombre,Latitud (Sur),Longitud (Oeste)\nPeg,33.4372,70.6506', SANTIAGO],
+  ['Name,Lat Deg,Lat Min,Lon Deg,Lon Min\nPeg,-33,26.232,-70,39.036', SANTIAGO],
+  [
+    'Name,LAT_D,LAT_M,LAT_S,LON_D,LON_M,LON_S\nPeg,48,14,58.12,16,24,52.2',
+    VIENNA,
+  ],
+  [
+    'Name,Latitude,,,,Longitude,,,\n,Deg,Min,Sec,,Deg,Min,Sec,\nPeg,33,26,13.92,S,70,39,2.16,W',
+    SANTIAGO,
+  ],
+  ['Name,Lat,Lon,\nPeg,48,16,30', {lat: 48, lon: 16}],
 ])('reads %j', async (table, place) => {
   expect((await importTable(table)).title).toBe('Imported 1, skipped 0');
   const [waypoint] = app.waypoints();
@@ -62,10 +82,26 @@ test.each([
   ['Lat;Lon;Höhe\n1.5;2.5;3,128', null],
   ['Lat,Lon,Elevation (ft)\n1,2,1000', 304.8],
   ['Lat,Lon,elev_ft\n1,2,12 m', 12],
+  ['Lat,Lon,Elevation (usft)\n1,2,1000', 304.8],
+  ['Lat,Lon,Höhe (Fuß)\n1,2,1000', 304.8],
+  ['Lat,Lon,Alt [km]\n1,2,1.5', 1500],
+  ['Lat,Lon,Alt\ndegrees_north,degrees_east,ft\n1,2,1000', 304.8],
+  ['Zone,E,N,Z\n33U,"605,204","5,344,796","1,173"', 1173],
 ])('reads the altitude in %j', async (table, altitudeM) => {
   const {details = ''} = await importTable(table);
   expect(app.waypoints()).toMatchObject([{altitudeM}]);
   expect(details.includes('Altitudes left out')).toBe(altitudeM === null);
+});
+
+test('reads each of several tables under its own header', async () => {
+  await importTable(
+    'Name,Lat,Lon\nA,1,2\n\nSite,Upper\nB,3,4\nLon,Lat,Name\n6,5,C\n\nID,Owner,Floor\n7,8,9',
+  );
+  expect(app.waypoints()).toMatchObject([
+    {name: 'A', lat: 1, lon: 2},
+    {name: 'B', lat: 3, lon: 4},
+    {name: 'C', lat: 5, lon: 6},
+  ]);
 });
 
 test('names the rows and columns that it leaves out', async () => {
@@ -81,6 +117,13 @@ test.each([
   ['Name,Lat,Other\nPeg,1,2', 'position: Name, Lat, Other'],
   ['Lat,Lon,Lat,Lon\n1,2,3,4', 'called “Lat”'],
   ['Name,X,Y\nPeg,605004,5344996', 'no UTM zone'],
+  ['Name,X,Y\nA,10,20\nB,25.4,1031.2', 'no UTM zone'],
+  ['Point,Northing,Easting\n1,25.4,31.2', 'no UTM zone'],
+  ['Lat,Lon,Datum\n40,-105,WGS84\n41,-105,NAD 27', '“NAD 27”'],
+  ['Lat (ED50),Lon (ED50)\n40,3', '“Lat (ED50)”'],
+  ['Lat (rad),Lon (rad)\n0.84,0.29', '“Lat (rad)”'],
+  ['Lat (DD.MMSS),Lon (DD.MMSS)\n48.1458,16.2452', '“Lat (DD.MMSS)”'],
+  ['Name;Position (lon, lat)\nPeg;16.4, 48.2', '“Position (lon, lat)”'],
   [
     'Zone,Easting,Northing\n33,605004,5344996',
     'Row 2: 33 605004 5344996 could be north or south',
