@@ -14,7 +14,6 @@ import IframeMapHost from './standIns/map/IframeMapHost';
 import {permissions} from './standIns/permissions';
 import {sensors} from './standIns/sensors';
 import {tileSource} from './standIns/tileSource';
-import './webPolyfills';
 import {switches} from './world/switches';
 import {startTime} from './world/time';
 

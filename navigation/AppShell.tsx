@@ -1,11 +1,11 @@
 import React, {useMemo} from 'react';
 import {StatusBar} from 'react-native';
-import {PortalProvider} from '@gorhom/portal';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import DirectedView from '../components/common/DirectedView';
 import JobSheet from '../components/common/JobSheet';
 import MessageSheet from '../components/common/MessageSheet';
+import SheetHost from '../components/common/SheetHost';
 import ToastHost from '../components/common/ToastHost';
 import {themedStyles, useTheme} from '../context/ThemeContext';
 import {useAppSelector} from '../redux/hooks/hooks';
@@ -44,11 +44,11 @@ const AppShell = () => {
           theme={navigationTheme}
           direction={direction}
           documentTitle={{enabled: false}}>
-          <PortalProvider>
+          <SheetHost>
             <RootNavigator />
             <JobSheet />
             <MessageSheet />
-          </PortalProvider>
+          </SheetHost>
         </NavigationContainer>
         <ToastHost />
       </DirectedView>

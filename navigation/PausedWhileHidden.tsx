@@ -1,12 +1,15 @@
 import React, {useLayoutEffect, useState, type PropsWithChildren} from 'react';
+import {useIsFocused} from '@react-navigation/native';
 import {Provider} from 'react-redux';
 import {createNanoEvents} from 'nanoevents';
+import InertView from '../components/common/InertView';
 import {useIsOnScreen} from '../context/useIsOnScreen';
 import {useAppStore} from '../redux/hooks/hooks';
 
-/** Holds the store's updates back from a hidden screen, so that fixes do not render it. */
+/** Keeps the focus and the store's updates from a hidden screen, so that fixes do not render it. */
 const PausedWhileHidden = ({children}: PropsWithChildren) => {
   const store = useAppStore();
+  const inFront = useIsFocused();
   const onScreen = useIsOnScreen();
   const [updates] = useState(() => createNanoEvents<{change(): void}>());
   const [pausableStore] = useState(() => ({
@@ -23,7 +26,11 @@ const PausedWhileHidden = ({children}: PropsWithChildren) => {
     }
   }, [onScreen, store, updates]);
 
-  return <Provider store={pausableStore}>{children}</Provider>;
+  return (
+    <Provider store={pausableStore}>
+      <InertView inert={!inFront}>{children}</InertView>
+    </Provider>
+  );
 };
 
 export const pausedWhileHidden = ({children}: PropsWithChildren) => (

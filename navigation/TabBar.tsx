@@ -8,6 +8,9 @@ import Icon from '../components/common/Icon';
 import Touchable from '../components/common/Touchable';
 import DestinationBar from '../components/navigate/DestinationBar';
 import {SIZES, themedStyles} from '../context/ThemeContext';
+import {useAppSelector} from '../redux/hooks/hooks';
+import {selectOpenTrack} from '../redux/slices/recordingSlice';
+import RecordingBadge from './RecordingBadge';
 import type {TabRoutes} from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
@@ -22,6 +25,10 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const trackState = useAppSelector(app => selectOpenTrack(app)?.state);
+  const paused = trackState === 'paused';
+  const recording =
+    trackState && t(paused ? 'recording.paused' : 'recording.recording');
 
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
@@ -31,15 +38,19 @@ const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
           const name = route.name as keyof TabRoutes;
           const selected = index === state.index;
           const color = selected ? 'accent' : 'muted';
+          const badge = name === 'Map' ? recording : undefined;
           return (
             <Touchable
               key={route.key}
               role="tab"
+              aria-label={t(`tabs.${name}`)}
               aria-selected={selected}
+              accessibilityHint={badge}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}>
               <View style={[styles.icon, selected && styles.selectedIcon]}>
                 <Icon name={TAB_ICONS[name]} color={color} />
+                {badge && <RecordingBadge paused={paused} label={badge} />}
               </View>
               <AppText
                 variant="tiny"
@@ -72,7 +83,6 @@ const useStyles = themedStyles(colors => ({
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
-    gap: 2,
     paddingVertical: 6,
   },
   icon: {paddingHorizontal: 12, paddingVertical: 3, borderRadius: 14},

@@ -7,10 +7,9 @@ import ResultCard from '../components/average/ResultCard';
 import {useAveraging} from '../components/average/useAveraging';
 import Button from '../components/common/Button';
 import Card from '../components/common/Card';
-import LocationBanner from '../components/common/LocationBanner';
+import StatusBanners from '../components/common/StatusBanners';
 import Screen from '../components/common/Screen';
 import SwitchRow from '../components/common/SwitchRow';
-import ReceiverBanner from '../components/receiver/ReceiverBanner';
 import AntennaHeightRow from '../components/settings/AntennaHeightRow';
 import {useDiscardQuestion} from '../context/useDiscardQuestion';
 import {useKeepAwake} from '../context/useKeepAwake';
@@ -54,8 +53,7 @@ const AverageScreen = ({navigation}: StackScreen<'Average'>) => {
           onPress={() => average && save(average)}
         />
       }>
-      <LocationBanner />
-      <ReceiverBanner />
+      <StatusBanners />
       <HoldBanner hold={hold} />
       <ProgressCard average={average} />
       {average && <ResultCard average={average} />}

@@ -2,10 +2,9 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '../components/common/Banner';
 import EmptyState from '../components/common/EmptyState';
-import PositionBanners from '../components/common/PositionBanners';
+import StatusBanners from '../components/common/StatusBanners';
 import Screen from '../components/common/Screen';
 import Segmented from '../components/common/Segmented';
-import StorageBanner from '../components/common/StorageBanner';
 import CalibrationBanner from '../components/compass/CalibrationBanner';
 import CompassRose from '../components/compass/CompassRose';
 import WhereaboutsCard from '../components/compass/WhereaboutsCard';
@@ -61,8 +60,7 @@ const CompassScreen = () => {
           hint={t('compass.noneHint')}
         />
       )}
-      <PositionBanners />
-      <StorageBanner />
+      <StatusBanners withFixAge />
       {hasCompass && north !== northRef && (
         <Banner
           tone="accent"

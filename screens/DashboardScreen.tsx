@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import Card from '../components/common/Card';
 import Divider from '../components/common/Divider';
-import LocationBanner from '../components/common/LocationBanner';
+import StatusBanners from '../components/common/StatusBanners';
 import Screen from '../components/common/Screen';
-import StorageBanner from '../components/common/StorageBanner';
 import AccuracyCard from '../components/dashboard/AccuracyCard';
 import ClockButton from '../components/dashboard/ClockButton';
 import FixTypeRow from '../components/dashboard/FixTypeRow';
@@ -16,7 +15,6 @@ import PositionReadout from '../components/dashboard/PositionReadout';
 import SatellitesButton from '../components/dashboard/SatellitesButton';
 import SignalBadge from '../components/dashboard/SignalBadge';
 import SourceRows from '../components/dashboard/SourceRows';
-import ReceiverBanner from '../components/receiver/ReceiverBanner';
 import {useAppSelector} from '../redux/hooks/hooks';
 import {selectSourceName} from '../redux/slices/receiverSlice';
 
@@ -37,9 +35,7 @@ const DashboardScreen = () => {
       }
       headerEnd={!largeText && <SignalBadge />}
       footer={<MarkButtons />}>
-      <LocationBanner />
-      <ReceiverBanner />
-      <StorageBanner />
+      <StatusBanners />
       <Card>
         <FormatSwitch />
         <PositionReadout />

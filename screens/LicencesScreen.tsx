@@ -36,9 +36,7 @@ const LicencesScreen = () => {
       description={t('about.licencesDescription')}>
       <Card title={t('about.data')}>
         {DATA_CREDITS.map(credit => (
-          <AppText key={credit} ltr>
-            {credit}
-          </AppText>
+          <AppText key={credit}>{credit}</AppText>
         ))}
       </Card>
       <Card dense title={t('about.software')}>
@@ -54,7 +52,7 @@ const LicencesScreen = () => {
       </Card>
       {opened && (
         <Sheet title={opened.name} onClose={() => setOpened(null)}>
-          <AppText variant="caption" color="muted" ltr>
+          <AppText variant="caption" color="muted">
             {opened.text}
           </AppText>
         </Sheet>

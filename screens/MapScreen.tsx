@@ -1,13 +1,11 @@
 import React, {useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import LocationBanner from '../components/common/LocationBanner';
-import StorageBanner from '../components/common/StorageBanner';
+import StatusBanners from '../components/common/StatusBanners';
 import LiveMap from '../components/map/LiveMap';
 import MapSheet from '../components/map/MapSheet';
 import MeasurePanel from '../components/measure/MeasurePanel';
 import {useMeasuring} from '../components/measure/useMeasuring';
-import ReceiverBanner from '../components/receiver/ReceiverBanner';
 import RecordingPanel from '../components/recording/RecordingPanel';
 import {themedStyles} from '../context/ThemeContext';
 
@@ -26,9 +24,7 @@ const MapScreen = () => {
           <MeasurePanel measuring={measuring} />
         ) : (
           <>
-            <LocationBanner />
-            <ReceiverBanner />
-            <StorageBanner />
+            <StatusBanners />
             <RecordingPanel />
           </>
         )}

@@ -1,10 +1,9 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import ButtonRow from '../components/common/ButtonRow';
 import EmptyState from '../components/common/EmptyState';
-import PositionBanners from '../components/common/PositionBanners';
+import StatusBanners from '../components/common/StatusBanners';
 import Screen from '../components/common/Screen';
 import CalibrationBanner from '../components/compass/CalibrationBanner';
 import LegCard from '../components/navigate/LegCard';
@@ -56,17 +55,9 @@ const NavigateScreen = ({navigation}: StackScreen<'Navigate'>) => {
       back
       title={name}
       description={
-        target ? (
-          <AppText
-            ltr
-            variant="label"
-            color="onHeader"
-            maxFontSizeMultiplier={1.4}>
-            {coordinateText(target)}
-          </AppText>
-        ) : (
-          t(reversed ? 'navigate.followingBack' : 'navigate.following')
-        )
+        target
+          ? coordinateText(target)
+          : t(reversed ? 'navigate.followingBack' : 'navigate.following')
       }
       hero={<WayHero alongTrack={!target} />}
       footer={
@@ -81,7 +72,7 @@ const NavigateScreen = ({navigation}: StackScreen<'Navigate'>) => {
           <Button label={t('navigate.stop')} onPress={stop} />
         </ButtonRow>
       }>
-      <PositionBanners />
+      <StatusBanners />
       <OffTrackBanner />
       {byCompass && <CalibrationBanner />}
       <WayCard />

@@ -6,7 +6,7 @@ import Card from '../components/common/Card';
 import Divider from '../components/common/Divider';
 import Figure from '../components/common/Figure';
 import FigureRow from '../components/common/FigureRow';
-import PositionBanners from '../components/common/PositionBanners';
+import StatusBanners from '../components/common/StatusBanners';
 import Screen from '../components/common/Screen';
 import LargeCoordinate from '../components/dashboard/LargeCoordinate';
 import NoPosition from '../components/dashboard/NoPosition';
@@ -54,7 +54,7 @@ const RadioScreen = () => {
           </ButtonRow>
         )
       }>
-      <PositionBanners />
+      <StatusBanners withFixAge />
       {fix ? (
         <>
           <SpelledReference position={fix} color={color} />

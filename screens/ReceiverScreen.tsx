@@ -20,7 +20,7 @@ const ReceiverScreen = () => {
       title={t('receiver.title')}
       description={t('receiver.description')}
       back
-      curveHeight={72}
+
       footer={
         name !== null && (
           <Button

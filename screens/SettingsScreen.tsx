@@ -2,9 +2,8 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import ActionRow from '../components/common/ActionRow';
 import Card from '../components/common/Card';
-import LocationBanner from '../components/common/LocationBanner';
+import StatusBanners from '../components/common/StatusBanners';
 import Screen from '../components/common/Screen';
-import StorageBanner from '../components/common/StorageBanner';
 import TileCacheRow from '../components/map/TileCacheRow';
 import DataCard from '../components/settings/DataCard';
 import DisplayCard from '../components/settings/DisplayCard';
@@ -20,8 +19,7 @@ const SettingsScreen = ({navigation}: TabScreen<'Settings'>) => {
 
   return (
     <Screen title={t('tabs.Settings')} description={t('settings.description')}>
-      <LocationBanner />
-      <StorageBanner />
+      <StatusBanners />
       <DisplayCard />
       <FormatsCard />
       <TimeCard />

@@ -2,11 +2,10 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../components/common/Card';
 import Divider from '../components/common/Divider';
-import LocationBanner from '../components/common/LocationBanner';
+import StatusBanners from '../components/common/StatusBanners';
 import Screen from '../components/common/Screen';
 import DopFigures from '../components/dashboard/DopFigures';
 import FixTypeRow from '../components/dashboard/FixTypeRow';
-import ReceiverBanner from '../components/receiver/ReceiverBanner';
 import ConstellationCounts from '../components/sky/ConstellationCounts';
 import NoFeedBanner from '../components/sky/NoFeedBanner';
 import {describeTally} from '../components/sky/readings';
@@ -24,8 +23,7 @@ const SkyScreen = () => {
       back
       title={t('sky.title')}
       description={satellites && describeTally(satellites, t)}>
-      <LocationBanner />
-      <ReceiverBanner />
+      <StatusBanners />
       {!satellites && <NoFeedBanner />}
       <SkyPlot satellites={satellites ?? []} />
       <ConstellationCounts satellites={satellites} />

@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import Banner from '../components/common/Banner';
 import Card from '../components/common/Card';
 import DetailRow from '../components/common/DetailRow';
+import Divider from '../components/common/Divider';
 import EmptyState from '../components/common/EmptyState';
-import PositionBanners from '../components/common/PositionBanners';
+import StatusBanners from '../components/common/StatusBanners';
 import Screen from '../components/common/Screen';
 import Bullseye from '../components/stakeOut/Bullseye';
 import OffsetFigures from '../components/stakeOut/OffsetFigures';
@@ -30,11 +31,12 @@ const StakeOutScreen = () => {
 
   return (
     <Screen back title={t('stakeOut.title')} description={target?.name}>
-      <PositionBanners />
+      <StatusBanners withFixAge />
       {offsets ? (
         <>
           <Card>
             <Bullseye offsets={offsets} />
+            <Divider />
             <OffsetFigures
               offsets={offsets}
               decimals={isSurveyGrade(fix) ? 2 : 1}

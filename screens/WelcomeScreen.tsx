@@ -6,6 +6,7 @@ import Card from '../components/common/Card';
 import Explanation from '../components/common/Explanation';
 import Screen from '../components/common/Screen';
 import SettingSwitch from '../components/settings/SettingSwitch';
+import WelcomeHero from '../components/welcome/WelcomeHero';
 import {requestLocationAccess} from '../redux/actions/accessActions';
 import {useAppDispatch} from '../redux/hooks/hooks';
 import {settingsChanged} from '../redux/slices/settingsSlice';
@@ -19,8 +20,7 @@ const WelcomeScreen = () => {
 
   return (
     <Screen
-      title={t('welcome.title')}
-      description={t('welcome.description')}
+      hero={<WelcomeHero />}
       footer={
         <ButtonRow>
           <Button

@@ -49,6 +49,7 @@ import MinusIcon from './minus.svg';
 import MountainIcon from './mountain.svg';
 import NavigationIcon from './navigation.svg';
 import Navigation2Icon from './navigation-2.svg';
+import NorthingIcon from './northing.svg';
 import PauseIcon from './pause.svg';
 import PencilIcon from './pencil.svg';
 import PlayIcon from './play.svg';
@@ -128,6 +129,7 @@ export const ICONS = {
   mountain: MountainIcon,
   navigation: NavigationIcon,
   'navigation-2': Navigation2Icon,
+  northing: NorthingIcon,
   pause: PauseIcon,
   pencil: PencilIcon,
   play: PlayIcon,

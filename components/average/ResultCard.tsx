@@ -23,11 +23,10 @@ const ResultCard = ({
   return (
     <Card>
       <DetailRow
-        ltr
         label={t('average.position')}
         value={coordinateText(fix, {precise: isSurveyGrade(fix)})}
       />
-      <DetailRow ltr label={t('dashboard.altitude')} value={altitude.text} />
+      <DetailRow label={t('dashboard.altitude')} value={altitude.text} />
       <AntennaCaveat />
       <DetailRow
         label={t('average.fixes')}
@@ -38,7 +37,6 @@ const ResultCard = ({
         value={format.number(scatter.length - fixCount).text}
       />
       <DetailRow
-        ltr
         label={t('receiver.vertical')}
         value={format.accuracy(fix.vAccM).text}
       />

@@ -82,7 +82,7 @@ const ScatterPlot = ({average}: {average: Average | null}) => {
       <PolarPlot label={t('average.plot')} rings={2} maxSize={260}>
         {draw}
       </PolarPlot>
-      <AppText variant="tiny" color="muted" centered>
+      <AppText variant="caption" color="muted" centered>
         {t('stakeOut.scale', {
           distance: format.length(
             average && ringM,

@@ -1,71 +1,65 @@
-import React from 'react';
+import React, {Children} from 'react';
 import {Platform, StyleSheet, Text, type TextProps} from 'react-native';
 import {FONTS, useTheme, type ColorName} from '../../context/ThemeContext';
+import {typeset} from '../../utils/typeset';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
   weight?: keyof typeof FONTS;
   centered?: boolean;
-  /** For coordinates and signed figures, which never run right to left. */
-  ltr?: boolean;
 }
 
-// Android ignores writingDirection and goes by the first letter or mark.
-const DIRECTION_MARKS = {ltr: '\u200e', rtl: '\u200f'};
+// Live numbers would jitter with proportional digits, but Rubik's tabular set widens brackets too.
+const suitsTabular = (text: string) => /\d/.test(text) && !/[()]/.test(text);
 
 const AppText = ({
   variant = 'body',
   color = 'text',
   weight,
   centered,
-  ltr,
   style,
   children,
   ...props
 }: AppTextProps) => {
   const {colors, direction} = useTheme();
-  const writingDirection = ltr ? 'ltr' : direction;
+  const [text, ...rest] = Children.toArray(children);
+  const isString = typeof text === 'string';
 
   return (
     <Text
       {...props}
       style={[
-        styles.text,
+        styles.atStart,
         variants[variant],
-        {color: colors[color], writingDirection},
+        {color: colors[color], writingDirection: direction},
+        isString && suitsTabular(text) && styles.tabular,
         weight && {fontFamily: FONTS[weight]},
-        centered ? styles.centered : ltr && styles.atStart,
+        centered && styles.centered,
         style,
       ]}>
-      {Platform.OS === 'android' &&
-        direction === 'rtl' &&
-        DIRECTION_MARKS[writingDirection]}
-      {children}
+      {isString ? typeset(text, direction) : text}
+      {rest}
     </Text>
   );
 };
 
 const variants = StyleSheet.create({
   display: {fontFamily: FONTS.medium, fontSize: 52},
-  title: {fontFamily: FONTS.bold, fontSize: 24},
   figure: {fontFamily: FONTS.medium, fontSize: 22},
-  heading: {fontFamily: FONTS.medium, fontSize: 19},
-  body: {fontFamily: FONTS.regular, fontSize: 16},
-  label: {fontFamily: FONTS.regular, fontSize: 14},
-  caption: {fontFamily: FONTS.regular, fontSize: 13},
-  tiny: {fontFamily: FONTS.regular, fontSize: 11.5},
+  title: {fontFamily: FONTS.bold, fontSize: 24},
+  heading: {fontFamily: FONTS.medium, fontSize: 19, lineHeight: 25},
+  body: {fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22},
+  label: {fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20},
+  caption: {fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18},
+  tiny: {fontFamily: FONTS.regular, fontSize: 11.5, lineHeight: 16},
 });
 
 const styles = StyleSheet.create({
-  text: {
-    // Live numbers would jitter with proportional digits.
-    fontVariant: ['tabular-nums'],
-    // iOS mirrors only an alignment that is given.
-    ...Platform.select({ios: {textAlign: 'left'}}),
-  },
+  // iOS mirrors only an alignment that is given.
+  atStart: {...Platform.select({ios: {textAlign: 'left'}})},
+  tabular: {fontVariant: ['tabular-nums']},
   centered: {textAlign: 'center'},
-  atStart: {alignSelf: 'flex-start'},
 });
 
 export default AppText;

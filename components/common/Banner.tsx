@@ -52,11 +52,11 @@ const useStyles = themedStyles(colors => ({
   accent: {backgroundColor: colors.tint},
   warning: {backgroundColor: colors.warningTint},
   danger: {backgroundColor: colors.dangerTint},
-  texts: {flex: 1, gap: 4, justifyContent: 'center'},
+  texts: {flex: 1, gap: 2, justifyContent: 'center'},
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'center',
-    marginTop: 4,
+    marginTop: 8,
     paddingHorizontal: SIZES.padding,
     borderRadius: SIZES.target / 2,
     backgroundColor: colors.card,

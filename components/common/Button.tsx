@@ -13,6 +13,9 @@ const KINDS = {
   quietDanger: {fill: 'dangerTint', ink: 'danger'},
 } satisfies Record<string, {fill: ColorName; ink: ColorName}>;
 
+// Larger buttons would leave a small phone no room above its footer.
+const MAX_TEXT_SCALE = 1.5;
+
 interface ButtonProps extends TouchableProps {
   label: string;
   icon?: IconName;
@@ -34,7 +37,12 @@ const Button = ({
       {...props}
       style={[styles.button, {backgroundColor: colors[fill]}, style]}>
       {icon && <Icon name={icon} size={20} color={ink} />}
-      <AppText color={ink} weight="medium" centered style={styles.label}>
+      <AppText
+        color={ink}
+        weight="medium"
+        centered
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={styles.label}>
         {label}
       </AppText>
     </Touchable>

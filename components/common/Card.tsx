@@ -1,11 +1,12 @@
-import React from 'react';
+import React, {Children} from 'react';
 import {View, type ViewProps} from 'react-native';
 import {SIZES, themedStyles} from '../../context/ThemeContext';
 import AppText from './AppText';
+import Divider from './Divider';
 
 interface CardProps extends ViewProps {
   title?: string;
-  /** For rows that bring their own height, as settings do. */
+  /** For rows that bring their own height, as settings do. Lines part them. */
   dense?: boolean;
 }
 
@@ -24,7 +25,14 @@ const Card = ({title, dense, style, children, ...props}: CardProps) => {
           {title}
         </AppText>
       )}
-      {children}
+      {dense
+        ? Children.map(Children.toArray(children), (row, index) => (
+            <>
+              {index > 0 && <Divider />}
+              {row}
+            </>
+          ))
+        : children}
     </View>
   );
 };
@@ -37,8 +45,8 @@ const useStyles = themedStyles(colors => ({
     gap: SIZES.gap,
     boxShadow: `0 2px 8px ${colors.shadow}`,
   },
-  dense: {paddingVertical: 8, gap: 2},
-  denseTitle: {marginTop: 8},
+  dense: {paddingVertical: 4, gap: 0},
+  denseTitle: {marginTop: SIZES.gap},
 }));
 
 export default Card;

@@ -7,11 +7,10 @@ interface DetailRowProps {
   label: string;
   value: string;
   color?: ColorName;
-  ltr?: boolean;
 }
 
 /** A label and its value. A long value moves to its own line and is never cut. */
-const DetailRow = ({label, value, color, ltr}: DetailRowProps) => (
+const DetailRow = ({label, value, color}: DetailRowProps) => (
   <View
     accessible
     role="group"
@@ -20,7 +19,7 @@ const DetailRow = ({label, value, color, ltr}: DetailRowProps) => (
     <AppText color="muted" style={styles.text}>
       {label}
     </AppText>
-    <AppText weight="medium" color={color} ltr={ltr} style={styles.text}>
+    <AppText weight="medium" color={color} style={styles.text}>
       {value}
     </AppText>
   </View>
@@ -32,9 +31,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SIZES.gap,
-    rowGap: 2,
   },
-  text: {maxWidth: '100%', fontSize: 15},
+  text: {maxWidth: '100%', fontSize: 15, lineHeight: 20},
 });
 
 export default DetailRow;

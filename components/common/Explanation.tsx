@@ -27,7 +27,7 @@ const Explanation = ({icon, title, text}: ExplanationProps) => (
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SIZES.gap, paddingVertical: 2},
-  texts: {flex: 1, gap: 4},
+  texts: {flex: 1, gap: 2},
 });
 
 export default Explanation;

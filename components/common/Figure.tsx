@@ -26,8 +26,7 @@ const Figure = ({label, labelIcon, quantity, note, color}: FigureProps) => {
     <View
       accessible
       role="group"
-      aria-label={`${label}: ${spoken}${note ? `, ${note}` : ''}`}
-      style={styles.figure}>
+      aria-label={`${label}: ${spoken}${note ? `, ${note}` : ''}`}>
       <View style={styles.labelLine}>
         <AppText variant="caption" color="muted" style={styles.label}>
           {label}
@@ -45,7 +44,6 @@ const Figure = ({label, labelIcon, quantity, note, color}: FigureProps) => {
 };
 
 const styles = StyleSheet.create({
-  figure: {gap: 2},
   labelLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
   label: {flexShrink: 1},
 });

@@ -1,14 +1,14 @@
 import React, {Children, type PropsWithChildren} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SIZES} from '../../context/ThemeContext';
 
 /** Even columns. A figure that needs more room takes it, and the row wraps. */
 const FigureRow = ({children}: PropsWithChildren) => {
   const figures = Children.toArray(children);
-  const column = [
-    styles.beforeAnother,
-    {minWidth: `${100 / figures.length}%`},
-  ] as const;
+  const column = {
+    minWidth: `${100 / figures.length}%`,
+    paddingEnd: 10 * useWindowDimensions().fontScale,
+  } as const;
 
   return (
     <View style={styles.row}>
@@ -24,7 +24,6 @@ const FigureRow = ({children}: PropsWithChildren) => {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SIZES.gap},
   cell: {maxWidth: '100%'},
-  beforeAnother: {paddingEnd: 8},
 });
 
 export default FigureRow;

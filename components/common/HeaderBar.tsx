@@ -6,13 +6,16 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZES, themedStyles} from '../../context/ThemeContext';
 import AppText from './AppText';
 import ContentColumn from './ContentColumn';
+import HeaderDescription, {MAX_HEADER_TEXT_SCALE} from './HeaderDescription';
 import IconButton from './IconButton';
 
-// The bar does not scroll, so its text must leave room for the screen.
-export const MAX_HEADER_TEXT_SCALE = 1.4;
+export const HEADER_HEIGHT = 76;
+/** In characters. A longer title, such as a waypoint's name, is set smaller. */
+const LONG_TITLE = 18;
 
 export interface HeaderBarProps {
-  title: string;
+  /** Without one, only the status bar is kept clear. */
+  title?: string;
   /** One line under the title. */
   description?: ReactNode;
   back?: boolean;
@@ -28,38 +31,38 @@ const HeaderBar = ({title, description, back, headerEnd}: HeaderBarProps) => {
 
   return (
     <View style={[styles.bar, {paddingTop: top}]}>
-      <ContentColumn style={styles.row}>
-        {back && (
-          <IconButton
-            icon="arrow-left"
-            label={t('common.back')}
-            kind="header"
-            onPress={() => navigation.goBack()}
-            style={styles.back}
-          />
-        )}
-        <View style={styles.texts}>
-          <AppText
-            role="heading"
-            variant="title"
-            color="onHeader"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
-            {title}
-          </AppText>
-          {typeof description === 'string' ? (
-            <AppText
-              variant="label"
-              color="onHeader"
-              maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
-              {description}
-            </AppText>
-          ) : (
-            description
+      {title !== undefined && (
+        <ContentColumn style={styles.row}>
+          {back && (
+            <IconButton
+              icon="arrow-left"
+              label={t('common.back')}
+              kind="header"
+              onPress={() => navigation.goBack()}
+              style={styles.back}
+            />
           )}
-        </View>
-        {headerEnd}
-      </ContentColumn>
+          <View style={styles.texts}>
+            <AppText
+              role="heading"
+              variant="title"
+              color="onHeader"
+              {...(title.length > LONG_TITLE && {
+                numberOfLines: 2,
+                style: styles.longTitle,
+              })}
+              maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
+              {title}
+            </AppText>
+            {typeof description === 'string' ? (
+              <HeaderDescription>{description}</HeaderDescription>
+            ) : (
+              description
+            )}
+          </View>
+          {headerEnd}
+        </ContentColumn>
+      )}
     </View>
   );
 };
@@ -67,7 +70,7 @@ const HeaderBar = ({title, description, back, headerEnd}: HeaderBarProps) => {
 const useStyles = themedStyles(colors => ({
   bar: {backgroundColor: colors.headerTop},
   row: {
-    minHeight: 72,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 0,
@@ -75,6 +78,7 @@ const useStyles = themedStyles(colors => ({
   },
   back: {marginStart: -8},
   texts: {flex: 1, gap: 2, paddingHorizontal: 4},
+  longTitle: {fontSize: 20, lineHeight: 29},
 }));
 
 export default HeaderBar;

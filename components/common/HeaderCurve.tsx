@@ -6,7 +6,7 @@ import {useTheme} from '../../context/ThemeContext';
 export const CURVE_DEPTH = 36;
 
 /** The header's gradient and curved lower edge, drawn behind what follows it. */
-const HeaderCurve = ({height = 96}: {height?: DimensionValue}) => {
+const HeaderCurve = ({height = 148}: {height?: DimensionValue}) => {
   const {colors} = useTheme();
   const gradientId = useId();
 

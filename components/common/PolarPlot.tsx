@@ -5,7 +5,7 @@ import Svg, {Circle, Path, Text} from 'react-native-svg';
 import {FONTS, useTheme} from '../../context/ThemeContext';
 import DirectedView from './DirectedView';
 
-const MARGIN = 23;
+const MARGIN = 26;
 const CARDINALS = [
   ['n', 0, -1],
   ['e', 1, 0],
@@ -59,8 +59,8 @@ const PolarPlot = ({label, rings, maxSize, children}: PolarPlotProps) => {
           {CARDINALS.map(([point, x, y]) => (
             <Text
               key={point}
-              x={x * (half - 6)}
-              y={y * (half - 6) + 4}
+              x={x * (half - 9)}
+              y={y * (half - 9) + 4}
               textAnchor="middle"
               fontFamily={FONTS.medium}
               fontSize={12}

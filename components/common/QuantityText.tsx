@@ -1,4 +1,5 @@
 import React from 'react';
+import {StyleSheet} from 'react-native';
 import type {Quantity} from '../../utils/formatter';
 import AppText, {type AppTextProps} from './AppText';
 
@@ -17,7 +18,8 @@ const QuantityText = ({
     {value}
     {unit !== '' && (
       <AppText
-        variant={variant === 'display' ? 'figure' : 'label'}
+        variant="figure"
+        style={variant !== 'display' && styles.smallUnit}
         weight="regular"
         color={color ?? 'muted'}>
         {`\u00a0${unit}`}
@@ -25,5 +27,10 @@ const QuantityText = ({
     )}
   </AppText>
 );
+
+const styles = StyleSheet.create({
+  // Not the label variant: a phone would give the whole figure its line height.
+  smallUnit: {fontSize: 14},
+});
 
 export default QuantityText;

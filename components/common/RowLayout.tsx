@@ -8,19 +8,17 @@ import Icon from './Icon';
 export interface RowLayoutProps {
   label: string;
   hint?: string;
-  /** For a hint that is a coordinate. */
-  ltrHint?: boolean;
   icon?: IconName;
   /** The present choice or state. It drops under the label when space is short. */
   value?: string;
   danger?: boolean;
 }
 
-/** The shape that menu and settings rows share. Children sit at its end. */
+/** The shape that menu and settings rows share. Children sit at its end, level with any value. */
 const RowLayout = ({
   label,
   hint,
-  ltrHint,
+
   icon,
   value,
   danger,
@@ -29,36 +27,41 @@ const RowLayout = ({
   <View style={styles.row}>
     {icon && <Icon name={icon} color={danger ? 'danger' : 'accent'} />}
     <View style={styles.texts}>
-      <View style={styles.line}>
-        <AppText color={danger ? 'danger' : 'text'} style={styles.text}>
-          {label}
-        </AppText>
-        {value !== undefined && (
-          <AppText weight="medium" color="accent" style={styles.text}>
-            {value}
+      <View style={styles.beside}>
+        <View style={styles.line}>
+          <AppText color={danger ? 'danger' : 'text'} style={styles.text}>
+            {label}
           </AppText>
-        )}
+          {value !== undefined && (
+            <AppText weight="medium" color="accent" style={styles.text}>
+              {value}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && children}
       </View>
       {hint !== undefined && (
-        <AppText variant="caption" color="muted" ltr={ltrHint}>
+        <AppText variant="caption" color="muted">
           {hint}
         </AppText>
       )}
     </View>
-    {children}
+    {value === undefined && children}
   </View>
 );
 
 const styles = StyleSheet.create({
   row: {
     minHeight: SIZES.target,
-    paddingVertical: 8,
+    paddingVertical: 10,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SIZES.gap,
   },
-  texts: {flex: 1, gap: 2},
+  texts: {flex: 1},
+  beside: {flexDirection: 'row', alignItems: 'center', gap: 6},
   line: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -65,7 +65,7 @@ const useStyles = themedStyles(colors => ({
     paddingTop: SIZES.gap,
     borderTopWidth: 1,
     borderColor: colors.line,
-    backgroundColor: colors.page,
+    backgroundColor: colors.card,
   },
 }));
 

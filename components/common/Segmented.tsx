@@ -22,6 +22,7 @@ const Segmented = <Value extends string | number>({
   onPage,
 }: SegmentedProps<Value>) => {
   const styles = useStyles();
+  const nearlyEven = {minWidth: `${88 / options.length}%`} as const;
 
   return (
     <View
@@ -36,7 +37,7 @@ const Segmented = <Value extends string | number>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={styles.segment}>
+            style={[styles.segment, nearlyEven]}>
             <View style={[styles.pill, chosen && styles.chosen]}>
               <AppText
                 variant="label"

@@ -1,14 +1,20 @@
-import React, {useEffect, useEffectEvent, type PropsWithChildren} from 'react';
+import React, {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type PropsWithChildren,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, Keyboard, StyleSheet, View} from 'react-native';
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRuntime} from '../../context/RuntimeContext';
-import {SIZES, themedStyles} from '../../context/ThemeContext';
+import {SIZES} from '../../context/ThemeContext';
 import AppText from './AppText';
 import ContentColumn from './ContentColumn';
 import IconButton from './IconButton';
+import ModalLayer from './ModalLayer';
 import {SHEET_CHROME} from './SheetChrome';
 
 interface SheetProps {
@@ -22,10 +28,15 @@ const SLIDE = {duration: 200};
 /** A modal bottom sheet, open for as long as it is mounted. */
 const Sheet = ({title, onClose, children}: PropsWithChildren<SheetProps>) => {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {backButton} = useRuntime();
   const {top, bottom} = useSafeAreaInsets();
   const onBack = useEffectEvent(onClose);
+  const heading = useRef<View>(null);
+  const readHeading = (index: number) => {
+    if (index === 0 && heading.current) {
+      AccessibilityInfo.sendAccessibilityEvent?.(heading.current, 'focus');
+    }
+  };
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -34,31 +45,27 @@ const Sheet = ({title, onClose, children}: PropsWithChildren<SheetProps>) => {
 
   return (
     <Portal>
-      <View
-        aria-modal
-        role="dialog"
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.scrim}
-        />
+      <ModalLayer label={title} onClose={onClose}>
         <BottomSheet
           {...SHEET_CHROME}
           enablePanDownToClose
           animationConfigs={SLIDE}
           topInset={top + SIZES.gap}
-          keyboardBlurBehavior="restore"
+          overDragResistanceFactor={0}
+          onChange={readHeading}
           onClose={onClose}>
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <ContentColumn style={{paddingBottom: bottom + SIZES.padding}}>
               <View style={styles.titleRow}>
-                <AppText role="heading" variant="heading" style={styles.title}>
-                  {title}
-                </AppText>
+                <View
+                  ref={heading}
+                  accessible
+                  role="heading"
+                  style={styles.title}>
+                  <AppText variant="heading" maxFontSizeMultiplier={1.5}>
+                    {title}
+                  </AppText>
+                </View>
                 <IconButton
                   icon="x"
                   label={t('common.close')}
@@ -71,16 +78,15 @@ const Sheet = ({title, onClose, children}: PropsWithChildren<SheetProps>) => {
             </ContentColumn>
           </BottomSheetScrollView>
         </BottomSheet>
-      </View>
+      </ModalLayer>
     </Portal>
   );
 };
 
-const useStyles = themedStyles(colors => ({
-  scrim: {flex: 1, opacity: 0.55, backgroundColor: colors.scrim},
+const styles = StyleSheet.create({
   titleRow: {flexDirection: 'row', alignItems: 'center', marginBottom: -8},
   title: {flex: 1},
   close: {marginEnd: -SIZES.gap},
-}));
+});
 
 export default Sheet;

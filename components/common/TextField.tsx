@@ -1,4 +1,4 @@
-import React, {useState, type ComponentType} from 'react';
+import React, {useState} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {FONTS, SIZES, themedStyles, useTheme} from '../../context/ThemeContext';
 import AppText from './AppText';
@@ -10,8 +10,6 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
   /** For coordinates and numbers, which never run right to left. */
   ltr?: boolean;
-  /** A sheet passes its own input, which keeps the field above the keyboard. */
-  Input?: ComponentType<TextInputProps>;
 }
 
 /** In a field, unlike in other text, left and right are never mirrored. */
@@ -25,7 +23,6 @@ const TextField = ({
   error,
   hint,
   ltr,
-  Input = TextInput,
   onFocus,
   onBlur,
   style,
@@ -44,7 +41,7 @@ const TextField = ({
       </AppText>
       {/* Android takes the order of bare numbers from the layout's direction. */}
       <DirectedView dir={writingDirection}>
-        <Input
+        <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}

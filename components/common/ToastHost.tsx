@@ -1,10 +1,12 @@
 import React, {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZES, themedStyles} from '../../context/ThemeContext';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {selectToast, toastHidden} from '../../redux/slices/messageSlice';
 import AppText from './AppText';
+import {HEADER_HEIGHT} from './HeaderBar';
+import {MAX_HEADER_TEXT_SCALE} from './HeaderDescription';
 import Icon from './Icon';
 
 const SHOWN_MS = {done: 2500, error: 6000};
@@ -14,6 +16,9 @@ const ToastHost = () => {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
   const {top} = useSafeAreaInsets();
+  const {fontScale} = useWindowDimensions();
+  const underHeader =
+    top + HEADER_HEIGHT * Math.min(fontScale, MAX_HEADER_TEXT_SCALE);
 
   useEffect(() => {
     if (!toast) {
@@ -29,14 +34,17 @@ const ToastHost = () => {
 
   return (
     toast && (
-      <View style={[styles.place, {top: top + SIZES.gap}]}>
-        <View role="status" style={styles.toast}>
-          {toast.kind === 'done' ? (
-            <Icon name="check" color="good" />
-          ) : (
-            <Icon name="triangle-alert" color="danger" />
-          )}
-          <AppText variant="label" weight="medium" style={styles.text}>
+      <View style={[styles.place, {top: underHeader + SIZES.gap}]}>
+        <View role="status" style={[styles.toast, styles[toast.kind]]}>
+          <Icon
+            name={toast.kind === 'done' ? 'check' : 'triangle-alert'}
+            color="card"
+          />
+          <AppText
+            color="card"
+            variant="label"
+            weight="medium"
+            style={styles.text}>
             {toast.text}
           </AppText>
         </View>
@@ -61,11 +69,10 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: SIZES.gap,
     paddingHorizontal: SIZES.padding,
     borderRadius: 24,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
+  done: {backgroundColor: colors.text},
+  error: {backgroundColor: colors.danger},
   text: {flexShrink: 1},
 }));
 

@@ -40,9 +40,9 @@ const CompassRose = ({north}: {north: NorthReference}) => {
         </Animated.View>
         <HeadingReadout north={north} roseSize={size} />
       </View>
-      <Svg width={24} height={24} style={styles.lubberMark}>
+      <Svg width={24} height={20} style={styles.lubberMark}>
         <Path
-          d="M2 2H22L12 22Z"
+          d="M2 2H22L12 18Z"
           fill={colors.danger}
           stroke={colors.card}
           strokeWidth={2}
@@ -55,7 +55,12 @@ const CompassRose = ({north}: {north: NorthReference}) => {
 
 const styles = StyleSheet.create({
   // The corners of the turning square would otherwise reach over the controls.
-  stage: {alignItems: 'center', paddingVertical: 10, overflow: 'hidden'},
+  stage: {
+    alignItems: 'center',
+    paddingTop: 16,
+    paddingBottom: 4,
+    overflow: 'hidden',
+  },
   dial: {justifyContent: 'center'},
   lubberMark: {position: 'absolute', top: 0},
 });

@@ -31,7 +31,6 @@ const HeadingReadout = ({north, roseSize}: HeadingReadoutProps) => {
       role="group"
       aria-label={`${t('compass.heading')}: ${angle} ${caption}`}>
       <AppText
-        ltr
         centered
         variant="display"
         maxFontSizeMultiplier={1.1}

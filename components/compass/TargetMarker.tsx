@@ -33,7 +33,7 @@ const TargetMarker = ({north}: {north: NorthReference}) => {
 const useStyles = themedStyles(colors => ({
   marker: {
     alignSelf: 'center',
-    marginTop: -6,
+    marginTop: -2,
     padding: 5,
     borderRadius: 14,
     borderWidth: 2,

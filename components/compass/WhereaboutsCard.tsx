@@ -38,7 +38,6 @@ const WhereaboutsCard = () => {
         />
       )}
       <DetailRow
-        ltr
         label={t('compass.position')}
         value={
           fix

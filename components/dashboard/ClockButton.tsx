@@ -5,8 +5,7 @@ import {useFormat} from '../../context/FormatContext';
 import {useNowMs} from '../../context/useNowMs';
 import {useAppDispatch, useSetting} from '../../redux/hooks/hooks';
 import {settingsChanged} from '../../redux/slices/settingsSlice';
-import AppText from '../common/AppText';
-import {MAX_HEADER_TEXT_SCALE} from '../common/HeaderBar';
+import HeaderDescription from '../common/HeaderDescription';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
@@ -24,13 +23,7 @@ const ClockButton = () => {
         dispatch(settingsChanged({timeMode: utc ? 'local' : 'utc'}))
       }
       style={styles.button}>
-      <AppText
-        variant="label"
-        color="onHeader"
-        maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
-        style={styles.time}>
-        {time}
-      </AppText>
+      <HeaderDescription style={styles.time}>{time}</HeaderDescription>
       <Icon name="arrow-left-right" size={13} color="onHeader" />
     </Touchable>
   );
@@ -44,8 +37,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    marginTop: -31,
-    paddingTop: 31,
+    marginTop: -28,
+    paddingTop: 28,
   },
   time: {flexShrink: 1},
 });

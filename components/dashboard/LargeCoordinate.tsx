@@ -31,7 +31,7 @@ const LargeCoordinate = ({text, color}: LargeCoordinateProps) => {
     // A hidden screen is laid out with no width.
     <View
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
-      <AppText ltr weight="medium" color={color} style={{fontSize}}>
+      <AppText variant="figure" color={color} style={{fontSize}}>
         {shown}
       </AppText>
     </View>

@@ -76,7 +76,6 @@ const PositionReadout = () => {
           {second !== null && (
             <View style={[styles.second, {flexBasis: 112 * fontScale}]}>
               <AppText
-                ltr
                 variant="caption"
                 color="muted"
                 onLongPress={() => copy(second)}>

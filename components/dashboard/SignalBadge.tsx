@@ -10,7 +10,7 @@ import {
   selectStaleAgeS,
 } from '../../redux/slices/positionSlice';
 import AppText from '../common/AppText';
-import {MAX_HEADER_TEXT_SCALE} from '../common/HeaderBar';
+import {MAX_HEADER_TEXT_SCALE} from '../common/HeaderDescription';
 
 /** The signal state, with the fix type while it is live and its age once it is not. */
 const SignalBadge = ({underTitle}: {underTitle?: boolean}) => {

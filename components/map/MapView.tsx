@@ -66,7 +66,6 @@ const MapView = ({
             <ScaleBar link={link} />
             {tileSource && (
               <AppText
-                ltr
                 variant="tiny"
                 maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}
                 style={styles.credit}>

@@ -31,9 +31,7 @@ const PinSheet = ({id, onClose}: {id: string; onClose(): void}) => {
   return (
     waypoint && (
       <Sheet title={waypoint.name} onClose={onClose}>
-        <AppText ltr color="muted">
-          {coordinateText(waypoint)}
-        </AppText>
+        <AppText color="muted">{coordinateText(waypoint)}</AppText>
         {waypoint.notes !== '' && (
           <AppText numberOfLines={3}>{waypoint.notes}</AppText>
         )}

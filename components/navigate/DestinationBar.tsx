@@ -1,5 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useFormat} from '../../context/FormatContext';
 import {themedStyles} from '../../context/ThemeContext';
@@ -51,6 +52,7 @@ const DestinationBar = () => {
             style={styles.name}>
             {name}
           </AppText>
+          <View style={styles.spacer} />
           <AppText
             color="onAction"
             weight="medium"
@@ -68,7 +70,9 @@ const DestinationBar = () => {
 const useStyles = themedStyles(colors => ({
   bar: {justifyContent: 'center', backgroundColor: colors.action},
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  name: {flex: 1},
+  // By the name's own script, so that it is its end that is cut.
+  name: {flexShrink: 1, writingDirection: 'auto'},
+  spacer: {flex: 1},
   status: {maxWidth: '60%'},
 }));
 

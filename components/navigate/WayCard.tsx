@@ -67,7 +67,6 @@ const WayCard = () => {
       {target && target.altitudeM !== null && (
         <>
           <DetailRow
-            ltr
             label={t('navigate.heightToTarget')}
             value={
               format.signedLength(

@@ -1,37 +1,54 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {selectWay} from '../../redux/slices/guidanceSelectors';
+import {selectStaleAgeS} from '../../redux/slices/positionSlice';
 import AppText from '../common/AppText';
 import QuantityText from '../common/QuantityText';
+import Caveat from '../dashboard/Caveat';
 import DirectionArrow from './DirectionArrow';
 
 const WayHero = ({alongTrack}: {alongTrack: boolean}) => {
   const {t} = useTranslation();
-  const distance = useFormat().distance(useAppSelector(selectWay)?.remainingM);
+  const format = useFormat();
+  const ageS = useAppSelector(selectStaleAgeS);
+  const distance = format.distance(useAppSelector(selectWay)?.remainingM);
   const label = t(alongTrack ? 'navigate.distanceLeft' : 'navigate.distance');
 
   return (
     <>
-      <DirectionArrow />
-      <View accessible role="group" aria-label={`${label}: ${distance.text}`}>
-        <QuantityText
-          quantity={distance}
-          variant="display"
-          color="onHeader"
-          centered
-          maxFontSizeMultiplier={1.2}
+      {ageS !== null && (
+        <Caveat
+          icon="history"
+          text={t('navigate.lastFix', {age: format.duration(ageS).text})}
         />
-        {alongTrack && (
-          <AppText variant="label" color="onHeader" centered>
-            {label}
-          </AppText>
-        )}
+      )}
+      <View style={[styles.way, ageS !== null && styles.stale]}>
+        <DirectionArrow />
+        <View accessible role="group" aria-label={`${label}: ${distance.text}`}>
+          <QuantityText
+            quantity={distance}
+            variant="display"
+            color="onHeader"
+            centered
+            maxFontSizeMultiplier={1.2}
+          />
+          {alongTrack && (
+            <AppText variant="label" color="onHeader" centered>
+              {label}
+            </AppText>
+          )}
+        </View>
       </View>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  way: {gap: 8},
+  stale: {opacity: 0.65},
+});
 
 export default WayHero;

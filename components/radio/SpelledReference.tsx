@@ -54,14 +54,13 @@ const SpelledReference = ({
           </AppText>
           {/* Already as large as a narrow phone can hold on one line. */}
           <AppText
-            ltr
             variant="display"
             color={color}
             maxFontSizeMultiplier={1}
             style={styles.part}>
             {parts[index]}
           </AppText>
-          <AppText ltr variant="heading" color={color ?? 'accent'}>
+          <AppText variant="heading" color={color ?? 'accent'}>
             {spell(parts[index]!)}
           </AppText>
         </View>

@@ -19,12 +19,10 @@ const SolutionCard = () => {
         value={t(`fixType.${fix?.fixType ?? 'none'}`)}
       />
       <DetailRow
-        ltr
         label={t('receiver.horizontal')}
         value={format.accuracy(fix?.hAccM).text}
       />
       <DetailRow
-        ltr
         label={t('receiver.vertical')}
         value={format.accuracy(fix?.vAccM).text}
       />

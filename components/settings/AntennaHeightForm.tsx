@@ -1,6 +1,5 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {useFormat} from '../../context/FormatContext';
 import {useAppDispatch, useSetting} from '../../redux/hooks/hooks';
 import {settingsChanged} from '../../redux/slices/settingsSlice';
@@ -33,7 +32,6 @@ const AntennaHeightForm = ({onDone}: {onDone(): void}) => {
   return (
     <>
       <NumberField
-        Input={BottomSheetTextInput}
         label={t('settings.antennaHeight')}
         unit={t(`units.${unit.name}`)}
         hint={t('settings.antennaHeightHint')}

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import PickerSelect from 'react-native-picker-select';
@@ -25,11 +25,17 @@ const ChoiceRow = <Name extends keyof Settings>({
 }: ChoiceRowProps<Name>) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {wheelItem, fill, ...pickerStyles} = useStyles();
+  const {wheelItem, fill, highlight, ...pickerStyles} = useStyles();
   const chosen = useSetting(name);
+  const [pressed, setPressed] = useState(false);
+  const [focused, setFocused] = useState(false);
 
   return (
-    <View>
+    <View
+      onTouchStart={() => setPressed(true)}
+      onTouchEnd={() => setPressed(false)}
+      onTouchCancel={() => setPressed(false)}>
+      {(pressed || focused) && <View style={highlight} />}
       <View aria-hidden>
         <RowLayout {...row} label={label} value={labelOf(chosen)}>
           <Icon name="chevron-down" size={18} color="muted" />
@@ -55,6 +61,8 @@ const ChoiceRow = <Name extends keyof Settings>({
             accessibilityLabel: label,
             prompt: label,
             itemStyle: wheelItem,
+            onFocus: () => setFocused(true),
+            onBlur: () => setFocused(false),
           }}
           touchableWrapperProps={{
             style: fill,
@@ -75,6 +83,17 @@ const ChoiceRow = <Name extends keyof Settings>({
 
 const useStyles = themedStyles(colors => ({
   fill: {flex: 1},
+  highlight: {
+    position: 'absolute',
+    top: 2,
+    bottom: 2,
+    start: -8,
+    end: -8,
+    borderRadius: 12,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+    backgroundColor: colors.page,
+  },
   wheelItem: {color: colors.text},
   inputWeb: {flex: 1, opacity: 0, cursor: 'pointer'},
   chevronContainer: {opacity: 0},

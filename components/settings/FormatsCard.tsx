@@ -45,7 +45,6 @@ const FormatsCard = () => {
         name="coordFormat"
         label={t('settings.coordFormat')}
         hint={coordinateText(position)}
-        ltrHint
         choices={COORDINATE_FORMATS}
         labelOf={String}
       />

@@ -47,7 +47,7 @@ const SatelliteRow = ({
       accessible
       role="group"
       aria-label={spoken}
-      style={styles.row}
+
       name={
         <AppText variant="label" weight="medium">
           {name}
@@ -83,7 +83,6 @@ const SatelliteRow = ({
 };
 
 const useStyles = themedStyles(colors => ({
-  row: {borderTopWidth: 1, borderColor: colors.line},
   gauge: {flex: 1, borderRadius: 3, backgroundColor: colors.page},
   bar: {height: 6, borderRadius: 3},
 }));

@@ -21,7 +21,7 @@ const SatelliteTable = ({satellites}: {satellites: SatelliteStatus[]}) => {
   const {t} = useTranslation();
 
   return (
-    <Card dense>
+    <Card dense style={styles.card}>
       <TableRow
         name={heading(t('sky.satellite'))}
         elevation={heading(t('sky.elevation'))}
@@ -43,6 +43,7 @@ const SatelliteTable = ({satellites}: {satellites: SatelliteStatus[]}) => {
 };
 
 const styles = StyleSheet.create({
+  card: {paddingHorizontal: 12},
   note: {marginVertical: 8},
 });
 

@@ -86,7 +86,7 @@ const SkyPlot = ({satellites}: {satellites: SatelliteStatus[]}) => {
         {draw}
       </PolarPlot>
       {satellites.length > 0 && (
-        <AppText variant="tiny" color="muted" centered>
+        <AppText variant="caption" color="muted" centered>
           {t('sky.plotKey')}
         </AppText>
       )}

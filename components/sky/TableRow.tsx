@@ -28,7 +28,7 @@ const TableRow = ({
 
   return (
     <View {...props} style={[styles.row, style]}>
-      <View style={[styles.name, {flexBasis: 92 * fontScale}]}>{name}</View>
+      <View style={[styles.name, {flexBasis: 88 * fontScale}]}>{name}</View>
       <View style={[styles.figures, {flexBasis: 160 * fontScale}]}>
         <View style={styles.elevation}>{elevation}</View>
         <View style={styles.azimuth}>{azimuth}</View>
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingVertical: 9,
+    paddingVertical: 8,
   },
   name: {flexGrow: 1},
   figures: {
@@ -53,10 +53,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  elevation: {flex: 4},
-  azimuth: {flex: 5},
-  strength: {flex: 5, flexDirection: 'row', alignItems: 'center', gap: 4},
-  used: {flex: 3.5, alignItems: 'flex-end'},
+  elevation: {flex: 11},
+  azimuth: {flex: 10},
+  strength: {flex: 12, flexDirection: 'row', alignItems: 'center', gap: 4},
+  used: {flex: 11, alignItems: 'flex-end'},
 });
 
 export default TableRow;

@@ -1,6 +1,5 @@
 import React, {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import type {Track} from '../../models/track';
 import {MAX_NAME_LENGTH} from '../../models/waypoint';
 import {askToRenameTrack, renameTrack} from '../../redux/actions/trackActions';
@@ -23,7 +22,6 @@ const NameForm = ({initialName, onChange, onSubmit}: NameFormProps) => {
   return (
     <>
       <TextField
-        Input={BottomSheetTextInput}
         label={t('tracks.name')}
         value={typed}
         error={blank ? t('tracks.nameMissing') : undefined}

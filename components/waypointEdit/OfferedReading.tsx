@@ -19,7 +19,7 @@ const OfferedReading = ({
 
   return (
     <Touchable onPress={onPress} style={useStyles().offer}>
-      <AppText ltr weight="medium" color="accent">
+      <AppText weight="medium" color="accent">
         {text}
       </AppText>
       {reason && (

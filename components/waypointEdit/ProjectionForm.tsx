@@ -1,6 +1,5 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {useFormat} from '../../context/FormatContext';
 import {useCoordinateText} from '../../context/useCoordinateText';
 import {isSurveyGrade} from '../../geo/accuracy';
@@ -33,7 +32,6 @@ function useBoundedField(max: number) {
   const outside = value !== null && (value < 0 || value > max);
   const error = outside ? t('waypointEdit.outside', {min: 0, max}) : undefined;
   const field = {
-    Input: BottomSheetTextInput,
     value: text,
     onChangeText: setText,
     error,
@@ -84,7 +82,6 @@ const ProjectionForm = ({from, onDone}: ProjectionFormProps) => {
         onChange={setUnitM}
       />
       <DetailRow
-        ltr
         label={t('survey.newPoint')}
         value={end ? coordinateText(end, {precise}) : '—'}
       />

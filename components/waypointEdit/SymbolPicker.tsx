@@ -1,12 +1,16 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {themedStyles} from '../../context/ThemeContext';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {SIZES, themedStyles} from '../../context/ThemeContext';
 import {drawnSymbol, WAYPOINT_SYMBOLS} from '../../models/waypoint';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import {symbolIcon} from '../common/symbolIcons';
 import Touchable from '../common/Touchable';
+
+/** Six targets, inside the margins of the page and the card. */
+const SIX_COLUMNS_WIDTH = 6 * SIZES.target + 4 * SIZES.padding;
 
 interface SymbolPickerProps {
   value: string;
@@ -16,6 +20,7 @@ interface SymbolPickerProps {
 const SymbolPicker = ({value, onChange}: SymbolPickerProps) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const narrow = useSafeAreaFrame().width < SIX_COLUMNS_WIDTH;
   const drawn = drawnSymbol(value);
 
   return (
@@ -34,7 +39,7 @@ const SymbolPicker = ({value, onChange}: SymbolPickerProps) => {
             aria-label={t(`symbols.${symbol}`)}
             aria-checked={symbol === value}
             onPress={() => onChange(symbol)}
-            style={styles.cell}>
+            style={[styles.cell, narrow && styles.oneOfFour]}>
             <View style={[styles.disc, symbol === value && styles.chosen]}>
               <Icon
                 name={symbolIcon(symbol)}
@@ -57,6 +62,7 @@ const useStyles = themedStyles(colors => ({
   field: {gap: 6},
   grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 4},
   cell: {width: '16.66%', alignItems: 'center', justifyContent: 'center'},
+  oneOfFour: {width: '24.99%'},
   disc: {padding: 11, borderRadius: 22, backgroundColor: colors.tint},
   chosen: {borderRadius: 12, backgroundColor: colors.accent},
 }));

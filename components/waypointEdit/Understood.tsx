@@ -36,13 +36,9 @@ const Understood = ({
           )}
         </AppText>
         {completed !== undefined && (
-          <AppText ltr variant="heading">
-            {completed}
-          </AppText>
+          <AppText variant="heading">{completed}</AppText>
         )}
-        <AppText ltr variant="label">
-          {inAnotherFormat}
-        </AppText>
+        <AppText variant="label">{inAnotherFormat}</AppText>
         <FromHere to={position} />
       </View>
     </View>

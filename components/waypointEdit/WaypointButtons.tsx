@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import IconBadge from '../common/IconBadge';
@@ -20,6 +20,7 @@ const WaypointButtons = ({
   onShare,
 }: WaypointButtonsProps) => {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const buttons = [
     {
       icon: 'navigation',
@@ -37,7 +38,7 @@ const WaypointButtons = ({
           key={icon}
           disabled={disabled}
           onPress={onPress}
-          style={styles.button}>
+          style={[styles.button, {flexBasis: 88 * fontScale}]}>
           <IconBadge name={icon} />
           <AppText variant="label" weight="medium" color="accent" centered>
             {label}
@@ -52,12 +53,11 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', padding: 4, gap: 0},
   button: {
     flexGrow: 1,
-    minWidth: '30%',
     maxWidth: '100%',
     alignItems: 'center',
     gap: 4,
     paddingVertical: 8,
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
   },
 });
 

@@ -1,7 +1,6 @@
 import React, {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {useFormat} from '../../context/FormatContext';
 import {createNearestFirst} from '../../geo/nearestFirst';
 import {distanceM} from '../../geo/sphere';
@@ -43,7 +42,6 @@ const WaypointPicker = ({from, onPick}: WaypointPickerProps) => {
   return (
     <>
       <TextField
-        Input={BottomSheetTextInput}
         label={t('waypoints.search')}
         hint={foundCount > MAX_ROWS ? t('survey.nearestShown') : undefined}
         value={query}

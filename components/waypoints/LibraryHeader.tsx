@@ -5,9 +5,8 @@ import {SIZES} from '../../context/ThemeContext';
 import AppText from '../common/AppText';
 import ContentColumn from '../common/ContentColumn';
 import HeaderCurve, {CURVE_DEPTH} from '../common/HeaderCurve';
-import PositionBanners from '../common/PositionBanners';
+import StatusBanners from '../common/StatusBanners';
 import Segmented from '../common/Segmented';
-import StorageBanner from '../common/StorageBanner';
 
 export type LibraryList = 'waypoints' | 'tracks';
 
@@ -44,8 +43,7 @@ const LibraryHeader = ({
           value={list}
           onChange={onChange}
         />
-        <PositionBanners />
-        <StorageBanner />
+        <StatusBanners withFixAge />
         {note !== undefined && (
           <AppText variant="caption" color="muted" centered>
             {note}

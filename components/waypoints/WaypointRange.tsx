@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     gap: 8,
     marginStart: 'auto',
   },
-  figures: {alignItems: 'flex-end', gap: 2},
+  figures: {alignItems: 'flex-end'},
   arrow: {width: ARROW_SIZE, height: ARROW_SIZE},
 });
 

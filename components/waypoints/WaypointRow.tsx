@@ -40,10 +40,10 @@ const WaypointRow = ({waypoint}: {waypoint: Waypoint}) => {
                   styles.words,
                   {flexBasis: MIN_WORDS_WIDTH * fontScale},
                 ]}>
-                <AppText weight="medium" numberOfLines={2}>
+                <AppText weight="medium" numberOfLines={3}>
                   {name}
                 </AppText>
-                <AppText variant="caption" color="muted" ltr>
+                <AppText variant="caption" color="muted">
                   {coordinateText(waypoint, {precise: isSurveyGrade(quality)})}
                 </AppText>
               </View>
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
-  words: {flexGrow: 1, flexShrink: 1, gap: 2},
+  words: {flexGrow: 1, flexShrink: 1},
 });
 
 export default memo(WaypointRow);

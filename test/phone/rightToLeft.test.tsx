@@ -16,7 +16,7 @@ test('on Android, a mark gives Arabic text and its coordinates their direction',
   jest.replaceProperty(Platform, 'OS', 'android');
   render(
     <>
-      <AppText ltr>-33.86, 151.21</AppText>
+      <AppText>-33.86, 151.21</AppText>
       <AppText>GPS متوقف</AppText>
     </>,
   );

@@ -6,17 +6,26 @@ import {selectStaleAgeS} from '../../redux/slices/positionSlice';
 import ReceiverBanner from '../receiver/ReceiverBanner';
 import Banner from './Banner';
 import LocationBanner from './LocationBanner';
+import StorageBanner from './StorageBanner';
 
-/** Every reason why the position on a screen may not be live. */
-const PositionBanners = () => {
+interface StatusBannersProps {
+  /** For a screen that shows the fix but does not give its age itself. */
+  withFixAge?: boolean;
+}
+
+/** Whatever is wrong with location access, the receiver or storage. */
+const StatusBanners = ({withFixAge}: StatusBannersProps) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const ageS = useAppSelector(selectStaleAgeS);
+  const ageS = useAppSelector(state =>
+    withFixAge ? selectStaleAgeS(state) : null,
+  );
 
   return (
     <>
       <LocationBanner />
       <ReceiverBanner />
+      <StorageBanner />
       {ageS !== null && (
         <Banner
           title={t('navigate.lastFix', {age: format.duration(ageS).text})}
@@ -26,4 +35,4 @@ const PositionBanners = () => {
   );
 };
 
-export default PositionBanners;
+export default StatusBanners;

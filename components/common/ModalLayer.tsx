@@ -1,0 +1,57 @@
+import React, {useEffect, useRef, type PropsWithChildren} from 'react';
+import {KeyboardAvoidingView, Pressable, View} from 'react-native';
+import {themedStyles} from '../../context/ThemeContext';
+import InertView from './InertView';
+import {useIsCovered} from './SheetHost';
+
+interface ModalLayerProps {
+  label: string;
+  onClose(): void;
+}
+
+/** The dimmed room above the keyboard in which a sheet rises. It takes the focus. */
+const ModalLayer = ({
+  label,
+  onClose,
+  children,
+}: PropsWithChildren<ModalLayerProps>) => {
+  const styles = useStyles();
+  const covered = useIsCovered();
+  const dialog = useRef<View>(null);
+
+  useEffect(() => {
+    if (!covered) {
+      dialog.current?.focus();
+    }
+  }, [covered]);
+
+  return (
+    <InertView inert={covered}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          ref={dialog}
+          aria-modal
+          role="dialog"
+          aria-label={label}
+          tabIndex={-1}
+          onAccessibilityEscape={onClose}
+          style={styles.fill}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={styles.scrim}
+          />
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </InertView>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  fill: {flex: 1, outlineStyle: 'solid', outlineWidth: 0},
+  scrim: {flex: 1, opacity: 0.55, backgroundColor: colors.scrim},
+}));
+
+export default ModalLayer;

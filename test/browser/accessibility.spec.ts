@@ -1,0 +1,89 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect, test} from '../support/app';
+import {misfitsIn} from '../support/misfits';
+import {tourApp} from '../support/tour';
+
+for (const theme of ['Light', 'Dark', 'Night (red)']) {
+  test(`axe finds nothing serious on any screen: ${theme}`, async ({
+    app,
+    panel,
+    page,
+  }) => {
+    test.slow();
+    await page.emulateMedia({
+      colorScheme: theme === 'Light' ? 'light' : 'dark',
+    });
+
+    await tourApp(app, panel, async place => {
+      if (place === 'Dashboard') {
+        await app.goTo('Settings');
+        await app.field('Theme').selectOption({label: theme});
+        await app.goTo('Dashboard');
+      }
+      const {violations} = await new AxeBuilder({page})
+        .include('#phone')
+        .options({iframes: false, resultTypes: ['violations']})
+        .setLegacyMode()
+        .analyze();
+      const serious = violations
+        .filter(({impact}) => impact === 'serious' || impact === 'critical')
+        .map(({id, nodes}) => `${id}: ${nodes[0].html}`);
+      expect.soft(serious, place).toEqual([]);
+    });
+  });
+}
+
+for (const locale of ['de', 'ar']) {
+  test.describe(locale, () => {
+    test.use({locale, viewport: {width: 320, height: 640}});
+
+    test('all text fits at 320 points', async ({app, panel}) => {
+      test.slow();
+      await tourApp(app, panel, async place => {
+        expect.soft(await misfitsIn(app.phone), place).toEqual([]);
+      });
+    });
+  });
+}
+
+test('a sheet takes the focus, and stays whole when its room shrinks', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({width: 390, height: 844});
+  await app.open();
+  await app.goTo('Settings');
+  await app.button(/Antenna height/).click();
+  await expect(app.sheet).toBeFocused();
+  await expect(app.button('Save')).toBeInViewport({ratio: 1});
+
+  await page.keyboard.press('Shift+Tab');
+  await expect(app.phone.locator(':focus')).toHaveCount(0);
+  await app.field('Antenna height (m)').fill('1.8');
+
+  // As when a keyboard opens.
+  await page.setViewportSize({width: 390, height: 480});
+  await expect(app.button('Save')).toBeInViewport({ratio: 1});
+  await app.button('Save').click();
+  await expect(app.button(/Antenna height/)).toContainText('1.800');
+});
+
+test('the Map’s tab shows everywhere that a track is being recorded', async ({
+  app,
+  panel,
+}) => {
+  await panel.toggle('Background permission', true);
+  await app.open();
+  const badge = app.byRole('tab', 'Map').getByRole('img');
+  await expect(badge).toHaveCount(0);
+
+  for (const [button, state] of [
+    ['Record', 'Recording'],
+    ['Pause', 'Paused'],
+  ]) {
+    await app.goTo('Map');
+    await app.button(button).click();
+    await app.goTo('Dashboard');
+    await expect(badge).toHaveAccessibleName(state);
+  }
+});

@@ -1,0 +1,97 @@
+import {expect, type App, type Panel} from './app';
+
+/** Opens every screen and sheet with demo data, and calls `look` at each. */
+export async function tourApp(
+  app: App,
+  panel: Panel,
+  look: (place: string) => Promise<void>,
+) {
+  const {t} = app;
+  const press = (key: string) => app.button(t(key)).click();
+  const pressRow = (text: string) =>
+    app.byRole('button').filter({hasText: text}).first().click();
+  const lookAndClose = async (place: string) => {
+    await expect(app.button(t('common.close'))).toBeInViewport();
+    // A trial click waits for the sheet to stop sliding.
+    await app.button(t('common.close')).click({trial: true});
+    await look(place);
+    await press('common.close');
+  };
+  const lookAndLeave = async (place: string) => {
+    await look(place);
+    await app.back();
+  };
+
+  await expect(app.button(t('welcome.allow'))).toBeVisible();
+  await look('Welcome');
+  await app.open();
+  await panel.press('Load demo data');
+  await expect(app.button(t('dashboard.copy'))).toBeVisible();
+  await look('Dashboard');
+  await pressRow(t('dashboard.satellites'));
+  await lookAndLeave('Sky');
+  await press('dashboard.radio');
+  await lookAndLeave('Radio');
+  await press('dashboard.average');
+  await expect(app.button(t('common.save'))).toBeEnabled();
+  await look('Average');
+  await press('common.save');
+  await expect(app.field(t('waypointEdit.name'))).toBeVisible();
+  await look('Waypoint edit');
+  await press('survey.project');
+  await lookAndClose('Project');
+  await press('survey.inverse');
+  await pressRow('Cornice');
+  await lookAndClose('Inverse');
+  await press('common.delete');
+  await lookAndClose('Question');
+  await app.back();
+
+  await app.goTo('Waypoints');
+  await look('Waypoints');
+  await press('waypoints.menu');
+  await lookAndClose('Import and export');
+  await pressRow('Summit cross');
+  await press('waypointEdit.navigate');
+  await expect(app.button(t('navigate.stop'))).toBeVisible();
+  await look('Navigate');
+  await press('navigate.stakeOut');
+  await lookAndLeave('Stake-out');
+  await app.back();
+
+  await app.radio(t('waypoints.tracks')).click();
+  await look('Tracks');
+  await app.button(t('tracks.options', {name: 'Ridge loop'})).click();
+  await lookAndClose('Track menu');
+  await pressRow('Ridge loop');
+  await expect(app.text(t('tracks.reading'))).toHaveCount(0);
+  await lookAndLeave('Track summary');
+
+  await app.goTo('Map');
+  await press('map.layers');
+  await lookAndClose('Layers');
+  await press('measure.title');
+  await look('Measure');
+  await press('measure.close');
+  await panel.toggle('Background permission', true);
+  await press('recording.record');
+  await expect(app.button(t('recording.pause'))).toBeVisible();
+  await look('Map');
+
+  await app.goTo('Compass');
+  await look('Compass');
+  await app.goTo('Settings');
+  await look('Settings');
+  await pressRow(t('settings.antennaHeight'));
+  await lookAndClose('Antenna height');
+  await pressRow(t('settings.receiver'));
+  await expect(app.button(/RTK Rover/)).toBeVisible();
+  await lookAndLeave('Receiver');
+  await press('settings.offlineMaps');
+  await lookAndLeave('Offline maps');
+  await press('about.title');
+  await look('About');
+  await press('about.licences');
+  await lookAndLeave('Licences');
+  await app.back();
+}

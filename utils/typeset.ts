@@ -1,0 +1,36 @@
+const LEFT_TO_RIGHT_MARK = '\u200e';
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const RTL_LETTER = /[\u0590-\u08ff]/;
+/** A Latin word with any digits in it, or else a figure with its sign and marks. */
+const WORD_OR_FIGURE = /[a-z][\w.-]*|([±+−<-]?\d(?:[\d.,:/°′″-]*[\d°′″])?)/gi;
+
+// Plain digits keep their order by themselves.
+const isolated = (match: string, figure = '') =>
+  /[^\d.,:/]/.test(figure) ? `\u2066${figure}\u2069` : match;
+
+function orderedForRtl(line: string) {
+  if (!RTL_LETTER.test(line)) {
+    return line
+      .replace(/^[^a-z]/i, `${LEFT_TO_RIGHT_MARK}$&`)
+      .replace(/\W$/, `$&${LEFT_TO_RIGHT_MARK}`);
+  }
+  // Android ignores `writingDirection`, and goes by a line's first letter.
+  const lead = line.search(RTL_LETTER) > 0 ? RIGHT_TO_LEFT_MARK : '';
+  return (
+    lead +
+    line
+      .replace(WORD_OR_FIGURE, isolated)
+      .replace(/·/g, `${RIGHT_TO_LEFT_MARK}·`)
+  );
+}
+
+/**
+ * Adds the unseen characters that keep a hemisphere beside its angle and, right
+ * to left, keep coordinates, Latin names, signs and degree marks in their order.
+ */
+export function typeset(text: string, direction: 'ltr' | 'rtl'): string {
+  const unbroken = text.replace(/([°′″]) (?=[NSEW]\b)/g, '$1\u00a0');
+  return direction === 'rtl'
+    ? unbroken.replace(/.+/g, orderedForRtl)
+    : unbroken;
+}
