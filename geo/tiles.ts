@@ -1,9 +1,9 @@
-import type {Bounds, MapCoverage, TileId} from '../models/map';
+import type {MapCoverage, TileId} from '../models/map';
 import type {LatLon} from '../models/position';
 import {toDegrees, toRadians, wrap180} from './angles';
 
 /** Enlarged more than 32 times, a tile is a blur that tells less than the grid. */
-const MAX_ENLARGED_LEVELS = 5;
+export const MAX_ENLARGED_LEVELS = 5;
 
 /** The tile itself, then each coarser one that may stand in for it. */
 export const withCoarserTiles = ({z, x, y}: TileId): TileId[] =>
@@ -16,11 +16,17 @@ export const withCoarserTiles = ({z, x, y}: TileId): TileId[] =>
 export const tileKey = (layerName: string, {z, x, y}: TileId) =>
   `${layerName}_${z}_${x}_${y}`;
 
-export function tileOverlaps({z, x, y}: TileId, bounds: Bounds): boolean {
+/** Whether a map file shows in any part of a tile. */
+export function showsInTile(
+  {bounds, minZoom, maxZoom}: MapCoverage,
+  {z, x, y}: TileId,
+): boolean {
   const lonAt = (column: number) => (column / 2 ** z) * 360 - 180;
   const latAt = (row: number) =>
     toDegrees(Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** z))));
   return (
+    z >= minZoom &&
+    z <= maxZoom + MAX_ENLARGED_LEVELS &&
     latAt(y) > bounds.south &&
     latAt(y + 1) < bounds.north &&
     [0, 360].some(

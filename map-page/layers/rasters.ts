@@ -3,7 +3,7 @@ import {
   type Map as MapLibre,
   type RasterSourceSpecification,
 } from 'maplibre-gl';
-import {tileKey} from '../../geo/tiles';
+import {MAX_ENLARGED_LEVELS, tileKey} from '../../geo/tiles';
 import type {MapMode, OwnMap, TileId} from '../../models/map';
 import type {Handlers, MapCommands, MapTheme} from '../../models/mapMessages';
 import {feature} from '../geometry';
@@ -23,17 +23,20 @@ function parseTileUrl(url: string) {
   return {name, tile: {z: Number(z), x: Number(x), y: Number(y)}};
 }
 
-const outlineOf = ({bounds: {west, south, east, north}}: OwnMap) =>
-  feature({
-    type: 'LineString',
-    coordinates: [
-      [west, south],
-      [east, south],
-      [east, north],
-      [west, north],
-      [west, south],
-    ],
-  });
+const outlineOf = ({minZoom, bounds: {west, south, east, north}}: OwnMap) =>
+  feature(
+    {
+      type: 'LineString',
+      coordinates: [
+        [west, south],
+        [east, south],
+        [east, north],
+        [west, north],
+        [west, south],
+      ],
+    },
+    {minZoom},
+  );
 
 /** The provider's tiles, and the user's own maps above them. */
 export function addRasters(map: MapLibre, theme: MapTheme) {
@@ -42,7 +45,10 @@ export function addRasters(map: MapLibre, theme: MapTheme) {
   let ownMapIds: string[] = [];
   // Shows where a map is when the view is too wide for its coarsest tiles.
   const outlines = addOverlay(map, 'outlines', {
-    outlines: stroke(theme.colors.outline, 1),
+    outlines: {
+      ...stroke(theme.colors.accent, 1.5),
+      filter: ['<', ['zoom'], ['get', 'minZoom']],
+    },
   });
 
   addProtocol(PROVIDER, async ({url}) => {
@@ -130,6 +136,7 @@ export function addRasters(map: MapLibre, theme: MapTheme) {
           },
           'outlines',
         );
+        map.setLayerZoomRange(id, 0, maxZoom + MAX_ENLARGED_LEVELS);
       }
       outlines.draw(maps.map(outlineOf));
     },

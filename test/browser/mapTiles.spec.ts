@@ -38,7 +38,7 @@ test('each mode has tiles of its own, with the credit', async ({
     await expectTiles(map);
   }
   await expect(
-    app.text('© MapTiler © OpenStreetMap contributors'),
+    app.text(/^©\sMapTiler ©\sOpenStreetMap\scontributors$/),
   ).toBeVisible();
 });
 
@@ -139,4 +139,20 @@ test('a vector map is refused with the reason', async ({app}) => {
   await importMap(app, pmtilesFile(START, {tileType: TileType.Mvt}));
 
   await expect(app.sheet).toContainText('This file holds vector tiles');
+});
+
+test('a coarse own map does not hide the online one at close range', async ({
+  app,
+}) => {
+  const map = driveMap(app);
+  await app.open();
+  await importMap(
+    app,
+    pmtilesFile(START, {minZoom: 3, maxZoom: 5, reachDeg: 10}),
+  );
+  await app.button('Zoom to').click();
+  await map.shows(OWN_MAP_COLOR, SPOT);
+  await app.button('Follow my position').click();
+
+  await expect.poll(() => map.colorsAt(SPOT)).not.toContain(OWN_MAP_COLOR);
 });

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useRuntime} from '../../../context/RuntimeContext';
 import {useIsOnScreen} from '../../../context/useIsOnScreen';
-import {tileOverlaps} from '../../../geo/tiles';
+import {showsInTile} from '../../../geo/tiles';
 import {loadOwnMaps, readTile} from '../../../redux/actions/mapActions';
 import {
   useAppDispatch,
@@ -22,11 +22,7 @@ export function useTileFeed(link: MapLink) {
   const source = useSetting('workOffline') ? null : tileSource;
   const ownMaps = useAppSelector(selectShownOwnMaps);
   const overOwnMap = useMapState(link, ({viewport}) =>
-    viewport?.tiles.some(tile =>
-      ownMaps.some(
-        ({minZoom, bounds}) => tile.z >= minZoom && tileOverlaps(tile, bounds),
-      ),
-    ),
+    viewport?.tiles.some(tile => ownMaps.some(map => showsInTile(map, tile))),
   );
   const [gap, setGap] = useState<TileGap | null>(null);
 

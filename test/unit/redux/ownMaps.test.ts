@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {TileType} from 'pmtiles';
-import {framingPoints, tileKey, tileOverlaps} from '../../../geo/tiles';
+import {framingPoints, showsInTile, tileKey} from '../../../geo/tiles';
 import {deleteAllData} from '../../../redux/actions/libraryActions';
 import {
   importOwnMap,
@@ -141,8 +141,7 @@ test('a map across the antimeridian lies on both sides of it', async () => {
   const app = await start();
   await app.importFile(pmtilesFile({lat: -16.8, lon: 180}).buffer);
   const [map] = app.maps();
-  const overlapsAt = lon =>
-    tileOverlaps(tileAt({lat: -16.8, lon}, 14), map.bounds);
+  const overlapsAt = lon => showsInTile(map, tileAt({lat: -16.8, lon}, 14));
 
   expect([179.99, -179.99, 0].map(overlapsAt)).toEqual([true, true, false]);
   expect(framingPoints(map).map(({lon}) => lon.toFixed(2))).toEqual([
