@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},
   wide: {flex: 1},
   // If the sheet grew with the first figure, the map would move between two taps.
-  figures: {minHeight: 62, justifyContent: 'center'},
+  figures: {minHeight: 66, justifyContent: 'center'},
 });
 
 export default MeasurePanel;
