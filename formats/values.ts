@@ -5,8 +5,9 @@ import {isNumber} from './json';
 export const DEGREE_DECIMALS = 9;
 export const METRE_DECIMALS = 4;
 
+// Hermes's Date.parse checks no ranges, and takes a logger's 0000-00-00 for a day.
 const DATE_TIME =
-  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,3})?)?)\d* ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
+  /^(\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01]))[T ]((?:[01]\d|2[0-4]):[0-5]\d(?::[0-5]\d(?:\.\d{1,3})?)?)\d* ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
 const MAY_BE_DECOMPOSED = /[\u0300-\u03ff\u0483-\uffff]/;
 
 /** Null unless it is a finite number. Some programs leak their language's decimal comma. */

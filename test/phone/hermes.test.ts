@@ -1,5 +1,6 @@
 import {Buffer} from 'node:buffer';
 import {createDeviceServices} from '../../device/services';
+import {readTimeMs} from '../../formats/values';
 import {importFile} from '../../redux/actions/fileActions';
 import {
   importOwnMap,
@@ -37,6 +38,16 @@ test.each([
   willPick('peaks.gpx', bytes);
   const {waypoints} = await store.dispatch(importFile());
   expect(waypoints).toMatchObject([{name: 'Пик'}]);
+});
+
+test.each([
+  '0000-00-00T00:00:00Z',
+  '2026-13-01T10:00:00Z',
+  '2026-01-32T10:00:00Z',
+  '2026-01-01T25:00:00Z',
+  '2026-01-01T10:60:00Z',
+])("%s is no time, though Hermes's Date.parse takes it", text => {
+  expect(readTimeMs(text)).toBeNull();
 });
 
 test("Russian has its plural forms without Node's Intl.PluralRules", () => {

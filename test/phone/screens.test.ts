@@ -1,18 +1,23 @@
 import {format} from 'node:util';
 import {NativeModules} from 'react-native';
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import WebViewMapHost from '../../device/WebViewMapHost';
 import {navigateToWaypoint} from '../../redux/actions/guidanceActions';
 import {
   finishRecording,
   startRecording,
 } from '../../redux/actions/recordingActions';
 import {markPosition} from '../../redux/actions/waypointActions';
+import {jobAdvanced, jobOpened} from '../../redux/slices/jobSlice';
+import {settingsChanged} from '../../redux/slices/settingsSlice';
+import {selectTrackById} from '../../redux/slices/trackSlice';
 import {
   allowLocation,
   reportLocation,
   showApp,
   tabNavigation,
 } from './support/app';
+import {pressBack} from './support/nativeModules';
 import {treeFaults} from './support/treeFaults';
 
 const {Positioning} = NativeModules;
@@ -54,26 +59,45 @@ const layOut = () =>
       ),
   );
 
-test('every screen makes a tree that a phone can show', async () => {
-  const complaints = new Set();
+const complaints = new Set();
+
+beforeAll(() => {
   for (const level of ['error', 'warn']) {
     jest
       .spyOn(console, level)
       .mockImplementation((...parts) => complaints.add(format(...parts)));
   }
-  const {store} = await showApp();
-  const run = action => act(async () => store.dispatch(action));
-  expect(treeFaults(screen.toJSON())).toEqual([]);
+});
 
-  await allowLocation();
+afterEach(() =>
+  expect([...complaints].filter(text => !NOT_OURS.test(text))).toEqual([]),
+);
+
+const expectNoFaults = name =>
+  expect({name, faults: treeFaults(screen.toJSON())}).toEqual({
+    name,
+    faults: [],
+  });
+
+/** Saves a track and a waypoint, and gives the parameters of their screens. */
+async function fillLibrary(run) {
   await run(startRecording());
   await walk();
   const trackId = await run(finishRecording());
   const waypoint = await run(markPosition());
-  await run(navigateToWaypoint(waypoint.id));
+  return {TrackSummary: {id: trackId}, WaypointEdit: {id: waypoint.id}};
+}
+
+test('every screen makes a tree that a phone can show', async () => {
+  const {store} = await showApp();
+  const run = action => act(async () => store.dispatch(action));
+  expectNoFaults('Welcome');
+
+  await allowLocation();
+  const params = await fillLibrary(run);
+  await run(navigateToWaypoint(params.WaypointEdit.id));
   await run(startRecording());
 
-  const params = {TrackSummary: {id: trackId}, WaypointEdit: {id: waypoint.id}};
   const tabs = tabNavigation();
   const stack = tabs.getParent();
   const opened = [];
@@ -84,13 +108,70 @@ test('every screen makes a tree that a phone can show', async () => {
       await walk();
       const {routes, index} = navigation.getState();
       opened.push(routes[index].name);
-      expect({name, faults: treeFaults(screen.toJSON())}).toEqual({
-        name,
-        faults: [],
-      });
+      expectNoFaults(name);
     }
   }
 
   expect(opened).toEqual(expect.arrayContaining(['Map', 'TrackSummary']));
-  expect([...complaints].filter(text => !NOT_OURS.test(text))).toEqual([]);
+  await run(finishRecording());
+});
+
+test("every sheet does too, and Android's Back closes only the sheet", async () => {
+  const {store, runtime} = await showApp();
+  const {t} = runtime.i18n;
+  const run = action => act(async () => store.dispatch(action));
+  await run(settingsChanged({welcomed: true}));
+  const params = await fillLibrary(run);
+
+  const press = (key, values) => async () => {
+    const name = new RegExp(`^${t(key, values)}`);
+    fireEvent.press(await screen.findByRole('button', {name}));
+  };
+  const tapPin = () =>
+    screen
+      .UNSAFE_getByType(WebViewMapHost)
+      .props.onMessage(
+        JSON.stringify({type: 'tap', pinId: params.WaypointEdit.id}),
+      );
+  const trackMenu = press(
+    'tracks.options',
+    selectTrackById(store.getState(), params.TrackSummary.id),
+  );
+  const sheets = [
+    ['Map', press('map.layers')],
+    ['Map', () => act(async () => tapPin())],
+    ['Waypoints', press('waypoints.menu')],
+    [
+      'Waypoints',
+      () => run(jobOpened({id: 'import', title: 'Importing'})),
+      () => run(jobAdvanced({id: 'import', percent: 40})),
+    ],
+    ['Settings', press('settings.antennaHeight')],
+    ['Settings', press('settings.deleteAll')],
+    ['WaypointEdit', press('survey.project')],
+    ['WaypointEdit', press('survey.inverse')],
+    ['TrackSummary', trackMenu],
+    ['TrackSummary', trackMenu, press('tracks.rename')],
+    ['Licences', async () => fireEvent.press(await screen.findByText('axios'))],
+  ];
+  const tabs = tabNavigation();
+  const openSheets = () =>
+    screen.root.findAll(
+      ({type, props}) => type === 'View' && props.role === 'dialog',
+    );
+
+  for (const [index, [name, ...steps]] of sheets.entries()) {
+    await act(async () => tabs.navigate(name, params[name]));
+    for (const step of steps) {
+      await step();
+      await layOut();
+    }
+    const route = tabs.getParent().getState();
+    expect({index, open: openSheets().length}).toEqual({index, open: 1});
+    expectNoFaults(`Sheet ${index}, on ${name}`);
+
+    await act(async () => pressBack());
+    expect({index, open: openSheets().length}).toEqual({index, open: 0});
+    expect(tabs.getParent().getState()).toEqual(route);
+  }
 });

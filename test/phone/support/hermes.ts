@@ -29,6 +29,14 @@ for (const name of ['DateTimeFormat', 'NumberFormat']) {
       new Format(tag?.replace(/-u-nu-\w+/, ''), options),
   });
 }
+
+// A field that is out of range carries over into the next.
+const parseDate = Date.parse;
+Date.parse = text => {
+  const [year, month, ...rest] = String(text).match(/\d+/g) ?? [];
+  return parseDate(text) || Date.UTC(year, month - 1, ...rest);
+};
+
 delete Array.prototype.toSorted;
 delete Object.groupBy;
 delete Map.groupBy;

@@ -1,4 +1,4 @@
-import {AppState, NativeModules} from 'react-native';
+import {AppState, BackHandler, NativeModules} from 'react-native';
 import {ReactNativeFs, RNDocumentPicker} from './nativeFiles';
 
 /** A TurboModule's event: call it to subscribe. */
@@ -79,3 +79,13 @@ export function setAppState(state) {
 }
 
 setAppState('active');
+
+const backListeners = new Set();
+BackHandler.addEventListener = (_, listener) => {
+  backListeners.add(listener);
+  return {remove: () => backListeners.delete(listener)};
+};
+
+/** As on Android: the newest listener first, until one takes it. */
+export const pressBack = () =>
+  [...backListeners].reverse().some(listener => listener());
