@@ -4,7 +4,6 @@ import ActionRow from '../components/common/ActionRow';
 import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';
 import Explanation from '../components/common/Explanation';
-import Icon from '../components/common/Icon';
 import Screen from '../components/common/Screen';
 import type {StackScreen} from '../navigation/routes';
 import {version} from '../package.json';
@@ -17,8 +16,7 @@ const AboutScreen = ({navigation}: StackScreen<'About'>) => {
     <Screen
       back
       title={t('about.title')}
-      description={t('about.version', {version})}
-      headerEnd={<Icon name="northing" size={48} color="onHeader" />}>
+      description={t('about.version', {version})}>
       <Card title={t('about.privacy')}>
         <Explanation
           icon="shield-check"

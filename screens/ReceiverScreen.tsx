@@ -20,6 +20,7 @@ const ReceiverScreen = () => {
       title={t('receiver.title')}
       description={t('receiver.description')}
       back
+      curveHeight={84}
 
       footer={
         name !== null && (

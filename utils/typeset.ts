@@ -29,7 +29,10 @@ function orderedForRtl(line: string) {
  * to left, keep coordinates, Latin names, signs and degree marks in their order.
  */
 export function typeset(text: string, direction: 'ltr' | 'rtl'): string {
-  const unbroken = text.replace(/([°′″]) (?=[NSEW]\b)/g, '$1\u00a0');
+  const unbroken = text
+    .replace(/([°′″]) (?=[NSEW]\b)/g, '$1\u00a0')
+    // Rubik's own space is too narrow to part a latitude from its longitude.
+    .replace(/(\u00a0[NS]) (?=\d)/g, '$1\u2002');
   return direction === 'rtl'
     ? unbroken.replace(/.+/g, orderedForRtl)
     : unbroken;

@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', margin: -SIZES.gap / 2},
   half: {
     flexGrow: 1,
-    minWidth: '49%',
+    minWidth: '42%',
     maxWidth: '100%',
     padding: SIZES.gap / 2,
   },

@@ -2,7 +2,10 @@ import React, {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {SIZES, themedStyles} from '../../context/ThemeContext';
 import AppText from './AppText';
 import ContentColumn from './ContentColumn';
@@ -10,8 +13,9 @@ import HeaderDescription, {MAX_HEADER_TEXT_SCALE} from './HeaderDescription';
 import IconButton from './IconButton';
 
 export const HEADER_HEIGHT = 76;
-/** In characters. A longer title, such as a waypoint's name, is set smaller. */
-const LONG_TITLE = 18;
+// Rough widths, to tell when a title must be set smaller to stay on one line.
+const LETTER_WIDTH = 14;
+const BUTTONS_WIDTH = 130;
 
 export interface HeaderBarProps {
   /** Without one, only the status bar is kept clear. */
@@ -27,6 +31,7 @@ const HeaderBar = ({title, description, back, headerEnd}: HeaderBarProps) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const {width} = useSafeAreaFrame();
   const {top} = useSafeAreaInsets();
 
   return (
@@ -47,7 +52,7 @@ const HeaderBar = ({title, description, back, headerEnd}: HeaderBarProps) => {
               role="heading"
               variant="title"
               color="onHeader"
-              {...(title.length > LONG_TITLE && {
+              {...(title.length * LETTER_WIDTH > width - BUTTONS_WIDTH && {
                 numberOfLines: 2,
                 style: styles.longTitle,
               })}
@@ -78,7 +83,7 @@ const useStyles = themedStyles(colors => ({
   },
   back: {marginStart: -8},
   texts: {flex: 1, gap: 2, paddingHorizontal: 4},
-  longTitle: {fontSize: 20, lineHeight: 29},
+  longTitle: {fontSize: 20, lineHeight: 30},
 }));
 
 export default HeaderBar;

@@ -13,6 +13,9 @@ import Segmented from '../common/Segmented';
 const DIGIT_COUNTS = [6, 8, 10] as const;
 const PARTS = ['square', 'easting', 'northing'] as const;
 
+const withSquareTogether = (words: string) =>
+  words.replace(/(, \S+) /, '$1\u00a0');
+
 const SpelledReference = ({
   position,
   color,
@@ -61,7 +64,7 @@ const SpelledReference = ({
             {parts[index]}
           </AppText>
           <AppText variant="heading" color={color ?? 'accent'}>
-            {spell(parts[index]!)}
+            {withSquareTogether(spell(parts[index]!))}
           </AppText>
         </View>
       ))}

@@ -49,7 +49,7 @@ const SatelliteRow = ({
       aria-label={spoken}
 
       name={
-        <AppText variant="label" weight="medium">
+        <AppText variant="caption" weight="medium">
           {name}
         </AppText>
       }

@@ -28,7 +28,7 @@ const TableRow = ({
 
   return (
     <View {...props} style={[styles.row, style]}>
-      <View style={[styles.name, {flexBasis: 88 * fontScale}]}>{name}</View>
+      <View style={[styles.name, {flexBasis: 92 * fontScale}]}>{name}</View>
       <View style={[styles.figures, {flexBasis: 160 * fontScale}]}>
         <View style={styles.elevation}>{elevation}</View>
         <View style={styles.azimuth}>{azimuth}</View>
@@ -53,9 +53,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  elevation: {flex: 11},
+  elevation: {flex: 10},
   azimuth: {flex: 10},
-  strength: {flex: 12, flexDirection: 'row', alignItems: 'center', gap: 4},
+  strength: {flex: 11, flexDirection: 'row', alignItems: 'center', gap: 4},
   used: {flex: 11, alignItems: 'flex-end'},
 });
 

@@ -17,7 +17,7 @@ const marked = (text, direction) =>
 
 test('a line never breaks between an angle and its hemisphere', () => {
   expect(marked('47°25′15.85″ N 10.9° E, -16 m', 'ltr')).toBe(
-    '47°25′15.85″_N 10.9°_E, -16 m',
+    '47°25′15.85″_N\u200210.9°_E, -16 m',
   );
 });
 
