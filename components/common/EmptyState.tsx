@@ -21,7 +21,9 @@ const EmptyState = ({
 }: PropsWithChildren<EmptyStateProps>) => (
   <Card>
     <View style={styles.words}>
-      <IconBadge name={icon} size={72} />
+      <View style={styles.badge}>
+        <IconBadge name={icon} size={72} />
+      </View>
       <AppText role="heading" variant="heading" centered>
         {title}
       </AppText>
@@ -34,7 +36,8 @@ const EmptyState = ({
 );
 
 const styles = StyleSheet.create({
-  words: {alignItems: 'center', gap: 10, paddingVertical: SIZES.gap},
+  badge: {alignSelf: 'center'},
+  words: {gap: 10, paddingVertical: SIZES.gap},
 });
 
 export default EmptyState;

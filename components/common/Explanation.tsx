@@ -1,5 +1,5 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {IconName} from '../../assets/svgs';
 import {SIZES} from '../../context/ThemeContext';
 import AppText from './AppText';
@@ -12,7 +12,8 @@ interface ExplanationProps {
 }
 
 const Explanation = ({icon, title, text}: ExplanationProps) => (
-  <View style={styles.row}>
+  <View
+    style={useWindowDimensions().fontScale > 1.5 ? styles.stacked : styles.row}>
     <IconBadge name={icon} />
     <View style={styles.texts}>
       <AppText role="heading" weight="medium">
@@ -27,7 +28,8 @@ const Explanation = ({icon, title, text}: ExplanationProps) => (
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SIZES.gap, paddingVertical: 2},
-  texts: {flex: 1, gap: 2},
+  stacked: {gap: 8},
+  texts: {flexShrink: 1, gap: 2},
 });
 
 export default Explanation;

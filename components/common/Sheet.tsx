@@ -51,7 +51,6 @@ const Sheet = ({title, onClose, children}: PropsWithChildren<SheetProps>) => {
           enablePanDownToClose
           animationConfigs={SLIDE}
           topInset={top + SIZES.gap}
-          overDragResistanceFactor={0}
           onChange={readHeading}
           onClose={onClose}>
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">

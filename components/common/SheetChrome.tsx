@@ -19,6 +19,8 @@ export const SHEET_CHROME = {
   accessibilityLabel: null,
   backgroundComponent: SheetBackground,
   handleComponent: SheetHandle,
+  // Over-dragging pads the sheet below the screen, and focus can scroll that into view.
+  overDragResistanceFactor: 0,
 } as const;
 
 const useStyles = themedStyles(colors => ({

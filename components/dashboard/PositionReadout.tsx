@@ -112,10 +112,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     marginBottom: -10,
-    marginEnd: -14,
   },
   second: {alignSelf: 'center', flexGrow: 1, flexShrink: 1},
-  buttons: {flexDirection: 'row', marginStart: 'auto'},
+  buttons: {flexDirection: 'row', marginStart: 'auto', marginEnd: -14},
 });
 
 export default PositionReadout;

@@ -74,6 +74,7 @@ const useStyles = themedStyles(colors => ({
     minWidth: 0,
     minHeight: SIZES.target,
     paddingStart: 10,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.text,
     fontFamily: FONTS.regular,
