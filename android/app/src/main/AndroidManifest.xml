@@ -25,8 +25,9 @@
     <!-- Arriving, and straying from a track -->
     <uses-permission android:name="android.permission.VIBRATE" />
 
-    <!-- react-native-fs asks for this, but the app writes only to its own folders. -->
+    <!-- react-native-fs asks for the first, which implies the second. The app needs neither. -->
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
+    <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
 
     <!-- Stores would otherwise infer that these are required. -->
     <uses-feature android:name="android.hardware.bluetooth" android:required="false" />
