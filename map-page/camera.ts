@@ -10,8 +10,8 @@ import {inWorldInView} from './geometry';
 const WALKING_ZOOM = 15;
 const REGIONAL_ZOOM = 9;
 const CLOSEST_FRAMING_ZOOM = 20;
-/** Of the clear part of the map, on each side of what is framed. */
-const FRAME_MARGIN = 0.18;
+/** Keeps what is framed clear of the notes and buttons along the edges. */
+const FRAME_MARGIN_POINTS = 72;
 const GLIDE_MS = 250;
 
 /** Decides what the map looks at. Until it is `placed`, that is whatever it has been offered. */
@@ -33,7 +33,7 @@ export function createCamera(map: MapLibre, placed: boolean) {
     const room = Math.min(clientWidth, clientHeight - bottom);
     if (room > 0) {
       map.fitBounds([west, south, east, north], {
-        padding: room * FRAME_MARGIN,
+        padding: Math.min(FRAME_MARGIN_POINTS, room / 4),
         maxZoom:
           west === east && south === north
             ? Math.max(map.getZoom(), WALKING_ZOOM)

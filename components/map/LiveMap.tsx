@@ -10,9 +10,10 @@ import type {Measuring} from '../measure/useMeasuring';
 import CentreMark from './CentreMark';
 import LibraryFeed from './feeds/LibraryFeed';
 import PositionFeed from './feeds/PositionFeed';
-import FollowButtons from './FollowButtons';
+import FollowButton from './FollowButton';
 import LayersButton from './LayersButton';
 import MapView from './MapView';
+import NorthButton from './NorthButton';
 import PinSheet from './PinSheet';
 import PositionNote from './PositionNote';
 import {useFollow} from './useFollow';
@@ -37,6 +38,8 @@ const LiveMap = ({measuring, bottomInset}: LiveMapProps) => {
   const addWaypointAt = (point: LatLon | undefined) =>
     point &&
     navigation.navigate('WaypointEdit', {draft: {...point, source: 'map'}});
+  const turnNorthUp = () =>
+    follow === 'free' ? link.send({type: 'turnNorthUp'}) : setFollow('northUp');
 
   useMapCommand(link, {
     type: 'setMeasure',
@@ -55,10 +58,11 @@ const LiveMap = ({measuring, bottomInset}: LiveMapProps) => {
       link={link}
       bottomInset={bottomInset}
       note={<PositionNote />}
-      buttons={
+      needle={<NorthButton link={link} onPress={turnNorthUp} />}
+      tools={
         <>
           <LayersButton link={link} />
-          <FollowButtons link={link} follow={follow} onChange={setFollow} />
+          <FollowButton follow={follow} onChange={setFollow} />
           <IconButton
             kind="floating"
             icon="ruler"

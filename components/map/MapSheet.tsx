@@ -5,34 +5,41 @@ import React, {
   useState,
   type PropsWithChildren,
 } from 'react';
+import {StyleSheet, View} from 'react-native';
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {SIZES} from '../../context/ThemeContext';
 import ContentColumn from '../common/ContentColumn';
 import {SHEET_CHROME, SHEET_HANDLE_HEIGHT} from '../common/SheetChrome';
+import {TOOLS_HEIGHT} from './MapView';
 
 /** Pulled down, the sheet still shows its first line. */
 const LOWERED_HEIGHT = 104;
-const MAX_WINDOW_SHARE = 0.48;
 const RAISED = 1;
+
+/** About half the room, and less where that keeps the map's tools in one column. */
+const tallestIn = (roomHeight: number) =>
+  Math.min(
+    roomHeight * 0.55,
+    Math.max(roomHeight * 0.45, roomHeight - TOOLS_HEIGHT),
+  );
 
 interface MapSheetProps {
   /** Told how many points of the map the sheet covers. */
   onCover(height: number): void;
 }
 
-/** A sheet that stays over a map, as tall as its content up to half the window. */
+/** A sheet that stays over a map, as tall as its content. What does not fit scrolls. */
 const MapSheet = ({onCover, children}: PropsWithChildren<MapSheetProps>) => {
   const sheet = useRef<BottomSheet>(null);
   const index = useSharedValue(RAISED);
-  const maxHeight = useSafeAreaFrame().height * MAX_WINDOW_SHARE;
+  const [roomHeight, setRoomHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(LOWERED_HEIGHT);
   const [hidden, setHidden] = useState(false);
   const [lowered, setLowered] = useState(false);
   const high = Math.ceil(
-    Math.min(SHEET_HANDLE_HEIGHT + contentHeight, maxHeight),
+    Math.min(SHEET_HANDLE_HEIGHT + contentHeight, tallestIn(roomHeight)),
   );
   const low = Math.min(LOWERED_HEIGHT, high - 1);
   const snapPoints = useMemo(() => [low, high], [low, high]);
@@ -58,28 +65,39 @@ const MapSheet = ({onCover, children}: PropsWithChildren<MapSheetProps>) => {
   }
 
   return (
-    <BottomSheet
-      // A hidden screen can measure as nothing, and the library then loses its place.
-      key={String(hidden)}
-      ref={sheet}
-      {...SHEET_CHROME}
-      index={RAISED}
-      animatedIndex={index}
-      snapPoints={snapPoints}
-      enableDynamicSizing={false}
-      enableOverDrag={false}
-      animateOnMount={false}>
-      <BottomSheetScrollView>
-        <ContentColumn
-          onLayout={({nativeEvent}) =>
-            onContentHeight(nativeEvent.layout.height)
-          }
-          style={{paddingBottom: SIZES.gap}}>
-          {children}
-        </ContentColumn>
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <View
+      style={[StyleSheet.absoluteFill, styles.room]}
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.height > 0 && setRoomHeight(layout.height)
+      }>
+      <BottomSheet
+        // A hidden screen can measure as nothing, and the library then loses its place.
+        key={String(hidden)}
+        ref={sheet}
+        {...SHEET_CHROME}
+        index={RAISED}
+        animatedIndex={index}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        animateOnMount={false}>
+        <BottomSheetScrollView>
+          <ContentColumn
+            onLayout={({nativeEvent}) =>
+              onContentHeight(nativeEvent.layout.height)
+            }
+            style={styles.content}>
+            {children}
+          </ContentColumn>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  room: {pointerEvents: 'box-none'},
+  content: {paddingTop: 4, paddingBottom: SIZES.gap},
+});
 
 export default MapSheet;

@@ -1,29 +1,29 @@
-import React, {type PropsWithChildren, type ReactNode} from 'react';
+import React, {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useRuntime} from '../../context/RuntimeContext';
 import {SIZES, themedStyles} from '../../context/ThemeContext';
 import type {MapLink} from '../../services/map/mapLink';
-import {MAP_PROVIDER} from '../../services/map/provider';
-import AppText from '../common/AppText';
-import IconButton from '../common/IconButton';
 import {useTileFeed} from './feeds/useTileFeed';
-import MapNote, {MAX_MAP_TEXT_SCALE} from './MapNote';
+import MapCredit from './MapCredit';
+import MapNote from './MapNote';
 import MapPage from './MapPage';
 import ScaleBar from './ScaleBar';
 import {useMapCommand, useMapState} from './useMapLink';
+import ZoomButtons from './ZoomButtons';
 
-const CREDIT = MAP_PROVIDER.credits
-  .map(({text}) => text.replace(/ /g, '\u00a0'))
-  .join(' ');
+const BUTTON_GAP = 8;
+const BUTTON_PITCH = SIZES.target + BUTTON_GAP;
+/** Of the four tools in one column, with their margins. */
+export const TOOLS_HEIGHT = 4 * BUTTON_PITCH - BUTTON_GAP + 2 * SIZES.gap;
 
 interface MapViewProps {
   link: MapLink;
   /** How much of the map's lower edge a sheet covers. */
   bottomInset: number;
   note?: ReactNode;
-  buttons?: ReactNode;
+  tools?: ReactNode;
+  needle?: ReactNode;
 }
 
 /** A map with its tiles, scale, zoom and credit. Children lie over its uncovered part. */
@@ -31,21 +31,25 @@ const MapView = ({
   link,
   bottomInset,
   note,
-  buttons,
+  tools,
+  needle,
   children,
 }: PropsWithChildren<MapViewProps>) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {tileSource} = useRuntime();
   const {left, right} = useSafeAreaInsets();
   const gap = useTileFeed(link);
   const unsupported = useMapState(link, ({status}) => status === 'unsupported');
-  const zoomBy = (levels: number) => () => link.send({type: 'zoomBy', levels});
+  const [height, setHeight] = useState(0);
+  const roomToZoom =
+    !tools || height - bottomInset >= TOOLS_HEIGHT + BUTTON_PITCH;
 
   useMapCommand(link, {type: 'setInset', bottom: bottomInset});
 
   return (
-    <View style={styles.map}>
+    <View
+      style={styles.map}
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>
       <MapPage link={link} />
       <View
         style={[
@@ -54,37 +58,20 @@ const MapView = ({
           {bottom: bottomInset, marginHorizontal: Math.max(left, right)},
         ]}>
         {children}
-        <View style={styles.top}>
-          <View style={styles.readings}>
-            {note}
-            {gap && <MapNote icon="cloud-off" text={t(`map.gap.${gap}`)} />}
-          </View>
-          <View style={styles.buttons}>{buttons}</View>
+        <View style={styles.notes}>
+          {note}
+          {gap && <MapNote icon="cloud-off" text={t(`map.gap.${gap}`)} />}
         </View>
-        <View style={styles.bottom}>
-          <View style={styles.readings}>
-            <ScaleBar link={link} />
-            {tileSource && (
-              <AppText
-                variant="tiny"
-                maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}
-                style={styles.credit}>
-                {CREDIT}
-              </AppText>
-            )}
+        <View style={styles.tools}>{tools}</View>
+        <View style={[styles.foot, !roomToZoom && styles.besideTools]}>
+          <View style={styles.legend}>
+            <View style={styles.scale}>
+              {needle}
+              <ScaleBar link={link} />
+            </View>
+            <MapCredit />
           </View>
-          <IconButton
-            kind="floating"
-            icon="minus"
-            label={t('map.zoomOut')}
-            onPress={zoomBy(-1)}
-          />
-          <IconButton
-            kind="floating"
-            icon="plus"
-            label={t('map.zoomIn')}
-            onPress={zoomBy(1)}
-          />
+          {roomToZoom && <ZoomButtons link={link} />}
         </View>
       </View>
     </View>
@@ -99,26 +86,31 @@ const useStyles = themedStyles(colors => ({
     top: 0,
     start: 0,
     end: 0,
+    flexDirection: 'row',
     padding: SIZES.gap,
-    gap: 8,
+    gap: BUTTON_GAP,
     pointerEvents: 'box-none',
   },
-  top: {flex: 1, flexDirection: 'row', gap: 8, pointerEvents: 'box-none'},
-  bottom: {
+  notes: {flex: 1, alignItems: 'flex-start', gap: 4, pointerEvents: 'none'},
+  // On a turned phone they go on in a second column.
+  tools: {flexWrap: 'wrap-reverse', gap: BUTTON_GAP, pointerEvents: 'box-none'},
+  foot: {
+    position: 'absolute',
+    start: SIZES.gap,
+    end: SIZES.gap,
+    bottom: SIZES.gap,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: 8,
+    gap: BUTTON_GAP,
     pointerEvents: 'box-none',
   },
-  readings: {flex: 1, alignItems: 'flex-start', gap: 4, pointerEvents: 'none'},
-  // On a short screen they go on in a second column.
-  buttons: {flexWrap: 'wrap-reverse', gap: 8, pointerEvents: 'box-none'},
-  credit: {
-    fontSize: 10.5,
-    paddingHorizontal: 4,
-    paddingVertical: 1,
-    borderRadius: 4,
-    backgroundColor: `${colors.card}d9`,
+  besideTools: {paddingEnd: BUTTON_PITCH},
+  legend: {flex: 1, gap: 4, pointerEvents: 'box-none'},
+  scale: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: BUTTON_GAP,
+    pointerEvents: 'box-none',
   },
 }));
 

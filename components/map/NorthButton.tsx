@@ -2,18 +2,26 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import Svg, {Circle, G, Path} from 'react-native-svg';
 import {SIZES, useTheme} from '../../context/ThemeContext';
+import type {MapLink} from '../../services/map/mapLink';
 import Touchable from '../common/Touchable';
+import {useMapState} from './useMapLink';
 
 interface NorthButtonProps {
-  /** The direction that is up on the map. */
-  bearingDeg: number;
+  link: MapLink;
   onPress(): void;
 }
 
-const NorthButton = ({bearingDeg, onPress}: NorthButtonProps) => {
+/** A north needle, while the map is turned. */
+const NorthButton = ({link, onPress}: NorthButtonProps) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const bearingDeg = useMapState(link, ({viewport}) =>
+    Math.round(viewport?.bearingDeg ?? 0),
+  );
 
+  if (bearingDeg === 0) {
+    return null;
+  }
   return (
     <Touchable aria-label={t('map.turnNorth')} onPress={onPress}>
       <Svg width={SIZES.target} height={SIZES.target} viewBox="-24 -24 48 48">

@@ -9,6 +9,7 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {
   selectCurrentFix,
   selectDeclinationDeg,
+  selectStaleAgeS,
 } from '../../redux/slices/positionSlice';
 import {selectWaypointById} from '../../redux/slices/waypointSlice';
 import AppText from '../common/AppText';
@@ -27,6 +28,8 @@ const PinSheet = ({id, onClose}: {id: string; onClose(): void}) => {
   const waypoint = useAppSelector(state => selectWaypointById(state, id));
   const fix = useAppSelector(selectCurrentFix);
   const declinationDeg = useAppSelector(selectDeclinationDeg);
+  const ageS = useAppSelector(selectStaleAgeS);
+  const color = ageS === null ? undefined : 'muted';
 
   return (
     waypoint && (
@@ -38,16 +41,23 @@ const PinSheet = ({id, onClose}: {id: string; onClose(): void}) => {
         <FigureRow>
           <Figure
             label={t('map.distance')}
+            color={color}
             quantity={format.distance(fix && distanceM(fix, waypoint))}
           />
           <Figure
             label={t('map.bearing')}
+            color={color}
             quantity={format.direction(
               fix && bearingDeg(fix, waypoint),
               declinationDeg,
             )}
           />
         </FigureRow>
+        {ageS !== null && (
+          <AppText variant="caption" color="warning">
+            {t('navigate.lastFix', {age: format.duration(ageS).text})}
+          </AppText>
+        )}
         <ButtonRow>
           <Button
             kind="secondary"

@@ -61,6 +61,7 @@ const useStyles = themedStyles(colors => ({
     paddingBottom: 5,
     borderRadius: 6,
     backgroundColor: `${colors.card}d9`,
+    pointerEvents: 'none',
   },
   bar: {
     height: 6,

@@ -1,24 +1,31 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {MEASURE_MODES} from '../../models/map';
 import type {LatLon} from '../../models/position';
 import {useAppSelector} from '../../redux/hooks/hooks';
-import {selectCurrentFix} from '../../redux/slices/positionSlice';
+import {
+  selectCurrentFix,
+  selectIsFixLive,
+} from '../../redux/slices/positionSlice';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 import Segmented from '../common/Segmented';
 import MeasureFigures from './MeasureFigures';
 import type {Measuring} from './useMeasuring';
 
+/** Kept free: if the sheet grew with the first figure, the map would move between two taps. */
+const FIGURES_HEIGHT = 66;
+
 const AddPositionButton = ({onAdd}: {onAdd(position: LatLon): void}) => {
   const {t} = useTranslation();
   const fix = useAppSelector(selectCurrentFix);
+  const live = useAppSelector(selectIsFixLive);
 
   return (
     <Button
       label={t('measure.addPosition')}
-      disabled={!fix}
+      disabled={!live}
       onPress={() => fix && onAdd(fix)}
       style={styles.wide}
     />
@@ -28,6 +35,7 @@ const AddPositionButton = ({onAdd}: {onAdd(position: LatLon): void}) => {
 const MeasurePanel = ({measuring}: {measuring: Measuring}) => {
   const {t} = useTranslation();
   const {vertices, area} = measuring;
+  const minHeight = FIGURES_HEIGHT * useWindowDimensions().fontScale;
 
   return (
     <>
@@ -50,7 +58,7 @@ const MeasurePanel = ({measuring}: {measuring: Measuring}) => {
           onPress={measuring.toggle}
         />
       </View>
-      <View aria-live="polite" style={styles.figures}>
+      <View aria-live="polite" style={[styles.figures, {minHeight}]}>
         <MeasureFigures vertices={vertices} area={area} />
       </View>
       <View style={styles.row}>
@@ -77,8 +85,7 @@ const MeasurePanel = ({measuring}: {measuring: Measuring}) => {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},
   wide: {flex: 1},
-  // If the sheet grew with the first figure, the map would move between two taps.
-  figures: {minHeight: 66, justifyContent: 'center'},
+  figures: {justifyContent: 'center'},
 });
 
 export default MeasurePanel;

@@ -25,15 +25,15 @@ const BackgroundWarning = () => {
 
   return (
     <View aria-live="polite" style={styles.warning}>
-      <Icon name="triangle-alert" size={18} color="warning" />
-      <AppText variant="label" style={styles.text}>
+      <Icon name="triangle-alert" size={16} color="warning" />
+      <AppText variant="caption" style={styles.text}>
         {t('recording.pausesWhenClosed')}
       </AppText>
       {canAsk && (
         <Touchable
           onPress={() => dispatch(mendBackgroundAccess())}
           style={styles.action}>
-          <AppText weight="medium" color="warning" centered>
+          <AppText variant="label" weight="medium" color="warning" centered>
             {t('recording.allow')}
           </AppText>
         </Touchable>
@@ -46,8 +46,8 @@ const useStyles = themedStyles(colors => ({
   warning: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: SIZES.gap,
+    gap: 6,
+    paddingHorizontal: 8,
     borderRadius: SIZES.gap,
     backgroundColor: colors.warningTint,
   },

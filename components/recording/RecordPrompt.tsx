@@ -34,7 +34,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SIZES.gap,
-    paddingVertical: 4,
   },
   texts: {flex: 1, gap: 2},
 });

@@ -42,7 +42,7 @@ const RecordingButtons = ({paused}: {paused: boolean}) => {
 };
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  buttons: {flexDirection: 'row', alignItems: 'center', gap: 6},
 });
 
 export default RecordingButtons;

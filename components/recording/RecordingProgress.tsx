@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useFormat} from '../../context/FormatContext';
+import {SIZES} from '../../context/ThemeContext';
 import {averageSpeedMps} from '../../geo/track/totals';
 import type {Track} from '../../models/track';
 import {takeWayBack} from '../../redux/actions/recordingActions';
@@ -34,7 +35,7 @@ const RecordingProgress = ({track}: {track: Track}) => {
   };
 
   return (
-    <>
+    <View style={styles.panel}>
       <View style={styles.top}>
         <View style={[styles.readings, {minWidth: READINGS_WIDTH * fontScale}]}>
           <RecordingStatus paused={track.state === 'paused'} />
@@ -61,28 +62,29 @@ const RecordingProgress = ({track}: {track: Track}) => {
         />
       </FigureRow>
       {track.state === 'recording' && <BackgroundWarning />}
-      {track.distanceM > 0 && (
-        <Button
-          label={t('recording.wayBack')}
-          icon="undo-2"
-          kind="secondary"
-          onPress={goBack}
-        />
-      )}
-    </>
+      <Button
+        label={t('recording.wayBack')}
+        icon="undo-2"
+        kind="secondary"
+        disabled={track.distanceM === 0}
+        onPress={goBack}
+        style={styles.wayBack}
+      />
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  panel: {gap: 8},
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'flex-start',
-    gap: 4,
-    paddingTop: 4,
+    rowGap: 4,
   },
-  readings: {flex: 1, gap: 6},
+  readings: {flex: 1, gap: 4},
+  wayBack: {minHeight: SIZES.target},
 });
 
 export default RecordingProgress;

@@ -1,7 +1,8 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-// Before React Native 0.87 the package's root throws without a native gradient library.
+// The package's root throws without a gradient peer, which this chart does not use.
+// One peer needs Expo; the other is for the old architecture and cannot load in a browser.
 import {LineChart} from 'react-native-gifted-charts/dist/LineChart';
 import {useFormat} from '../../context/FormatContext';
 import {FONTS, themedStyles, useTheme} from '../../context/ThemeContext';

@@ -38,19 +38,19 @@ const TrackRow = ({track, onMenu}: TrackRowProps) => {
         <Touchable onPress={open} style={styles.main}>
           <IconBadge name={track.shownOnMap ? 'map' : 'route'} />
           <View style={styles.texts}>
-            <View style={styles.line}>
-              <AppText weight="medium" numberOfLines={2} style={styles.name}>
-                {track.name}
-              </AppText>
-              <AppText weight="medium">
+            <AppText weight="medium" numberOfLines={2}>
+              {track.name}
+            </AppText>
+            <View style={styles.facts}>
+              <AppText variant="caption" weight="medium">
                 {format.distance(track.distanceM).text}
               </AppText>
+              <AppText
+                variant="caption"
+                color={track.state === 'recording' ? 'danger' : 'muted'}>
+                {caption}
+              </AppText>
             </View>
-            <AppText
-              variant="caption"
-              color={track.state === 'recording' ? 'danger' : 'muted'}>
-              {caption}
-            </AppText>
           </View>
         </Touchable>
         <IconButton
@@ -74,13 +74,7 @@ const styles = StyleSheet.create({
     paddingStart: SIZES.gap,
   },
   texts: {flex: 1, gap: 2},
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SIZES.gap,
-  },
-  name: {maxWidth: '100%'},
+  facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
 });
 
 export default memo(TrackRow);

@@ -21,7 +21,8 @@ const pinLayer = ({colors}: MapTheme): OverlayLayer => ({
     'icon-allow-overlap': true,
     'text-field': ['get', 'name'],
     'text-anchor': 'top',
-    'text-offset': [0, 0.4],
+    // Clear of the position dot, which stands on a waypoint that was just marked.
+    'text-offset': [0, 0.9],
     'text-optional': true,
   },
   paint: {

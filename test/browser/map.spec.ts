@@ -1,6 +1,11 @@
 import palette from '../../assets/colors/palette.json';
 import {expect, START, test} from '../support/app';
-import {fromStart, importRoute, importWaypoints} from '../support/journeys';
+import {
+  fromStart,
+  importRoute,
+  importWaypoints,
+  navigateTo,
+} from '../support/journeys';
 import {driveMap} from '../support/map';
 
 const {
@@ -80,13 +85,66 @@ test('the map follows north up or course up until it is dragged', async ({
 test('an old position does not look live', async ({app, panel}) => {
   const map = driveMap(app);
   await app.open();
+  await importWaypoints(app, {Hut: fromStart(-150, 0)});
   await map.open();
   await expect(map.position).toBeVisible();
+  const hut = await map.spotAt(-150, 0);
+  await map.shows(PIN, hut, 40);
   await panel.press('Signal lost');
 
   await expect(app.text(/^Last fix \d+\ss ago$/)).toBeVisible();
   await expect(map.frame.getByLabel('Last known position')).toBeVisible();
   expect(await map.colorsAt([0, 0], 40)).not.toContain(RECORDED);
+
+  await app.button('Measure').click();
+  expect(await app.button('Add my position').isDisabled()).toBe(true);
+  await app.button('Stop measuring').click();
+  await map.shows(PIN, hut, 40);
+  await map.tapPin(hut);
+  await expect(app.sheet).toContainText(/Last fix \d+\s\w+ ago/);
+});
+
+test('a small phone keeps a clear map while recording and navigating', async ({
+  app,
+  panel,
+  page,
+}) => {
+  const map = driveMap(app);
+  await page.setViewportSize({width: 320, height: 568});
+  await panel.toggle('Background permission', true);
+  await panel.choose('Network', 'Off');
+  await app.open();
+  await navigateTo(app, 'Hut', fromStart(5000, 0));
+  await app.back();
+  await map.open();
+  await app.button('Record').click();
+  await panel.walkAlong(90, 1000);
+  await app.button('Course up').click();
+  await expect(app.button('Turn the map to north')).toBeVisible();
+  await expect(app.button('Way back')).toBeInViewport({ratio: 1});
+
+  const boxes = await Promise.all(
+    [
+      app.button('Map layers'),
+      app.button('Add a waypoint at the map’s centre'),
+      app.button('Turn the map to north'),
+      app.text(/^Offline/),
+      app.text(/OpenStreetMap/),
+      app.button('Pause'),
+      map.scale,
+    ].map(part => part.boundingBox()),
+  );
+  const overlap = (a, b) =>
+    a !== b &&
+    a.x < b.x + b.width &&
+    b.x < a.x + a.width &&
+    a.y < b.y + b.height &&
+    b.y < a.y + a.height;
+  const middle = {x: 130, y: 90, width: 60, height: 60};
+  expect(boxes[1].x).toBe(boxes[0].x);
+  expect(
+    boxes.filter(a => [middle, ...boxes].some(b => overlap(a, b))),
+  ).toEqual([]);
 });
 
 test('a tap on a cluster zooms in until its pins part', async ({app}) => {

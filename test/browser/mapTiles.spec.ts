@@ -37,9 +37,8 @@ test('each mode has tiles of its own, with the credit', async ({
     ).not.toHaveCount(0);
     await expectTiles(map);
   }
-  await expect(
-    app.text(/^©\sMapTiler ©\sOpenStreetMap\scontributors$/),
-  ).toBeVisible();
+  await expect(app.text('© MapTiler')).toBeVisible();
+  await expect(app.text('© OpenStreetMap contributors')).toBeVisible();
 });
 
 test('viewed tiles show offline, enlarged too, until they are cleared', async ({
