@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNowMs} from '../../context/useNowMs';
 import type {Track} from '../../models/track';
@@ -11,16 +11,20 @@ import Figure from '../common/Figure';
 
 const Stopwatch = ({track}: {track: Track}) => {
   const {t} = useTranslation();
-  const elapsedS = stopwatchS(
-    track,
-    useAppSelector(selectCountedAtMs),
-    useNowMs(),
-  );
+  const countedAtMs = useAppSelector(selectCountedAtMs);
+  const nowMs = useNowMs((countedAtMs ?? 0) - track.elapsedS * 1000);
+  const wholeS = Math.floor(stopwatchS(track, countedAtMs, nowMs));
+  const [shownS, setShownS] = useState(wholeS);
+
+  // A fix that arrives a moment late would flick it back a second.
+  if (wholeS > shownS || wholeS < shownS - 1) {
+    setShownS(wholeS);
+  }
 
   return (
     <Figure
       label={t('tracks.elapsed')}
-      quantity={quantity(formatStopwatch(elapsedS))}
+      quantity={quantity(formatStopwatch(shownS))}
     />
   );
 };

@@ -5,7 +5,6 @@ import {finished} from '../../services/recording/recorder';
 import {sourceSwitched} from '../slices/positionSlice';
 import {
   selectBackgroundRecording,
-  selectCountedAtMs,
   selectOpenTrack,
 } from '../slices/recordingSlice';
 import {allDataDeleted, libraryRead} from '../slices/storageSlice';
@@ -24,24 +23,19 @@ import {watchState} from './watchState';
 
 const publishAtTrackInterval =
   (): AppThunk =>
-  (dispatch, getState, {recorder}) => {
+  (dispatch, _getState, {recorder}) => {
+    const publish = () => dispatch(publishRecording());
     let stopPublishing: (() => void) | undefined;
+    recorder.on('started', publish);
     dispatch(
       watchState(
         state => state.settings.trackIntervalS,
         intervalS => {
           stopPublishing?.();
-          const publish = throttle(
-            () => dispatch(publishRecording()),
-            intervalS * 1000,
+          stopPublishing = recorder.on(
+            'point',
+            throttle(publish, intervalS * 1000),
           );
-          stopPublishing = recorder.on('point', () => {
-            publish();
-            // The first point after a start or a pause sets the stopwatch going.
-            if (selectCountedAtMs(getState()) === null) {
-              publish.flush();
-            }
-          });
         },
       ),
     );

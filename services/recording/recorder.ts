@@ -1,5 +1,8 @@
 import {createNanoEvents} from 'nanoevents';
-import {createFixTracker} from '../../geo/track/fixTracker';
+import {
+  createFixTracker,
+  isGoodEnoughToTrack,
+} from '../../geo/track/fixTracker';
 import type {Track, TrackPoint} from '../../models/track';
 import type {PositionSource} from '../position/positionSource';
 import {isoTime} from '../storage/records';
@@ -7,6 +10,8 @@ import type {TrackStore} from '../storage/trackStore';
 import type {Clock} from '../system/clock';
 
 interface RecorderEvents {
+  /** The first good fix after a start or a pause has set the stopwatch going. */
+  started(): void;
   point(trackId: string, point: TrackPoint): void;
 }
 
@@ -46,6 +51,8 @@ export function createRecorder(
   let listening: {endSegment(): void; stop(): void} | null = null;
 
   function listenFor(recording: Recording, intervalS: () => number) {
+    /** The time of the fix being added. The points that it confirms are older. */
+    let addingMs: number | null = null;
     const tracker = createFixTracker({
       intervalS,
       totals: recording.track,
@@ -62,12 +69,21 @@ export function createRecorder(
           startedAt: track.pointCount ? track.startedAt : timeOf(point),
           pointCount: track.pointCount + 1,
         };
-        countedAtMs = clock.nowMs();
+        const heldMs = addingMs && point.timeMs ? addingMs - point.timeMs : 0;
+        countedAtMs = clock.nowMs() - heldMs;
         trackStore.append(recording.track, point);
         events.emit('point', track.id, point);
       },
     });
-    const unsubscribe = position.on('fix', tracker.add);
+    const unsubscribe = position.on('fix', fix => {
+      if (countedAtMs === null && isGoodEnoughToTrack(fix)) {
+        countedAtMs = clock.nowMs();
+        events.emit('started');
+      }
+      addingMs = Date.parse(fix.time);
+      tracker.add(fix);
+      addingMs = null;
+    });
     const release = position.hold();
 
     return {

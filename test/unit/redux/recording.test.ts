@@ -19,10 +19,12 @@ import {
 import {sourceSwitched} from '../../../redux/slices/positionSlice';
 import {
   selectBackgroundRecording,
+  selectCountedAtMs,
   selectOpenTrack,
 } from '../../../redux/slices/recordingSlice';
 import {settingsChanged} from '../../../redux/slices/settingsSlice';
 import {selectTracks} from '../../../redux/slices/trackSlice';
+import {stopwatchS} from '../../../services/recording/recorder';
 import {fakeServices, memoryKeyValueStore} from '../../support/fakeServices';
 import {pass, positionedApp} from '../../support/positionedApp';
 import {expectWithin} from '../../support/trackOfFixes';
@@ -129,6 +131,20 @@ test('a pause counts neither distance nor time, and lets the phone rest', async 
   });
   expect(await app.segments()).toEqual([0, 1]);
 });
+
+test.each([1, 2, 10])(
+  'the stopwatch counts evenly from the first fix, with a point every %i s',
+  async trackIntervalS => {
+    const app = await recordingFor(0);
+    await app.act(settingsChanged({trackIntervalS}));
+    for (let second = 0; second < 12; second++) {
+      await app.walk(1);
+      expect(
+        stopwatchS(app.track(), app.read(selectCountedAtMs), Date.now()),
+      ).toBe(second);
+    }
+  },
+);
 
 test('time without a signal is elapsed time', async () => {
   const app = await recordingFor(11);
