@@ -9,6 +9,25 @@ const MIN_TURN_M = 0.3;
 /** A route's heights come from a terrain model, and do not wander. */
 const ROUTE_TURN_M = 2;
 const SMOOTHING_S_PER_ACCURACY_M = 3;
+/** Without a move over the ground, a change of height is all the more likely noise. */
+const TURNS_AT_REST = 2;
+const LEAP_M = 30;
+const MAX_CLIMB_MPS = 10;
+
+/** Some programs write 0 for a height they do not know. A lasting leap is believed in time. */
+function isWild({altitudeM, timeMs}: TrackPoint, last: TrackPoint | null) {
+  if (timeMs === null || last?.timeMs === null) {
+    return false;
+  }
+  if (!last) {
+    return altitudeM === 0;
+  }
+  const reachM =
+    altitudeM === 0
+      ? 0
+      : (MAX_CLIMB_MPS * Math.abs(timeMs - last.timeMs)) / 1000;
+  return Math.abs(altitudeM! - last.altitudeM!) > LEAP_M + reachM;
+}
 
 export interface Climb {
   ascentM: number;
@@ -48,9 +67,9 @@ export function createClimbMeter() {
     /** Null if no point had a height. */
     climb: () => (heightM === null ? null : climb),
 
-    add(point: TrackPoint) {
+    add(point: TrackPoint, moved: boolean) {
       const {altitudeM, timeMs} = point;
-      if (altitudeM === null) {
+      if (altitudeM === null || isWild(point, last)) {
         return;
       }
       if (heightM === null || point.segment !== last?.segment) {
@@ -65,12 +84,10 @@ export function createClimbMeter() {
         heightM +=
           (altitudeM - heightM) *
           (1 - Math.exp(-spanS / (SMOOTHING_S_PER_ACCURACY_M * accuracyM)));
-        reach(
-          heightM,
-          point.accuracyM
-            ? Math.max(WANDER_ACCURACIES * accuracyM, MIN_TURN_M)
-            : ASSUMED_TURN_M,
-        );
+        const turnM = point.accuracyM
+          ? Math.max(WANDER_ACCURACIES * accuracyM, MIN_TURN_M)
+          : ASSUMED_TURN_M;
+        reach(heightM, moved ? turnM : TURNS_AT_REST * turnM);
       }
       climb.highestM = Math.max(climb.highestM, heightM);
       last = point;

@@ -1,3 +1,4 @@
+import type {LatLon} from '../../models/position';
 import type {TrackPoint, TrackTotals} from '../../models/track';
 import {distanceM} from '../sphere';
 import {createJumpFilter} from './jumpFilter';
@@ -9,6 +10,8 @@ import {addTotals, NO_TOTALS, withDistance} from './totals';
 const MIN_POINTS_TO_FILTER = 20;
 /** Route planners make times up. With fewer believable points than this, they have. */
 const MIN_BELIEVABLE_SHARE = 0.85;
+/** A logger of up to 10 Hz may give its times in whole seconds. */
+const MAX_POINTS_PER_TIME = 10;
 
 /** Measures points in a row that all have times. */
 function createTimedRun() {
@@ -16,17 +19,28 @@ function createTimedRun() {
   let count = 0;
   let believedCount = 0;
   let plainM = 0;
+  let believedM = 0;
+  let believed: LatLon | null = null;
+  let lastMs: number | null = null;
+  let repeats = 0;
   const filter = createJumpFilter((sample, leapt) => {
     if (leapt) {
       odometer.endSegment();
     }
     odometer.add(sample);
     believedCount++;
+    believedM +=
+      believed && !leapt && count < MIN_POINTS_TO_FILTER
+        ? distanceM(believed, sample)
+        : 0;
+    believed = sample;
   });
 
   return {
     add(point: TrackPoint, timeMs: number, legM: number) {
-      count++;
+      repeats = timeMs === lastMs ? repeats + 1 : 0;
+      lastMs = timeMs;
+      count += Number(repeats === 0 || repeats >= MAX_POINTS_PER_TIME);
       plainM += legM;
       filter.add({
         lat: point.lat,
@@ -44,7 +58,7 @@ function createTimedRun() {
       }
       const totals = odometer.totals();
       return count < MIN_POINTS_TO_FILTER
-        ? withDistance(totals, plainM)
+        ? withDistance(totals, believedCount < count ? believedM : plainM)
         : totals;
     },
   };

@@ -23,13 +23,18 @@ function createSegmentMeter(first: Sample) {
   let movingTimeS = 0;
   /** Time without a reported speed, which the next step will judge. */
   let unjudgedS = 0;
+  let paceMps = 0;
   let stretchM = 0;
   let stretchS = 0;
 
   function judgeByPositions({lengthM, spanS}: Step, accuracyM: number) {
     if (lengthM / spanS > MOVING_ABOVE_MPS) {
       movingTimeS += unjudgedS;
+    } else if (paceMps > MOVING_ABOVE_MPS) {
+      // A step with a rest in it was made at the pace of the one before.
+      movingTimeS += Math.min(unjudgedS, lengthM / paceMps);
     }
+    paceMps = lengthM / spanS;
     unjudgedS = 0;
     stretchM += lengthM;
     stretchS += spanS;

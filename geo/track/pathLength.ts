@@ -1,12 +1,10 @@
 import {toDegrees, toRadians, wrap180} from '../angles';
 import {distanceM, EARTH_RADIUS_M} from '../sphere';
 import {secondsBetween} from './sample';
-import {noiseBetweenM, type Place} from './steadying';
+import {noiseBetweenM, wanderM, type Place} from './steadying';
 
 /** A bend counts as a corner when it stands out by this share of the noise. */
-const CORNER_SHARE_OF_NOISE = 0.5;
-/** Long legs along a straight way, since noise lengthens each leg a little. */
-const STEPS_PER_LEG = 3;
+const CORNER_SHARE_OF_NOISE = 0.65;
 const MAX_TRAIL_LENGTH = 64;
 const REST_S = 90;
 
@@ -51,7 +49,6 @@ export function createPathLength(start: Place) {
   let stepEnd = start;
   let stepSpanS = 0;
   let restNoiseM = 0;
-  let stepsInLeg = 0;
   let legNoiseM = 0;
   /** The places since the leg's start, any of which may turn out a corner. */
   let trail: Place[] = [];
@@ -62,7 +59,6 @@ export function createPathLength(start: Place) {
     // A rest's places would pass for corners beside the short steps that follow it.
     const sinceMs = Math.max(end.timeMs, stepEnd.timeMs);
     trail = trail.filter(place => place.timeMs >= sinceMs);
-    stepsInLeg = 1;
   }
 
   function reach(place: Place) {
@@ -70,7 +66,6 @@ export function createPathLength(start: Place) {
   }
 
   function takeStep(place: Place, spanS: number, noiseM: number) {
-    const rested = spanS > REST_S;
     legNoiseM = Math.max(legNoiseM, noiseM);
     const corner = findCorner(
       legStart,
@@ -78,14 +73,14 @@ export function createPathLength(start: Place) {
       place,
       CORNER_SHARE_OF_NOISE * legNoiseM,
     );
-    // A leg that began at a rest would take the wander behind it for a corner.
-    if (corner || (!rested && ++stepsInLeg > STEPS_PER_LEG)) {
+    // The noise of poor fixes would hide the corners among the better ones that follow.
+    if (corner || legNoiseM > wanderM(place)) {
       closeLegAt(corner ?? stepEnd);
       legNoiseM = noiseM;
     }
     stepEnd = place;
     stepSpanS = spanS;
-    restNoiseM = rested ? noiseM : 0;
+    restNoiseM = spanS > REST_S ? noiseM : 0;
   }
 
   return {
@@ -102,7 +97,8 @@ export function createPathLength(start: Place) {
       const spanS = secondsBetween(stepEnd, place);
       const noiseM = noiseBetweenM(stepEnd, place);
       // A step out of a rest may have been noise at its widest, and then the way back is none.
-      const stepped = movedM > noiseM && movedM > restNoiseM;
+      const stepped =
+        movedM > noiseM && movedM > Math.min(restNoiseM, wanderM(place));
       if (stepped) {
         takeStep(place, spanS, noiseM);
       }

@@ -103,7 +103,7 @@ export function createProfiler(track: Track) {
       measurer.add(point);
       const legM = Math.max(0, measurer.soFar().distanceM - distanceM);
       distanceM += legM;
-      climbMeter.add(timed ? point : {...point, timeMs: null});
+      climbMeter.add(timed ? point : {...point, timeMs: null}, legM > 0);
       const heightM = climbMeter.heightM();
       if (heightM !== null && point.altitudeM !== null) {
         heightByDistance.add(distanceM, heightM);

@@ -11,17 +11,22 @@ import {
 /** A pole held in the hand sways this much, however good the fix. */
 const MIN_ACCURACY_M = 0.1;
 /** Two fixes taken at rest, long apart, hardly ever differ by more. */
-const WANDER_ACCURACIES = 4.5;
+const WANDER_ACCURACIES = 4.75;
 /** A receiver's error changes slowly, over about this long. */
-const WANDER_S = 65;
+const WANDER_S = 70;
 /** The fastest that a position carried by speed and course strays at rest. */
 const DRIFT_MPS = 0.6;
 /** The worse the fix, the more gently it pulls. */
-const PULL_S_PER_ACCURACY_M = 4;
+const PULL_S_PER_ACCURACY_M = 10;
 /** Bounds the lag behind a receiver whose speed is wrong. */
 const LEASH_ACCURACIES = 2;
-const PULL_S_PER_JITTER_M = 0.35;
+const PULL_S_PER_JITTER_M = 0.22;
 const JITTER_SAMPLES = 20;
+const SAMPLES_TO_TRUST = 8;
+/** Over a longer span, a position's surprise is mostly the turns of the way. */
+const MAX_SURPRISE_SPAN_S = 15;
+/** An error that wanders far also shows as roughness from fix to fix. */
+const WANDER_PER_ROUGHNESS = 2.2;
 /** At rest the noise in the velocity averages out, and the place is held. */
 const STILLNESS_S = 5;
 const STILL_UNDER_MPS = 0.15;
@@ -35,6 +40,8 @@ export interface Place extends LatLon {
   accuracyM: number;
   /** The scatter from fix to fix. Null where speed and course have removed it. */
   jitterM: number | null;
+  /** The same for fixes a second apart, and infinite until it is known. */
+  roughnessM: number;
   /** The speed and course have pointed one way for some seconds. */
   underWay: boolean;
 }
@@ -43,6 +50,7 @@ export const placeOf = (
   {timeMs, accuracyM}: Sample,
   {lat, lon}: LatLon,
   jitterM: number | null = null,
+  roughnessM = Infinity,
   underWay = false,
 ): Place => ({
   lat,
@@ -50,8 +58,12 @@ export const placeOf = (
   timeMs,
   accuracyM: Math.max(accuracyM, MIN_ACCURACY_M),
   jitterM,
+  roughnessM,
   underWay,
 });
+
+export const wanderM = (place: Sample | Place) =>
+  WANDER_ACCURACIES * place.accuracyM;
 
 /** How far apart noise alone could put two places. It grows with the time between them. */
 export function noiseBetweenM(from: Place, to: Place): number {
@@ -59,11 +71,19 @@ export function noiseBetweenM(from: Place, to: Place): number {
     secondsBetween(from, to),
     to.underWay ? UNDER_WAY_S_PER_ACCURACY_M * to.accuracyM : Infinity,
   );
-  const wanderM = WANDER_ACCURACIES * Math.max(from.accuracyM, to.accuracyM);
-  const jitterM = to.jitterM ?? from.jitterM;
-  return jitterM === null
-    ? 1 / (1 / (DRIFT_MPS * spanS) + 1 / wanderM)
-    : Math.hypot(wanderM * Math.sqrt(spanS / (spanS + WANDER_S)), jitterM);
+  // Under way, a poor earlier fix is no reason to doubt the move.
+  const other = to.underWay ? to : from;
+  const widestM = Math.max(wanderM(other), wanderM(to));
+  const driftM = 1 / (1 / (DRIFT_MPS * spanS) + 1 / widestM);
+  const {jitterM, roughnessM} = to.jitterM === null ? other : to;
+  if (jitterM === null) {
+    return driftM;
+  }
+  // Positions that their source has smoothed stray no faster than reckoned ones.
+  return Math.min(
+    Math.hypot(widestM * Math.sqrt(spanS / (spanS + WANDER_S)), jitterM),
+    Math.max(driftM, WANDER_PER_ROUGHNESS * roughnessM * Math.sqrt(spanS)),
+  );
 }
 
 /** Receivers leave the course out when they are all but still. */
@@ -89,11 +109,13 @@ function pull(position: LatLon, toward: Sample, share: number): LatLon {
 }
 
 /** How far the third position is from where the first two point. */
-const surpriseM = (first: LatLon, second: LatLon, third: LatLon) =>
-  distanceM(third, {
-    lat: 2 * second.lat - first.lat,
-    lon: second.lon + wrap180(second.lon - first.lon),
+function surpriseM(first: Sample, second: Sample, third: Sample) {
+  const onward = secondsBetween(second, third) / secondsBetween(first, second);
+  return distanceM(third, {
+    lat: second.lat + onward * (second.lat - first.lat),
+    lon: second.lon + onward * wrap180(second.lon - first.lon),
   });
+}
 
 /**
  * A receiver's speed and course come from the Doppler shift and are far
@@ -105,6 +127,7 @@ export function createSteadier(first: Sample) {
   let last = first;
   let position: LatLon = first;
   let jitterM = 0;
+  let roughnessM = 0;
   let jitterCount = 0;
   let meanEastMps = 0;
   let meanNorthMps = 0;
@@ -132,14 +155,15 @@ export function createSteadier(first: Sample) {
   }
 
   function smooth(sample: Sample, spanS: number): LatLon {
-    if (earlier && secondsBetween(earlier, sample) <= SIGNAL_GAP_S) {
+    if (earlier && secondsBetween(earlier, sample) <= 2 * MAX_SURPRISE_SPAN_S) {
       // A sharp turn is a surprise too, but noise cannot be larger than this.
       const scatterM = Math.min(
         surpriseM(earlier, last, sample),
-        WANDER_ACCURACIES * sample.accuracyM,
+        wanderM(sample),
       );
       jitterCount = Math.min(jitterCount + 1, JITTER_SAMPLES);
       jitterM += (scatterM - jitterM) / jitterCount;
+      roughnessM += (scatterM / Math.sqrt(spanS) - roughnessM) / jitterCount;
     }
     return pull(
       position,
@@ -155,7 +179,12 @@ export function createSteadier(first: Sample) {
     earlier = last;
     last = sample;
     return reckoned
-      ? placeOf(sample, position, null, meanSpeedMps() > UNDER_WAY_ABOVE_MPS)
-      : placeOf(sample, position, jitterM);
+      ? placeOf(sample, position, null, 0, meanSpeedMps() > UNDER_WAY_ABOVE_MPS)
+      : placeOf(
+          sample,
+          position,
+          jitterM,
+          jitterCount < SAMPLES_TO_TRUST ? Infinity : roughnessM,
+        );
   };
 }

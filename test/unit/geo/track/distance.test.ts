@@ -53,6 +53,7 @@ describe('a 500 m walk measures 500 ± 25 m', () => {
     ['on 15 m switchbacks', zigzag(33, 1.3), {}],
     ['with a rest and no speed', withRest(600), {reportsSpeed: false}],
     ['on slow switchbacks', zigzag(20, 0.8), {}],
+    ['creeping up switchbacks', zigzag(12, 0.4), {}],
     [
       'under trees',
       straight(500, 1.4),
@@ -97,6 +98,17 @@ describe('a 500 m walk measures 500 ± 25 m', () => {
     }));
     expectWithin(trackOfFixes(fixes).distanceM, 500, 25);
   });
+});
+
+test('switchbacks are counted after a tunnel and its poor fixes', () => {
+  const fixes = simulateFixes([
+    ...straight(500, 1, 0),
+    ...zigzag(20, 1),
+  ]).flatMap((fix, second) => {
+    const hAccM = second > 440 && second < 460 ? 45 : fix.hAccM;
+    return second > 50 && second <= 440 ? [] : {...fix, hAccM};
+  });
+  expectWithin(trackOfFixes(fixes).distanceM, 1000, 25);
 });
 
 test('a few paces after a long rest are counted', () => {

@@ -3,6 +3,7 @@ import {createTrackMeasurer} from '../../../../geo/track/measure';
 import {createProfiler} from '../../../../geo/track/profile';
 import {averageSpeedMps} from '../../../../geo/track/totals';
 import {
+  legs,
   rest,
   RTK,
   simulateFixes,
@@ -50,6 +51,43 @@ describe('measuring', () => {
     const totals = measure(fromAnotherApp(walkWithRest));
     expectWithin(totals.distanceM, 500, 25);
     expectWithin(totals.movingTimeS, 358, 25);
+  });
+
+  test('tight switchbacks that another app has smoothed keep their length', () => {
+    const zigzag = legs(33, 500 / 33, 0.7, leg => (leg % 2 ? 290 : 70));
+    const totals = measure(
+      fromAnotherApp(recorded(zigzag, {wanderM: 0.5, scatterM: 0.1})),
+    );
+    expectWithin(totals.distanceM, 500, 30);
+    expectWithin(totals.movingTimeS, zigzag.length, 60);
+  });
+
+  test('short rests do not take the walking beside them out of the moving time', () => {
+    const moves = Array(10)
+      .fill([...straight(50, 1.2), ...rest(60)])
+      .flat();
+    expectWithin(measure(fromAnotherApp(recorded(moves))).movingTimeS, 420, 45);
+  });
+
+  test('five points a second, timed in whole seconds, keep their speeds', () => {
+    const totals = measure(
+      Array.from({length: 501}, (_, index) =>
+        north(index * 2, {timeMs: Math.floor(index / 5) * 1000}),
+      ),
+    );
+    expectWithin(totals.distanceM, 1000, 1);
+    expectWithin(averageSpeedMps(totals), 10, 0.1);
+    expectWithin(totals.maxSpeedMps, 10, 0.1);
+  });
+
+  test('a wild point spoils no short segment', () => {
+    const totals = measure(
+      Array.from({length: 15}, (_, index) =>
+        north(index === 7 ? 3000 : index * 5, {timeMs: index * 1000}),
+      ),
+    );
+    expectWithin(totals.distanceM, 70, 0.1);
+    expectWithin(totals.maxSpeedMps, 5, 0.2);
   });
 
   test('a route counts every leg, however short, and has no speeds', () => {
@@ -103,6 +141,22 @@ describe('the profile', () => {
       recorded(straight(2000, 1.4), {wanderM: 2, scatterM: 2}),
     );
     expect(climb).toMatchObject({ascentM: 0, descentM: 0});
+  });
+
+  test('nor do wild heights, or zeros for unknown ones', () => {
+    const spoilt = {0: 0, 1: 0, 40: 950, 80: 0, 81: 0, 82: 0, 120: -672};
+    const {climb} = profileOf(
+      recorded(straight(500, 1.4), {wanderM: 1}).map((point, index) => ({
+        ...point,
+        altitudeM: spoilt[index] ?? point.altitudeM,
+      })),
+    );
+    expect(climb).toMatchObject({ascentM: 0, descentM: 0});
+    expectWithin(climb.highestM, 400, 5);
+  });
+
+  test('nor does a three-hour rest', () => {
+    expect(profileOf(recorded(rest(10_800))).climb.ascentM).toBe(0);
   });
 
   test('a hill is climbed and drawn where it stands', () => {
