@@ -1,10 +1,11 @@
+import {isoTime} from '../formats/values';
 import {wrap360} from '../geo/angles';
 import {destination} from '../geo/sphere';
 import {createTrackMeasurer} from '../geo/track/measure';
 import type {TrackPoint} from '../models/track';
 import {WAYPOINT_SYMBOLS, type WaypointSymbol} from '../models/waypoint';
 import type {Batch} from '../services/storage/batch';
-import {isoTime, newId, newWaypoint} from '../services/storage/records';
+import {newId, newWaypoint} from '../services/storage/records';
 import {seededRandom, wanderingError} from './world/noise';
 import {WALKING_MPS, type Walker} from './world/walker';
 

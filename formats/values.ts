@@ -55,8 +55,11 @@ export function readTimeMs(text: string | undefined): number | null {
   return Number.isNaN(timeMs) ? null : timeMs;
 }
 
-export const isoTime = (timeMs: number | null) =>
-  timeMs === null ? null : new Date(timeMs).toISOString();
+export function isoTime(timeMs: number): string;
+export function isoTime(timeMs?: number | null): string | null;
+export function isoTime(timeMs?: number | null) {
+  return typeof timeMs === 'number' ? new Date(timeMs).toISOString() : null;
+}
 
 export const readIsoTime = (text: string | undefined) =>
   isoTime(readTimeMs(text));

@@ -1,6 +1,7 @@
+import {isoTime} from '../../formats/values';
 import {NO_TOTALS} from '../../geo/track/totals';
 import type {Track} from '../../models/track';
-import {isoTime, newId} from '../../services/storage/records';
+import {newId} from '../../services/storage/records';
 import {toastShown} from '../slices/messageSlice';
 import {recordingChanged} from '../slices/recordingSlice';
 import {selectTracks, tracksChanged} from '../slices/trackSlice';

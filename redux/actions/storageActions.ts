@@ -1,6 +1,6 @@
 import {addListener} from '@reduxjs/toolkit';
+import {isoTime} from '../../formats/values';
 import {DEFAULT_SETTINGS, type Settings} from '../../models/settings';
-import {isoTime} from '../../services/storage/records';
 import type {DeviceLocale} from '../../services/system/host';
 import {toastShown} from '../slices/messageSlice';
 import {settingsChanged, settingsLoaded} from '../slices/settingsSlice';

@@ -1,7 +1,8 @@
+import {isoTime} from '../../formats/values';
 import {draftFromFix} from '../../geo/occupation';
 import type {Fix} from '../../models/position';
 import type {Waypoint, WaypointDraft} from '../../models/waypoint';
-import {isoTime, newWaypoint} from '../../services/storage/records';
+import {newWaypoint} from '../../services/storage/records';
 import {nextName} from '../../utils/nextName';
 import {selectCurrentFix, selectLastFix} from '../slices/positionSlice';
 import {settingsChanged} from '../slices/settingsSlice';

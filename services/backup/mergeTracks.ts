@@ -1,7 +1,7 @@
+import {isoTime} from '../../formats/values';
 import {pointOfRow, type PointRow} from '../../formats/library/pointRows';
 import type {Track} from '../../models/track';
 import type {Batch} from '../storage/batch';
-import {isoTime} from '../storage/records';
 import type {TrackStore} from '../storage/trackStore';
 import type {Pace} from '../system/pacer';
 
@@ -44,8 +44,7 @@ export function createTrackMerge(
     if (open) {
       const {track, staging, lastRow} = open;
       const lastMs = lastRow ? pointOfRow(lastRow).timeMs : null;
-      const endedAt =
-        track.endedAt ?? (lastMs === null ? null : isoTime(lastMs));
+      const endedAt = track.endedAt ?? isoTime(lastMs);
       await staging.finish({...track, state: 'done', endedAt});
       open = null;
     }

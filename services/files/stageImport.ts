@@ -1,5 +1,6 @@
 import {shorten, type FileContents} from '../../formats/contents';
 import {MAX_WAYPOINTS, Refusal} from '../../formats/refusal';
+import {isoTime} from '../../formats/values';
 import {MAX_NAME_LENGTH} from '../../models/waypoint';
 import type {Runtime} from '../runtime';
 import type {Batch} from '../storage/batch';
@@ -102,7 +103,7 @@ export async function stageImport(
   await stage(
     contents,
     batch,
-    new Date(clock.nowMs()).toISOString(),
+    isoTime(clock.nowMs()),
     stageOf(progress, 0.88, 1),
   );
   return contents;

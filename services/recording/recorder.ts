@@ -1,11 +1,11 @@
 import {createNanoEvents} from 'nanoevents';
+import {isoTime} from '../../formats/values';
 import {
   createFixTracker,
   isGoodEnoughToTrack,
 } from '../../geo/track/fixTracker';
 import type {Track, TrackPoint} from '../../models/track';
 import type {PositionSource} from '../position/positionSource';
-import {isoTime} from '../storage/records';
 import type {TrackStore} from '../storage/trackStore';
 import type {Clock} from '../system/clock';
 
@@ -20,13 +20,10 @@ interface Recording {
   lastPoint: TrackPoint | null;
 }
 
-const timeOf = (point: TrackPoint | null) =>
-  point?.timeMs == null ? null : isoTime(point.timeMs);
-
 export const finished = ({track, lastPoint}: Recording): Track => ({
   ...track,
   state: 'done',
-  endedAt: timeOf(lastPoint),
+  endedAt: isoTime(lastPoint?.timeMs),
 });
 
 /** The stopwatch runs on from the last point by the phone's clock, signal or not. */
@@ -66,7 +63,7 @@ export function createRecorder(
         recording.track = {
           ...track,
           ...tracker.totals(),
-          startedAt: track.pointCount ? track.startedAt : timeOf(point),
+          startedAt: track.pointCount ? track.startedAt : isoTime(point.timeMs),
           pointCount: track.pointCount + 1,
         };
         const heldMs = addingMs && point.timeMs ? addingMs - point.timeMs : 0;

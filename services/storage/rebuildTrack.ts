@@ -1,10 +1,11 @@
+import {isoTime} from '../../formats/values';
 import {isPointRows, pointOfRow} from '../../formats/library/pointRows';
 import {createTrackMeasurer} from '../../geo/track/measure';
 import type {Track} from '../../models/track';
 import type {Pace} from '../system/pacer';
 import type {Database} from './database';
 import {inGroups} from './groups';
-import {isoTime, newId} from './records';
+import {newId} from './records';
 
 const POINTS_PER_STEP = 100;
 
@@ -34,8 +35,8 @@ export async function rebuildTrack(
     ...measurer.finish(),
     id: newId(),
     state: 'done',
-    startedAt: firstMs === null ? null : isoTime(firstMs),
-    endedAt: lastMs === null ? null : isoTime(lastMs),
+    startedAt: isoTime(firstMs),
+    endedAt: isoTime(lastMs),
     pointCount,
     shownOnMap: false,
   };

@@ -3,8 +3,6 @@ import type {Waypoint, WaypointDraft} from '../../models/waypoint';
 
 export const newId = () => uuid.v4();
 
-export const isoTime = (timeMs: number) => new Date(timeMs).toISOString();
-
 export const newWaypoint = (draft: WaypointDraft, time: string): Waypoint => ({
   ...draft,
   id: newId(),

@@ -1,7 +1,8 @@
+import {isoTime} from '../../formats/values';
 import type {Track, TrackPoint} from '../../models/track';
 import type {WaypointDraft} from '../../models/waypoint';
 import {addToLibrary} from '../../redux/actions/libraryActions';
-import {isoTime, newId, newWaypoint} from '../../services/storage/records';
+import {newId, newWaypoint} from '../../services/storage/records';
 
 const MORNING_MS = Date.UTC(2026, 5, 1, 8);
 
