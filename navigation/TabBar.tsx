@@ -54,6 +54,7 @@ const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
               </View>
               <AppText
                 variant="tiny"
+                weight={selected ? 'medium' : 'regular'}
                 color={color}
                 maxFontSizeMultiplier={1.15}
                 centered>
