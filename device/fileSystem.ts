@@ -28,11 +28,7 @@ export const fileSystem: FileSystem = {
     const entries = (await exists(folder)) ? await readDir(folder) : [];
     return entries
       .filter(entry => entry.isFile())
-      .map(({name, size, mtime}) => ({
-        name,
-        sizeBytes: size,
-        modifiedMs: mtime?.getTime() ?? 0,
-      }));
+      .map(({name, size}) => ({name, sizeBytes: size}));
   },
   async readBytes(path, offset, length) {
     if (Platform.OS === 'android' && offset > MAX_ANDROID_OFFSET) {

@@ -88,7 +88,8 @@ export const DURATION_LADDER: Ladder = [
 
 export const FILE_SIZE_LADDER: Ladder = [
   step({name: 'kilobytes', size: 1e3}, 0, 1000),
-  step({name: 'megabytes', size: 1e6}, 1, 1000),
+  step({name: 'megabytes', size: 1e6}, 1, 10),
+  step({name: 'megabytes', size: 1e6}, 0, 1000),
   step({name: 'gigabytes', size: 1e9}, 2),
 ];
 

@@ -4,7 +4,7 @@ import type {FileSystem} from '../../services/files/fileSystem';
 
 /** Where files are kept, by path. Folders exist only as prefixes. */
 export interface Shelf {
-  get(path: string): Promise<File | undefined>;
+  get(path: string): Promise<Blob | undefined>;
   set(path: string, content: Blob): Promise<void>;
   append(path: string, part: Blob): Promise<void>;
   delete(path: string): Promise<void>;
@@ -17,14 +17,14 @@ export interface BlobFileSystem extends FileSystem {
 }
 
 function createMemoryShelf(): Shelf {
-  const files = new Map<string, File>();
+  const files = new Map<string, Blob>();
   return {
     get: async path => files.get(path),
     async set(path, content) {
-      files.set(path, new File([content], path));
+      files.set(path, content);
     },
     async append(path, part) {
-      files.set(path, new File([files.get(path) ?? '', part], path));
+      files.set(path, new Blob([files.get(path) ?? '', part]));
     },
     async delete(path) {
       files.delete(path);
@@ -69,9 +69,7 @@ export function createBlobFileSystem(
       const entries = await Promise.all(
         names.map(async name => {
           const file = await shelf.get(`${folder}/${name}`);
-          return file
-            ? [{name, sizeBytes: file.size, modifiedMs: file.lastModified}]
-            : [];
+          return file ? [{name, sizeBytes: file.size}] : [];
         }),
       );
       return entries.flat();

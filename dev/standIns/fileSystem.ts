@@ -5,7 +5,7 @@ import {createBlobFileSystem} from './blobFileSystem';
 interface Files extends DBSchema {
   parts: {
     key: [path: string, index: number];
-    value: {content: Blob; modifiedMs: number};
+    value: Blob;
   };
 }
 
@@ -22,25 +22,14 @@ async function addPart(path: string, content: Blob, replacing: boolean) {
     await store.delete(partsOf(path));
   }
   const index = await store.count(partsOf(path));
-  await Promise.all([
-    store.add({content, modifiedMs: Date.now()}, [path, index]),
-    done,
-  ]);
+  await Promise.all([store.add(content, [path, index]), done]);
 }
 
 /** In IndexedDB, where files outlive a reload and stay on disk until a range is read. */
 export const fileSystem = createBlobFileSystem({
   async get(path) {
     const parts = await (await database).getAll('parts', partsOf(path));
-    const last = parts.at(-1);
-    return (
-      last &&
-      new File(
-        parts.map(({content}) => content),
-        path,
-        {lastModified: last.modifiedMs},
-      )
-    );
+    return parts.length > 0 ? new Blob(parts) : undefined;
   },
   set: (path, content) => addPart(path, content, true),
   append: (path, part) => addPart(path, part, false),

@@ -1,7 +1,6 @@
 export interface FileEntry {
   name: string;
   sizeBytes: number;
-  modifiedMs: number;
 }
 
 /** The app's private files. Paths are absolute and joined with "/". */

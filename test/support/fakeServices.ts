@@ -69,7 +69,7 @@ export function fakeServices<Overrides extends Partial<Services>>(
   overrides?: Overrides,
 ) {
   const clock = overrides?.clock ?? {nowMs: () => Date.now()};
-  const fileSystem = memoryFileSystem(clock);
+  const fileSystem = memoryFileSystem();
   return {
     sensors: {
       ...emitter<PhoneSensorEvents>(),

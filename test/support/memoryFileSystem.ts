@@ -1,11 +1,10 @@
 import type {FileSystem} from '../../services/files/fileSystem';
-import type {Clock} from '../../services/system/clock';
 
 const parentOf = (path: string) => path.slice(0, path.lastIndexOf('/'));
 
 /** As strict as a phone: folders must exist, and a read stays inside its file. */
-export function memoryFileSystem(clock: Clock) {
-  const files = new Map<string, {pieces: Buffer[]; modifiedMs: number}>();
+export function memoryFileSystem() {
+  const files = new Map<string, {pieces: Buffer[]}>();
   const folders = new Set(['/temporary', '/data']);
 
   const read = (path: string) => {
@@ -22,7 +21,7 @@ export function memoryFileSystem(clock: Clock) {
     if (!folders.has(parentOf(path))) {
       throw new Error(`No such folder: ${parentOf(path)}`);
     }
-    files.set(path, {pieces, modifiedMs: clock.nowMs()});
+    files.set(path, {pieces});
   };
 
   const fileSystem: FileSystem = {
@@ -36,10 +35,9 @@ export function memoryFileSystem(clock: Clock) {
     list: async folder =>
       [...files]
         .filter(([path]) => parentOf(path) === folder)
-        .map(([path, {modifiedMs}]) => ({
+        .map(([path]) => ({
           name: path.slice(folder.length + 1),
           sizeBytes: read(path).length,
-          modifiedMs,
         })),
     async readBytes(path, offset, length) {
       const bytes = read(path);

@@ -33,6 +33,8 @@ test.each([
   ['metric', 'accuracy', 4.71, '±4.7 m'],
   ['metric', 'accuracy', 140.2, '±140 m'],
   ['metric', 'duration', 59.7, '1 min'],
+  ['metric', 'fileSize', 2.44e6, '2.4 MB'],
+  ['metric', 'fileSize', 200e6, '200 MB'],
   ['metric', 'speed', null, '—'],
   ['metric', 'distance', NaN, '—'],
 ])('%s %s of %s reads %s', (units, kind, amount, text) => {

@@ -25,7 +25,7 @@ const clock = {nowMs: () => nowMs};
 beforeEach(() => {
   server.answerWith(withPicture(200));
   nowMs = Date.UTC(2026, 5, 1);
-  fileSystem = memoryFileSystem(clock);
+  fileSystem = memoryFileSystem();
 });
 afterEach(() => jest.useRealTimers());
 
