@@ -3,7 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {Provider} from 'react-redux';
 import {createNanoEvents} from 'nanoevents';
 import InertView from '../components/common/InertView';
-import {useIsOnScreen} from '../context/useIsOnScreen';
+import {useIsOnScreen} from '../components/hooks/useIsOnScreen';
 import {useAppStore} from '../redux/hooks/hooks';
 
 /** Keeps the focus and the store's updates from a hidden screen, so that fixes do not render it. */

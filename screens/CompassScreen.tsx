@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '../components/common/Banner';
 import EmptyState from '../components/common/EmptyState';
-import StatusBanners from '../components/common/StatusBanners';
+import StatusBanners from '../components/status/StatusBanners';
 import Screen from '../components/common/Screen';
 import Segmented from '../components/common/Segmented';
 import CalibrationBanner from '../components/compass/CalibrationBanner';

@@ -1,7 +1,7 @@
 import React, {useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import StatusBanners from '../components/common/StatusBanners';
+import StatusBanners from '../components/status/StatusBanners';
 import LiveMap from '../components/map/LiveMap';
 import MapSheet from '../components/map/MapSheet';
 import MeasurePanel from '../components/measure/MeasurePanel';

@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Hold} from '../../geo/averagingRun';
+import type {Hold} from '../../geo/averaging/run';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {selectIsFixLive} from '../../redux/slices/positionSlice';
 import Banner from '../common/Banner';

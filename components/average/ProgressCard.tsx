@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import {isSurveyGrade} from '../../geo/accuracy';
-import type {Average} from '../../geo/averaging';
+import type {Average} from '../../geo/averaging/average';
 import {formatStopwatch} from '../../utils/dates';
 import {quantity} from '../../utils/formatter';
 import AppText from '../common/AppText';

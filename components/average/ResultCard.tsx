@@ -1,13 +1,13 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
-import {useCoordinateText} from '../../context/useCoordinateText';
+import {useCoordinateText} from '../hooks/useCoordinateText';
 import {isSurveyGrade} from '../../geo/accuracy';
-import type {Average} from '../../geo/averaging';
+import type {Average} from '../../geo/averaging/average';
 import Card from '../common/Card';
 import DetailRow from '../common/DetailRow';
-import AntennaCaveat from '../dashboard/AntennaCaveat';
-import {useGroundHeight} from '../dashboard/useGroundHeight';
+import AntennaCaveat from '../fix/AntennaCaveat';
+import {useGroundHeight} from '../fix/useGroundHeight';
 
 /** What Save would store. */
 const ResultCard = ({

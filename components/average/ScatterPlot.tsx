@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Circle, Path} from 'react-native-svg';
 import {useFormat} from '../../context/FormatContext';
 import {useTheme} from '../../context/ThemeContext';
-import type {Average, Scatter} from '../../geo/averaging';
+import type {Average, Scatter} from '../../geo/averaging/average';
 import {useSetting} from '../../redux/hooks/hooks';
 import {SHORT_UNIT} from '../../utils/units';
 import {ringToHold} from '../../geo/guidance/stakeOut';

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useRuntime} from '../../context/RuntimeContext';
-import {averagingRun, withFix} from '../../geo/averagingRun';
+import {averagingRun, withFix} from '../../geo/averaging/run';
 import {useAppStore} from '../../redux/hooks/hooks';
 import {selectCurrentFix} from '../../redux/slices/positionSlice';
 

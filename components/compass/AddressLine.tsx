@@ -1,7 +1,7 @@
 import React, {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRuntime} from '../../context/RuntimeContext';
-import {useIsOnScreen} from '../../context/useIsOnScreen';
+import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import {
   findAddress,
   lookupObstacle,

@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useHeadingValue} from '../../context/useHeading';
+import {useHeadingValue} from '../hooks/useHeading';
 import type {HeadingAccuracy} from '../../models/position';
 import Banner from '../common/Banner';
 

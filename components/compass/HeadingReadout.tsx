@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
-import {useHeadingValue} from '../../context/useHeading';
+import {useHeadingValue} from '../hooks/useHeading';
 import {compassPoint, headingFrom} from '../../geo/guidance/compass';
 import type {NorthReference} from '../../models/settings';
 import AppText from '../common/AppText';

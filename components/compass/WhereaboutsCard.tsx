@@ -1,7 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
-import {useCoordinateText} from '../../context/useCoordinateText';
+import {useCoordinateText} from '../hooks/useCoordinateText';
 import {isSurveyGrade} from '../../geo/accuracy';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {

@@ -6,7 +6,7 @@ import Card from '../common/Card';
 import Divider from '../common/Divider';
 import Figure from '../common/Figure';
 import FigureRow from '../common/FigureRow';
-import DopFigures from './DopFigures';
+import DopFigures from '../fix/DopFigures';
 import {useShownFix} from './useShownFix';
 
 const AccuracyCard = () => {

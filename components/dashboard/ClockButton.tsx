@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
-import {useNowMs} from '../../context/useNowMs';
+import {useNowMs} from '../hooks/useNowMs';
 import {useAppDispatch, useSetting} from '../../redux/hooks/hooks';
 import {settingsChanged} from '../../redux/slices/settingsSlice';
 import HeaderDescription from '../common/HeaderDescription';

@@ -9,8 +9,8 @@ import Card from '../common/Card';
 import Figure from '../common/Figure';
 import FigureRow from '../common/FigureRow';
 import Touchable from '../common/Touchable';
-import AntennaCaveat from './AntennaCaveat';
-import {useGroundHeight} from './useGroundHeight';
+import AntennaCaveat from '../fix/AntennaCaveat';
+import {useGroundHeight} from '../fix/useGroundHeight';
 import {useShownFix} from './useShownFix';
 
 const MotionCard = () => {

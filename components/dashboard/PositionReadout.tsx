@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useFormat} from '../../context/FormatContext';
-import {useCoordinateText} from '../../context/useCoordinateText';
+import {useCoordinateText} from '../hooks/useCoordinateText';
 import {isSurveyGrade} from '../../geo/accuracy';
 import {formatCoordinate} from '../../geo/coordinates/format';
 import {copyText, sharePosition} from '../../redux/actions/shareActions';
@@ -16,9 +16,9 @@ import {selectSignalState} from '../../redux/slices/positionSlice';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import Touchable from '../common/Touchable';
-import Caveat from './Caveat';
-import LargeCoordinate, {withLineBreaks} from './LargeCoordinate';
-import NoPosition from './NoPosition';
+import Caveat from '../common/Caveat';
+import LargeCoordinate, {withLineBreaks} from '../fix/LargeCoordinate';
+import NoPosition from '../fix/NoPosition';
 import {useShownFix} from './useShownFix';
 
 /** The position in the chosen format, and in small type as degrees or a grid reference too. */

@@ -2,7 +2,7 @@ import React, {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMapHost, type MapHostHandle} from '../../context/MapHostContext';
 import {SIZES, useTheme} from '../../context/ThemeContext';
-import {useIsOnScreen} from '../../context/useIsOnScreen';
+import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import type {MapLink} from '../../services/map/mapLink';
 import Banner from '../common/Banner';
 import ContentColumn from '../common/ContentColumn';

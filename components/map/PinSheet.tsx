@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {useFormat} from '../../context/FormatContext';
-import {useCoordinateText} from '../../context/useCoordinateText';
+import {useCoordinateText} from '../hooks/useCoordinateText';
 import {bearingDeg, distanceM} from '../../geo/sphere';
 import {navigateToWaypoint} from '../../redux/actions/guidanceActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {useTheme} from '../../context/ThemeContext';
-import {useHeadingEvents} from '../../context/useHeading';
+import {useHeadingEvents} from '../hooks/useHeading';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {
   selectArrived,
@@ -14,8 +14,8 @@ import {
 import {selectCurrentFix} from '../../redux/slices/positionSlice';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
-import {useDialSize} from '../common/useDialSize';
-import {useTurning} from '../common/useTurning';
+import {useDialSize} from '../hooks/useDialSize';
+import {useTurning} from '../hooks/useTurning';
 
 /** Points the way relative to where the user faces, or says why it cannot. */
 const DirectionArrow = () => {

@@ -7,7 +7,7 @@ import {selectWay} from '../../redux/slices/guidanceSelectors';
 import {selectStaleAgeS} from '../../redux/slices/positionSlice';
 import AppText from '../common/AppText';
 import QuantityText from '../common/QuantityText';
-import Caveat from '../dashboard/Caveat';
+import Caveat from '../common/Caveat';
 import DirectionArrow from './DirectionArrow';
 
 const WayHero = ({alongTrack}: {alongTrack: boolean}) => {

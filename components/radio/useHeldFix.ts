@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useNowMs} from '../../context/useNowMs';
+import {useNowMs} from '../hooks/useNowMs';
 import type {Fix} from '../../models/position';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {

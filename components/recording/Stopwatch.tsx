@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useNowMs} from '../../context/useNowMs';
+import {useNowMs} from '../hooks/useNowMs';
 import type {Track} from '../../models/track';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {selectCountedAtMs} from '../../redux/slices/recordingSlice';

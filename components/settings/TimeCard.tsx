@@ -1,7 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
-import {useNowMs} from '../../context/useNowMs';
+import {useNowMs} from '../hooks/useNowMs';
 import {DATE_FORMATS, TIME_MODES} from '../../models/settings';
 import Card from '../common/Card';
 import ChoiceRow from './ChoiceRow';

@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useIsListening} from '../../context/useIsListening';
+import {useIsListening} from '../hooks/useIsListening';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {
   selectSignalState,

@@ -8,7 +8,7 @@ import {useSetting} from '../../redux/hooks/hooks';
 import {SHORT_UNIT} from '../../utils/units';
 import AppText from '../common/AppText';
 import PolarPlot from '../common/PolarPlot';
-import {useDialSize} from '../common/useDialSize';
+import {useDialSize} from '../hooks/useDialSize';
 
 /** The target at the centre, true north up, and the pole inside its circle of error. */
 const Bullseye = ({offsets}: {offsets: StakeOutOffsets}) => {

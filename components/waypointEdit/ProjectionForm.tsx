@@ -1,7 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
-import {useCoordinateText} from '../../context/useCoordinateText';
+import {useCoordinateText} from '../hooks/useCoordinateText';
 import {isSurveyGrade} from '../../geo/accuracy';
 import {geodesicEnd} from '../../geo/ellipsoid';
 import type {LatLon} from '../../models/position';

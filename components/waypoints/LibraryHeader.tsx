@@ -5,7 +5,7 @@ import {SIZES} from '../../context/ThemeContext';
 import AppText from '../common/AppText';
 import ContentColumn from '../common/ContentColumn';
 import HeaderCurve, {CURVE_DEPTH} from '../common/HeaderCurve';
-import StatusBanners from '../common/StatusBanners';
+import StatusBanners from '../status/StatusBanners';
 import Segmented from '../common/Segmented';
 
 export type LibraryList = 'waypoints' | 'tracks';

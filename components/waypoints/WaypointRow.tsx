@@ -2,7 +2,7 @@ import React, {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {SIZES} from '../../context/ThemeContext';
-import {useCoordinateText} from '../../context/useCoordinateText';
+import {useCoordinateText} from '../hooks/useCoordinateText';
 import {isSurveyGrade} from '../../geo/accuracy';
 import type {Waypoint} from '../../models/waypoint';
 import {askToDeleteWaypoint} from '../../redux/actions/waypointActions';

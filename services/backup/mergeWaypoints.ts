@@ -2,7 +2,7 @@ import {DEGREE_DECIMALS, METRE_DECIMALS} from '../../formats/values';
 import {isNewer, type Waypoint} from '../../models/waypoint';
 import {roundTo} from '../../utils/numbers';
 import type {Batch} from '../storage/batch';
-import {inGroups} from '../storage/groups';
+import {inGroups} from '../system/groups';
 import type {WaypointStore} from '../storage/waypointStore';
 import type {Pace} from '../system/pacer';
 

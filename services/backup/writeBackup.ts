@@ -2,7 +2,7 @@ import {createBackupWriter} from '../../formats/backup/write';
 import type {BackupItem} from '../../formats/backup/lines';
 import type {Settings} from '../../models/settings';
 import type {WriteText} from '../files/exportFile';
-import {inGroups} from '../storage/groups';
+import {inGroups} from '../system/groups';
 import type {Storage} from '../storage/storage';
 import type {Progress} from '../system/progress';
 import {portableSettings} from './portableSettings';

@@ -10,7 +10,7 @@ import {wrap180} from '../../geo/angles';
 import {createPlaceIndex} from '../../geo/placeIndex';
 import type {TrackPoint} from '../../models/track';
 import type {Waypoint} from '../../models/waypoint';
-import {inGroups} from '../storage/groups';
+import {inGroups} from '../system/groups';
 import type {TrackStore} from '../storage/trackStore';
 import {countingTo, type Progress} from '../system/progress';
 

@@ -4,7 +4,7 @@ import {isoTime} from '../../formats/values';
 import {MAX_NAME_LENGTH} from '../../models/waypoint';
 import type {Runtime} from '../runtime';
 import type {Batch} from '../storage/batch';
-import {inGroups} from '../storage/groups';
+import {inGroups} from '../system/groups';
 import {newId, newWaypoint} from '../storage/records';
 import {countingTo, stageOf, type Progress} from '../system/progress';
 import {dropDuplicateTracks, dropDuplicateWaypoints} from './duplicates';

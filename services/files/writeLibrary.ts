@@ -1,7 +1,7 @@
 import type {LibraryWriter, WaypointWriter} from '../../formats/writer';
 import type {Track, TrackPoint} from '../../models/track';
 import type {Waypoint} from '../../models/waypoint';
-import {inGroups} from '../storage/groups';
+import {inGroups} from '../system/groups';
 import type {TrackStore} from '../storage/trackStore';
 import {countingTo, type Progress} from '../system/progress';
 import type {WriteText} from './exportFile';

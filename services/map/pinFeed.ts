@@ -1,6 +1,6 @@
 import type {Pin} from '../../models/mapMessages';
 import type {Waypoint} from '../../models/waypoint';
-import {inGroups} from '../storage/groups';
+import {inGroups} from '../system/groups';
 import {createPacer} from '../system/pacer';
 import type {SendToPage} from './mapLink';
 

@@ -1,6 +1,6 @@
 import {createProfiler} from '../../geo/track/profile';
 import type {Track} from '../../models/track';
-import {inGroups} from '../storage/groups';
+import {inGroups} from '../system/groups';
 import type {TrackStore} from '../storage/trackStore';
 import {createPacer} from '../system/pacer';
 

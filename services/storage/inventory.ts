@@ -1,5 +1,5 @@
 import type {Pace} from '../system/pacer';
-import {inGroups} from './groups';
+import {inGroups} from '../system/groups';
 import {MAIN_BATCH, meaningOf} from './keys';
 
 const KEYS_PER_STEP = 1000;

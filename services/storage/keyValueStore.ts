@@ -1,5 +1,5 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
-import {inGroups} from './groups';
+import {inGroups} from '../system/groups';
 
 export const DATABASE_NAME = 'northing';
 

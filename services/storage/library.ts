@@ -2,7 +2,7 @@ import type {Track} from '../../models/track';
 import {createPacer, type Pace} from '../system/pacer';
 import {createBatch, type Batch} from './batch';
 import type {Database} from './database';
-import {inGroups} from './groups';
+import {inGroups} from '../system/groups';
 import {takeInventory} from './inventory';
 import {chunkKeysOf} from './keys';
 import {rebuildTrack} from './rebuildTrack';

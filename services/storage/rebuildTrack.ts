@@ -4,7 +4,7 @@ import {createTrackMeasurer} from '../../geo/track/measure';
 import type {Track} from '../../models/track';
 import type {Pace} from '../system/pacer';
 import type {Database} from './database';
-import {inGroups} from './groups';
+import {inGroups} from '../system/groups';
 import {newId} from './records';
 
 const POINTS_PER_STEP = 100;

@@ -7,7 +7,7 @@ import {
 import {isTrack} from '../../formats/library/records';
 import type {Track, TrackPoint} from '../../models/track';
 import type {Database} from './database';
-import {inGroups} from './groups';
+import {inGroups} from '../system/groups';
 import {chunkKey, chunkKeysOf, MAIN_BATCH, trackKey} from './keys';
 import {newId} from './records';
 

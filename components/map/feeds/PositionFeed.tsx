@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useHeadingValue} from '../../../context/useHeading';
+import {useHeadingValue} from '../../hooks/useHeading';
 import {nextArrowReference} from '../../../geo/guidance/leg';
 import {useAppSelector} from '../../../redux/hooks/hooks';
 import {

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useRuntime} from '../../../context/RuntimeContext';
-import {useIsOnScreen} from '../../../context/useIsOnScreen';
+import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {showsInTile} from '../../../geo/tiles';
 import {loadOwnMaps, readTile} from '../../../redux/actions/mapActions';
 import {

@@ -1,6 +1,6 @@
 import {seededRandom, wanderingError} from '../../../dev/world/noise';
-import {averageOf} from '../../../geo/averaging';
-import {averagingRun, withFix} from '../../../geo/averagingRun';
+import {averageOf} from '../../../geo/averaging/average';
+import {averagingRun, withFix} from '../../../geo/averaging/run';
 import {destination, distanceM} from '../../../geo/sphere';
 import {NO_STATUS} from '../../../models/position';
 

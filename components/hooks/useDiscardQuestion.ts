@@ -1,8 +1,8 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {askToChoose} from '../redux/actions/messageActions';
-import {useAppDispatch} from '../redux/hooks/hooks';
+import {askToChoose} from '../../redux/actions/messageActions';
+import {useAppDispatch} from '../../redux/hooks/hooks';
 
 /** Asks before the screen is left with changes. Gives a function that waives the question. */
 export function useDiscardQuestion(

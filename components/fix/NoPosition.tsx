@@ -1,7 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useIsListening} from '../../context/useIsListening';
+import {useIsListening} from '../hooks/useIsListening';
 import Explanation from '../common/Explanation';
 
 const NoPosition = () => {

@@ -1,7 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import DetailRow from '../common/DetailRow';
-import {useShownFix} from './useShownFix';
+import {useShownFix} from '../dashboard/useShownFix';
 
 const FixTypeRow = () => {
   const {t} = useTranslation();

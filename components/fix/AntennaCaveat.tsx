@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import {useSetting} from '../../redux/hooks/hooks';
-import Caveat from './Caveat';
+import Caveat from '../common/Caveat';
 
 const AntennaCaveat = () => {
   const {t} = useTranslation();

@@ -4,7 +4,7 @@ import {mendLocationAccess} from '../../redux/actions/accessActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {selectLocationAccess} from '../../redux/slices/positionSlice';
 import {selectSourceName} from '../../redux/slices/receiverSlice';
-import Banner from './Banner';
+import Banner from '../common/Banner';
 
 const WORDING = {
   denied: ['locationAccess.off', 'locationAccess.deniedHint', 'access.allow'],

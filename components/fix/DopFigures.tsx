@@ -2,7 +2,7 @@ import React from 'react';
 import {useFormat} from '../../context/FormatContext';
 import Figure from '../common/Figure';
 import FigureRow from '../common/FigureRow';
-import {useShownFix} from './useShownFix';
+import {useShownFix} from '../dashboard/useShownFix';
 
 const DopFigures = () => {
   const format = useFormat();

@@ -1,8 +1,8 @@
-import type {Fix} from '../models/position';
-import {workingAccuracyM, workingVerticalAccuracyM} from './accuracy';
-import {toDegrees, toRadians} from './angles';
+import type {Fix} from '../../models/position';
+import {workingAccuracyM, workingVerticalAccuracyM} from '../accuracy';
+import {toDegrees, toRadians} from '../angles';
 import {correlatedMean, type Reading} from './correlatedMean';
-import {bearingDeg, destination, distanceM} from './sphere';
+import {bearingDeg, destination, distanceM} from '../sphere';
 
 export interface TimedFix extends Fix {
   timeMs: number;

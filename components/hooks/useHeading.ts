@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import type {Heading} from '../models/position';
-import {useRuntime} from './RuntimeContext';
+import type {Heading} from '../../models/position';
+import {useRuntime} from '../../context/RuntimeContext';
 import {useIsOnScreen} from './useIsOnScreen';
 
 /** Runs the compass while this screen is in front. Null says that it has stopped. */

@@ -1,7 +1,7 @@
-import type {Fix} from '../models/position';
-import {workingAccuracyM} from './accuracy';
-import {averageOf, type Average, type TimedFix} from './averaging';
-import {MOVING_ABOVE_MPS} from './track/sample';
+import type {Fix} from '../../models/position';
+import {workingAccuracyM} from '../accuracy';
+import {averageOf, type Average, type TimedFix} from './average';
+import {MOVING_ABOVE_MPS} from '../track/sample';
 
 /** One fix a second, with slack for jitter. More would add no information. */
 const LEAST_SPACING_MS = 920;

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {selectStaleAgeS} from '../../redux/slices/positionSlice';
-import ReceiverBanner from '../receiver/ReceiverBanner';
-import Banner from './Banner';
+import ReceiverBanner from './ReceiverBanner';
+import Banner from '../common/Banner';
 import LocationBanner from './LocationBanner';
 import StorageBanner from './StorageBanner';
 

@@ -4,10 +4,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZES, themedStyles} from '../../context/ThemeContext';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {selectToast, toastHidden} from '../../redux/slices/messageSlice';
-import AppText from './AppText';
-import {HEADER_HEIGHT} from './HeaderBar';
-import {MAX_HEADER_TEXT_SCALE} from './HeaderDescription';
-import Icon from './Icon';
+import AppText from '../common/AppText';
+import {HEADER_HEIGHT} from '../common/HeaderBar';
+import {MAX_HEADER_TEXT_SCALE} from '../common/HeaderDescription';
+import Icon from '../common/Icon';
 
 const SHOWN_MS = {done: 2500, error: 6000};
 

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {
   formatCoordinate,
   type CoordinateOptions,
-} from '../geo/coordinates/format';
-import type {LatLon} from '../models/position';
-import type {CoordinateFormat} from '../models/settings';
-import {useSetting} from '../redux/hooks/hooks';
+} from '../../geo/coordinates/format';
+import type {LatLon} from '../../models/position';
+import type {CoordinateFormat} from '../../models/settings';
+import {useSetting} from '../../redux/hooks/hooks';
 
 interface TextOptions extends CoordinateOptions {
   /** In place of the one chosen in Settings. */

@@ -1,5 +1,5 @@
 import {useEffect, useReducer} from 'react';
-import {useRuntime} from './RuntimeContext';
+import {useRuntime} from '../../context/RuntimeContext';
 import {useIsOnScreen} from './useIsOnScreen';
 
 /** The phone's time. It renders on each whole second from `sinceMs` while the screen is in front. */

@@ -2,7 +2,7 @@ import React, {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import {useRuntime} from '../../context/RuntimeContext';
-import {useIsOnScreen} from '../../context/useIsOnScreen';
+import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import {askToClearTiles} from '../../redux/actions/mapActions';
 import {useAppDispatch} from '../../redux/hooks/hooks';
 import {TILE_CACHE_LIMIT_BYTES} from '../../services/map/tileCache';

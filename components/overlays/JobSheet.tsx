@@ -4,9 +4,9 @@ import {View} from 'react-native';
 import {themedStyles} from '../../context/ThemeContext';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {jobClosed, selectShownJob} from '../../redux/slices/jobSlice';
-import AppText from './AppText';
-import Button from './Button';
-import Sheet from './Sheet';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Sheet from '../common/Sheet';
 
 const JobSheet = () => {
   const {t} = useTranslation();

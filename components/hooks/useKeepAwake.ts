@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
-import {useAppDispatch} from '../redux/hooks/hooks';
-import {wakeHeld, wakeReleased} from '../redux/slices/appSlice';
+import {useAppDispatch} from '../../redux/hooks/hooks';
+import {wakeHeld, wakeReleased} from '../../redux/slices/appSlice';
 import {useIsOnScreen} from './useIsOnScreen';
 
 /** Keeps the display lit while this screen is in front. */

@@ -1,9 +1,9 @@
 import React from 'react';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {messageAnswered, selectMessage} from '../../redux/slices/messageSlice';
-import AppText from './AppText';
-import Button from './Button';
-import Sheet from './Sheet';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Sheet from '../common/Sheet';
 
 const MessageSheet = () => {
   const dispatch = useAppDispatch();

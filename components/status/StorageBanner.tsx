@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {retryStorageOnRequest} from '../../redux/actions/storageActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {selectStorageFault} from '../../redux/slices/storageSlice';
-import Banner from './Banner';
+import Banner from '../common/Banner';
 
 const StorageBanner = () => {
   const {t} = useTranslation();

@@ -2,8 +2,8 @@ import React from 'react';
 import {View} from 'react-native';
 import type {IconName} from '../../assets/svgs';
 import {themedStyles} from '../../context/ThemeContext';
-import AppText from '../common/AppText';
-import Icon from '../common/Icon';
+import AppText from './AppText';
+import Icon from './Icon';
 
 interface CaveatProps {
   icon: IconName;
