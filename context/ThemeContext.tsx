@@ -1,4 +1,4 @@
-import React, {useMemo, type PropsWithChildren} from 'react';
+import {useMemo, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useColorScheme} from 'react-native';
 import palette from '../assets/colors/palette.json';
@@ -8,7 +8,7 @@ import {createRequiredContext} from './requiredContext';
 export type Colors = typeof palette.light;
 export type ColorName = keyof Colors;
 
-export interface Theme {
+interface Theme {
   name: keyof typeof palette;
   colors: Colors;
   direction: 'ltr' | 'rtl';

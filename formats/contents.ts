@@ -1,4 +1,4 @@
-import type {LatLon} from '../models/position';
+import {isOnEarth, type LatLon} from '../models/position';
 import type {Track, TrackPoint, TrackTotals} from '../models/track';
 import {
   DEFAULT_SYMBOL,
@@ -72,9 +72,7 @@ export const validPosition = (
   lat: number | null,
   lon: number | null,
 ): LatLon | null =>
-  lat !== null && lon !== null && Math.abs(lat) <= 90 && Math.abs(lon) <= 180
-    ? {lat, lon}
-    : null;
+  lat !== null && lon !== null && isOnEarth(lat, lon) ? {lat, lon} : null;
 
 /** Lengths are in code points, so an emoji counts once and is never halved. */
 export function shorten(text: string, maxLength: number): string {

@@ -1,5 +1,6 @@
 import type {LatLon} from '../models/position';
 import {wrap360} from './angles';
+import {clamp} from './clamp';
 
 // EGM96's 15′ grid, in bands from the south pole up. A band is text that is read
 // in place with no decoding: rows of fixed-width base 36 centimetres, from 0° east.
@@ -37,7 +38,7 @@ export function encodeBand(
 export function heightInBandM(nodes: string, {lat, lon}: LatLon): number {
   const y = (lat - southEdgeDeg(bandOf(lat))) * NODES_PER_DEG;
   const x = wrap360(lon) * NODES_PER_DEG;
-  const southRow = Math.max(0, Math.min(Math.floor(y), ROWS - 2));
+  const southRow = clamp(Math.floor(y), 0, ROWS - 2);
   const westColumn = Math.floor(x);
   const nodeCm = (row: number, column: number) => {
     const start = (row * COLUMNS + (column % COLUMNS)) * NODE_WIDTH;

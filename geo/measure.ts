@@ -9,7 +9,7 @@ export interface Measured {
   ellipsoid: number;
 }
 
-export type AreaResult =
+type AreaResult =
   | {areaM2: Measured; perimeterM: Measured}
   | {problem: 'tooFewCorners' | 'crossesItself'};
 

@@ -1,12 +1,8 @@
 import type {LatLon} from '../models/position';
-import {toRadians} from './angles';
-import {distanceM, EARTH_RADIUS_M} from './sphere';
+import {distanceM, EARTH_RADIUS_M, toVector, type Vector} from './sphere';
 
 /** Nearer than this is the same place: well above rounding, well below any survey. */
 const TOUCHING_M = 1e-4;
-
-/** In metres from the earth's centre. */
-type Vector = [x: number, y: number, z: number];
 
 interface Edge {
   from: Vector;
@@ -22,15 +18,6 @@ const minus = (a: Vector, b: Vector): Vector => [
 ];
 
 const dot = (a: Vector, b: Vector) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
-
-function toVector({lat, lon}: LatLon): Vector {
-  const fromAxisM = EARTH_RADIUS_M * Math.cos(toRadians(lat));
-  return [
-    fromAxisM * Math.cos(toRadians(lon)),
-    fromAxisM * Math.sin(toRadians(lon)),
-    EARTH_RADIUS_M * Math.sin(toRadians(lat)),
-  ];
-}
 
 function toEdge(from: Vector, to: Vector): Edge {
   const [x, y, z] = from;
@@ -73,7 +60,7 @@ export const distinctCorners = (vertices: LatLon[]) =>
 
 /** Touching counts, since an outline can pass through one of its own corners. */
 export function crossesItself(corners: LatLon[]): boolean {
-  const points = corners.map(toVector);
+  const points = corners.map(corner => toVector(corner, EARTH_RADIUS_M));
   const edges = points.map((point, index) =>
     toEdge(point, points[(index + 1) % points.length]!),
   );

@@ -1,6 +1,5 @@
 import type {LatLon} from '../models/position';
-import {toRadians} from './angles';
-import {distanceM, EARTH_RADIUS_M} from './sphere';
+import {distanceM, EARTH_RADIUS_M, toVector} from './sphere';
 
 // Most look-ups then stay within one cube, and a cube holds few places.
 const CUBE_IN_RADII = 8;
@@ -11,16 +10,7 @@ const CUBE_IN_RADII = 8;
  */
 export function createPlaceIndex(radiusM: number) {
   const cubes = new Map<string, LatLon[]>();
-  const scale = EARTH_RADIUS_M / (radiusM * CUBE_IN_RADII);
-
-  function inCubes({lat, lon}: LatLon) {
-    const fromAxis = Math.cos(toRadians(lat)) * scale;
-    return {
-      x: fromAxis * Math.cos(toRadians(lon)),
-      y: fromAxis * Math.sin(toRadians(lon)),
-      z: Math.sin(toRadians(lat)) * scale,
-    };
-  }
+  const earthRadiusInCubes = EARTH_RADIUS_M / (radiusM * CUBE_IN_RADII);
 
   function cubesInReach(along: number) {
     const low = Math.floor(along - 1 / CUBE_IN_RADII);
@@ -33,18 +23,18 @@ export function createPlaceIndex(radiusM: number) {
 
   return {
     add(label: string, place: LatLon) {
-      const {x, y, z} = inCubes(place);
+      const [x, y, z] = toVector(place, earthRadiusInCubes);
       const key = keyOf(Math.floor(x), Math.floor(y), Math.floor(z), label);
       if (!cubes.get(key)?.push(place)) {
         cubes.set(key, [place]);
       }
     },
     has(label: string, place: LatLon): boolean {
-      const at = inCubes(place);
+      const at = toVector(place, earthRadiusInCubes);
       const isNear = (other: LatLon) => distanceM(place, other) <= radiusM;
-      return cubesInReach(at.x).some(x =>
-        cubesInReach(at.y).some(y =>
-          cubesInReach(at.z).some(z =>
+      return cubesInReach(at[0]).some(x =>
+        cubesInReach(at[1]).some(y =>
+          cubesInReach(at[2]).some(z =>
             cubes.get(keyOf(x, y, z, label))?.some(isNear),
           ),
         ),

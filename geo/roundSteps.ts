@@ -1,5 +1,15 @@
-/** The largest of … 0.5, 1, 2, 5, 10, 20 … that is not above the limit. */
-export function roundDownToStep(limit: number): number {
-  const power = 10 ** Math.floor(Math.log10(limit));
-  return power * ([5, 2].find(digit => digit * power <= limit) ?? 1);
+// The round steps are … 0.1, 0.2, 0.5, 1, 2, 5, 10, 20 …
+
+const exponentOf = (value: number) => Math.floor(Math.log10(value));
+
+export function roundDownToStep(value: number): number {
+  const power = 10 ** exponentOf(value);
+  return power * ([5, 2].find(digit => digit * power <= value) ?? 1);
 }
+
+export function roundUpToStep(value: number): number {
+  const power = 10 ** exponentOf(value);
+  return power * ([1, 2, 5].find(digit => digit * power >= value) ?? 10);
+}
+
+export const decimalsOfStep = (step: number) => Math.max(0, -exponentOf(step));

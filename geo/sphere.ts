@@ -52,3 +52,15 @@ export function destination(
     lon: wrap180(from.lon + toDegrees(Math.atan2(y, x))),
   };
 }
+
+/** From the centre of a sphere, with z toward its north pole. */
+export type Vector = [x: number, y: number, z: number];
+
+export function toVector({lat, lon}: LatLon, radius: number): Vector {
+  const fromAxis = radius * Math.cos(toRadians(lat));
+  return [
+    fromAxis * Math.cos(toRadians(lon)),
+    fromAxis * Math.sin(toRadians(lon)),
+    radius * Math.sin(toRadians(lat)),
+  ];
+}

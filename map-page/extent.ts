@@ -1,12 +1,12 @@
 import {wrap360} from '../geo/angles';
+import {clamp} from '../geo/clamp';
 import type {Bounds} from '../models/map';
 import type {LatLon} from '../models/position';
 
 /** Web Mercator ends here. */
 const MAX_LAT = 85.05;
 
-export const clampLat = (lat: number) =>
-  Math.max(-MAX_LAT, Math.min(MAX_LAT, lat));
+export const clampLat = (lat: number) => clamp(lat, -MAX_LAT, MAX_LAT);
 
 const span = () => ({min: Infinity, max: -Infinity});
 

@@ -4,6 +4,10 @@ export interface LatLon {
   lon: number;
 }
 
+/** False for NaN too. */
+export const isOnEarth = (lat: number, lon: number) =>
+  Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+
 export type FixType =
   'none' | 'gps' | 'dgps' | 'rtkFixed' | 'rtkFloat' | 'unknown';
 

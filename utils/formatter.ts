@@ -33,7 +33,7 @@ export const UNKNOWN = quantity('—');
 
 type Amount = number | null | undefined;
 
-export type Habits = DateHabits & Pick<Settings, 'units' | 'northRef'>;
+type Habits = DateHabits & Pick<Settings, 'units' | 'northRef'>;
 
 /** Turns SI values into the user's units and language. Unknown shows as "—". */
 export function createFormatter(habits: Habits, t: TFunction) {

@@ -1,4 +1,4 @@
-import {roundDownToStep} from '../geo/roundSteps';
+import {decimalsOfStep, roundDownToStep} from '../geo/roundSteps';
 import type {UnitSystem} from '../models/settings';
 import {LONG_UNIT, SHORT_UNIT} from './units';
 
@@ -12,7 +12,7 @@ export function scaleLength(limitM: number, units: UnitSystem) {
   const count = roundDownToStep(limitM / unit.size);
   return {
     count,
-    decimals: Math.max(0, -Math.floor(Math.log10(count))),
+    decimals: decimalsOfStep(count),
     unitName: unit.name,
     lengthM: count * unit.size,
   };

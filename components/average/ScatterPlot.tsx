@@ -1,18 +1,19 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {Circle, Path} from 'react-native-svg';
 import {useFormat} from '../../context/FormatContext';
 import {useTheme} from '../../context/ThemeContext';
 import type {Average, Scatter} from '../../geo/averaging/average';
+import {decimalsOfStep, roundUpToStep} from '../../geo/roundSteps';
 import {useSetting} from '../../redux/hooks/hooks';
 import {SHORT_UNIT} from '../../utils/units';
-import {ringToHold} from '../../geo/guidance/stakeOut';
 import AppText from '../common/AppText';
 import PolarPlot from '../common/PolarPlot';
 
 const MAX_DOTS = 400;
 /** The outer ring holds nearly all of a normal scatter. */
 const SPREADS_SHOWN = 2;
+/** In metres or feet: small enough for an RTK scatter. */
+const SMALLEST_RING = 0.01;
 
 const ScatterPlot = ({average}: {average: Average | null}) => {
   const {t} = useTranslation();
@@ -21,11 +22,8 @@ const ScatterPlot = ({average}: {average: Average | null}) => {
   const unitM = SHORT_UNIT[useSetting('units')].size;
   const {scatter = [], spreadM = 0} = average ?? {};
   const accuracyM = average?.fix.hAccM ?? 0;
-  // Counted in tenths, since an RTK scatter is far smaller than any stake-out ring.
-  const ring =
-    ringToHold(
-      (10 * Math.max(1.2 * accuracyM, SPREADS_SHOWN * spreadM)) / unitM,
-    ) / 10;
+  const reachM = Math.max(1.2 * accuracyM, SPREADS_SHOWN * spreadM);
+  const ring = roundUpToStep(Math.max(reachM / unitM, SMALLEST_RING));
   const ringM = ring * unitM;
 
   function draw(radius: number) {
@@ -84,10 +82,7 @@ const ScatterPlot = ({average}: {average: Average | null}) => {
       </PolarPlot>
       <AppText variant="caption" color="muted" centered>
         {t('stakeOut.scale', {
-          distance: format.length(
-            average && ringM,
-            Math.max(0, -Math.floor(Math.log10(ring))),
-          ).text,
+          distance: format.length(average && ringM, decimalsOfStep(ring)).text,
         })}
       </AppText>
     </>

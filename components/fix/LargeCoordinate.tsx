@@ -1,6 +1,7 @@
-import React, {useState} from 'react';
+import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import type {ColorName} from '../../context/ThemeContext';
+import {clamp} from '../../geo/clamp';
 import AppText from '../common/AppText';
 
 const FONT_SIZE = {least: 15, most: 32};
@@ -25,7 +26,7 @@ const LargeCoordinate = ({text, color}: LargeCoordinateProps) => {
   const shown = withLineBreaks(text);
   const longest = Math.max(...shown.split('\n').map(line => line.length));
   const fitting = width / (longest * CHARACTER_WIDTH * fontScale);
-  const fontSize = Math.max(FONT_SIZE.least, Math.min(FONT_SIZE.most, fitting));
+  const fontSize = clamp(fitting, FONT_SIZE.least, FONT_SIZE.most);
 
   return (
     // A hidden screen is laid out with no width.

@@ -1,8 +1,8 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Circle, G, Path, Text} from 'react-native-svg';
 import {FONTS, useTheme} from '../../context/ThemeContext';
+import {clamp} from '../../geo/clamp';
 import {satelliteKey} from '../../geo/satellites';
 import {layOutSky, type SkyMarker} from '../../geo/skyPlot';
 import type {SatelliteStatus} from '../../models/position';
@@ -53,7 +53,7 @@ const SkyPlot = ({satellites}: {satellites: SatelliteStatus[]}) => {
 
   function draw(radius: number) {
     const fitting = 2 * radius * Math.sqrt(COVERED_SHARE / satellites.length);
-    const diameter = Math.max(DIAMETER.least, Math.min(DIAMETER.most, fitting));
+    const diameter = clamp(fitting, DIAMETER.least, DIAMETER.most);
     const markers = layOutSky(satellites, radius, diameter);
     const leaders = markers.map(
       ({x, y, place}) => `M${x} ${y}L${place.x} ${place.y}`,

@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import {clamp} from '../../geo/clamp';
 import type {Constellation, SatelliteStatus} from '../../models/position';
 
 export const tallyOf = (satellites: SatelliteStatus[]) => ({
@@ -18,7 +19,7 @@ const STRONGEST_DB_HZ = 50;
 export const strengthPercent = (cn0DbHz: number | null) => {
   const share =
     ((cn0DbHz ?? 0) - WEAKEST_DB_HZ) / (STRONGEST_DB_HZ - WEAKEST_DB_HZ);
-  return `${Math.round(100 * Math.min(1, Math.max(0.12, share)))}%` as const;
+  return `${Math.round(100 * clamp(share, 0.12, 1))}%` as const;
 };
 
 /** The letters of the RINEX format, which survey software also uses. */

@@ -7,7 +7,7 @@ import {readText} from '../../services/files/readText';
 import {createTranslator} from '../../services/system/translator';
 import {describeProblem} from '../../utils/coordinateProblem';
 import {createBlobFileSystem} from '../standIns/blobFileSystem';
-import type {Inspector} from './main';
+import type {Inspector} from './inspector';
 
 const {t} = createTranslator();
 

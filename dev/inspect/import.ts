@@ -9,7 +9,7 @@ import {stageImport} from '../../services/files/stageImport';
 import {createStorage} from '../../services/storage/storage';
 import {createTranslator} from '../../services/system/translator';
 import {createBlobFileSystem} from '../standIns/blobFileSystem';
-import type {Inspector} from './main';
+import type {Inspector} from './inspector';
 
 const nothing = async () => {};
 

@@ -1,10 +1,5 @@
 import {parseArgs} from 'node:util';
-
-/** Gives the value to print, or rejects with the message that a user would see. */
-export type Inspector = (
-  path: string,
-  options: {near?: string},
-) => Promise<unknown>;
+import type {Inspector} from './inspector';
 
 const INSPECTORS: Record<string, () => Promise<{inspect: Inspector}>> = {
   import: () => import('./import'),

@@ -3,7 +3,7 @@ import {legacyHookDecode} from '@exodus/bytes/encoding.js';
 import {readNmeaLog} from '../../formats/nmea/log';
 import {loadGeoid, withEgm96Altitude} from '../../geo/heights';
 import {createTranslator} from '../../services/system/translator';
-import type {Inspector} from './main';
+import type {Inspector} from './inspector';
 
 export const inspect: Inspector = async path => {
   const log = readNmeaLog(legacyHookDecode(await readFile(path), 'utf-8'));

@@ -3,7 +3,7 @@ import type {PickedFile} from '../../services/files/exchange';
 import type {FileSystem} from '../../services/files/fileSystem';
 
 /** Where files are kept, by path. Folders exist only as prefixes. */
-export interface Shelf {
+interface Shelf {
   get(path: string): Promise<Blob | undefined>;
   set(path: string, content: Blob): Promise<void>;
   append(path: string, part: Blob): Promise<void>;
@@ -11,7 +11,7 @@ export interface Shelf {
   pathsUnder(folder: string): Promise<string[]>;
 }
 
-export interface BlobFileSystem extends FileSystem {
+interface BlobFileSystem extends FileSystem {
   /** Offers a file from outside as the picker does, without copying or reading it. */
   lend(name: string, content: Blob): PickedFile;
 }

@@ -1,6 +1,6 @@
 import {toDegrees, toRadians, wrap360} from '../../geo/angles';
 import {geoidHeightM, loadGeoid} from '../../geo/heights';
-import {destination} from '../../geo/sphere';
+import {movedBy} from '../../geo/offsets';
 import type {LatLon, SatelliteStatus} from '../../models/position';
 import type {RawLocation} from '../../services/position/phoneSensors';
 import {positionSentences, skySentences} from './nmeaWriter';
@@ -69,12 +69,10 @@ export function createAntenna(seed: number, periodS: number) {
       speedMps * along(toRadians(walker.headingDeg)) +
       share * speedAccMps * gaussian(random);
     const [eastMps, northMps] = [velocity(Math.sin), velocity(Math.cos)];
+    const northErrorM = share * hAccM * north(periodS);
+    const eastErrorM = share * hAccM * east(periodS);
     return {
-      ...destination(
-        destination(walker, 0, share * hAccM * north(periodS)),
-        90,
-        share * hAccM * east(periodS),
-      ),
+      ...movedBy(walker, eastErrorM, northErrorM),
       ellipsoidalHeightM:
         vAccM === null
           ? null

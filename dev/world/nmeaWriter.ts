@@ -1,9 +1,10 @@
+import {checksumOf} from '../../formats/nmea/splitter';
 import type {Constellation, SatelliteStatus} from '../../models/position';
 import type {RawLocation} from '../../services/position/phoneSensors';
 import {SPEED_UNIT} from '../../utils/units';
 import type {Solution} from './solutions';
 
-export interface Measurement {
+interface Measurement {
   location: RawLocation;
   solution: Solution;
   geoidM: number;
@@ -25,8 +26,7 @@ const SYSTEMS: [string, Partial<Record<Constellation, number>>][] = [
 
 function sentence(...fields: Field[]) {
   const body = fields.join(',');
-  // eslint-disable-next-line no-bitwise
-  const checksum = [...body].reduce((sum, c) => sum ^ c.charCodeAt(0), 0);
+  const checksum = checksumOf(body);
   return `$${body}*${checksum.toString(16).toUpperCase().padStart(2, '0')}\r\n`;
 }
 

@@ -1,4 +1,5 @@
 import {createNanoEvents} from 'nanoevents';
+import {clamp} from '../../geo/clamp';
 import {geoidHeightM} from '../../geo/heights';
 import type {RawLocation} from '../../services/position/phoneSensors';
 import type {Epoch} from './antenna';
@@ -46,7 +47,7 @@ function* play(epochs: Iterable<Epoch>) {
   for (const epoch of epochs) {
     const {location, satellites} = epoch;
     if (location) {
-      yield Math.min(Math.max(0, location.timeMs - lastFixMs), LONGEST_GAP_MS);
+      yield clamp(location.timeMs - lastFixMs, 0, LONGEST_GAP_MS);
       lastFixMs = location.timeMs;
       follow(location);
       replay.set({fixCount: replay.get().fixCount + 1});

@@ -1,4 +1,4 @@
-import type {LatLon} from '../../models/position';
+import {isOnEarth, type LatLon} from '../../models/position';
 
 type Field = string | undefined;
 
@@ -47,9 +47,7 @@ function angleDeg(field: Field, letter: Field, plus: string, minus: string) {
 export function latLon(fields: Field[], first: number): LatLon | null {
   const lat = angleDeg(fields[first], fields[first + 1], 'N', 'S');
   const lon = angleDeg(fields[first + 2], fields[first + 3], 'E', 'W');
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat || lon)
-    ? {lat, lon}
-    : null;
+  return isOnEarth(lat, lon) && (lat || lon) ? {lat, lon} : null;
 }
 
 /** `hhmmss.ss`, since midnight UTC. */

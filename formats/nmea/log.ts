@@ -3,7 +3,7 @@ import {DAY_MS, instantMs} from './calendar';
 import {createNmeaReader} from './reader';
 import {createSplitter} from './splitter';
 
-export interface NmeaLog {
+interface NmeaLog {
   fixes: Fix[];
   /** The last whole sky. */
   satellites: SatelliteStatus[];

@@ -6,7 +6,7 @@ import {createSkyGatherer} from './sky';
 import {outranks, readSolution, type Solution} from './solution';
 import type {Fields} from './splitter';
 
-export interface NmeaListener {
+interface NmeaListener {
   /** Its altitude is still the receiver's own. */
   onFix(fix: Fix): void;
   onSky(satellites: SatelliteStatus[]): void;

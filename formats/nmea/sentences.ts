@@ -1,9 +1,10 @@
 import type {Fix, FixStatus, SatelliteStatus} from '../../models/position';
+import {SPEED_UNIT} from '../../utils/units';
 import {decimal, directionDeg, dop, notNegative, positive} from './fields';
 import {identify, systemOf, type System} from './numbering';
 import type {Fields} from './splitter';
 
-const MPS_PER_KNOT = 1852 / 3600;
+const MPS_PER_KNOT = SPEED_UNIT.nautical.size;
 
 export const typeOf = ([name = '']: Fields) => name.slice(2);
 

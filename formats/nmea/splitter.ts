@@ -8,7 +8,7 @@ const MAX_SENTENCE_LENGTH = 400;
 const SENTENCE =
   /\$\w\w(?:GGA|GNS|RMC|GLL|VTG|GSA|GSV|GST|ZDA),[ -#%-)+-~]*\*[\dA-Fa-f]{2}/g;
 
-function checksumOf(body: string): number {
+export function checksumOf(body: string): number {
   let checksum = 0;
   for (let index = body.length; index--;) {
     // eslint-disable-next-line no-bitwise -- the checksum is defined as an XOR

@@ -1,17 +1,15 @@
 import type {Fix} from '../../models/position';
 import {workingAccuracyM, workingVerticalAccuracyM} from '../accuracy';
-import {toDegrees, toRadians} from '../angles';
+import {movedBy, offsetAlong, type Offset} from '../offsets';
 import {correlatedMean, type Reading} from './correlatedMean';
-import {bearingDeg, destination, distanceM} from '../sphere';
+import {bearingDeg, distanceM} from '../sphere';
 
 export interface TimedFix extends Fix {
   timeMs: number;
 }
 
 /** Where a fix lies from the average. */
-export interface Scatter {
-  eastM: number;
-  northM: number;
+export interface Scatter extends Offset {
   kept: boolean;
 }
 
@@ -77,11 +75,13 @@ export function averageOf(fixes: TimedFix[]): Average | null {
   }
   // By range and bearing, since degrees of longitude cannot be averaged round a pole.
   const readings = fixes.map((fix): Reading => {
-    const rangeM = distanceM(origin, fix);
-    const bearing = toRadians(bearingDeg(origin, fix));
+    const {eastM, northM} = offsetAlong(
+      bearingDeg(origin, fix),
+      distanceM(origin, fix),
+    );
     return {
-      x: rangeM * Math.sin(bearing),
-      y: rangeM * Math.cos(bearing),
+      x: eastM,
+      y: northM,
       accuracy: workingAccuracyM(fix),
       timeMs: fix.timeMs,
     };
@@ -93,11 +93,7 @@ export function averageOf(fixes: TimedFix[]): Average | null {
   return {
     fix: {
       ...typical,
-      ...destination(
-        origin,
-        toDegrees(Math.atan2(mean.x, mean.y)),
-        Math.hypot(mean.x, mean.y),
-      ),
+      ...movedBy(origin, mean.x, mean.y),
       hAccM: typical.hAccM === null ? null : mean.accuracy,
       ...averageHeights(kept),
     },

@@ -13,7 +13,7 @@ const SHIFTED_AFTER = 10;
 /** Why fixes are not being taken in. */
 export type Hold = 'poor' | 'notRtk' | 'moving' | 'shifted' | 'complete';
 
-export interface AveragingRun {
+interface AveragingRun {
   rtkFixedOnly: boolean;
   fixes: TimedFix[];
   average: Average | null;

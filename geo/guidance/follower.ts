@@ -1,5 +1,6 @@
 import type {FollowProgress} from '../../models/guidance';
 import type {LatLon} from '../../models/position';
+import {clamp} from '../clamp';
 import {distanceM} from '../sphere';
 import {
   lengthM,
@@ -137,7 +138,7 @@ export function createFollower(line: Line, resumeAtM: number | null) {
     const {alongM, offM} = locate(here, toleranceM);
     const onTrack = offM <= toleranceM;
     if (onTrack) {
-      reachedM = Math.min(Math.max(reachedM ?? 0, alongM), alongM + RETREAT_M);
+      reachedM = clamp(reachedM ?? 0, alongM, alongM + RETREAT_M);
     }
     const strayed = !onTrack && reachedM !== null;
     besideM = strayed ? alongM : null;

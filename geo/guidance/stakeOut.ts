@@ -1,8 +1,9 @@
 import type {Fix} from '../../models/position';
 import type {Waypoint} from '../../models/waypoint';
 import {workingAccuracyM, workingVerticalAccuracyM} from '../accuracy';
-import {toRadians} from '../angles';
 import {geodesicBetween} from '../ellipsoid';
+import {offsetAlong} from '../offsets';
+import {roundUpToStep} from '../roundSteps';
 
 const SMALLEST_RING = 0.1;
 
@@ -28,8 +29,7 @@ export function stakeOutOffsets(
   const errorM = workingAccuracyM(fix);
   return {
     distanceM,
-    northM: distanceM * Math.cos(toRadians(bearingDeg)),
-    eastM: distanceM * Math.sin(toRadians(bearingDeg)),
+    ...offsetAlong(bearingDeg, distanceM),
     /** Negative for a cut. */
     fillM: heightToGoM(fix, target, antennaHeightM),
     errorM,
@@ -41,8 +41,5 @@ export function stakeOutOffsets(
 export type StakeOutOffsets = ReturnType<typeof stakeOutOffsets>;
 
 /** The smallest of 0.1, 0.2, 0.5, 1, 2, 5 … that holds a distance in any unit. */
-export function ringToHold(distance: number): number {
-  const needed = Math.max(distance, SMALLEST_RING);
-  const decade = 10 ** Math.floor(Math.log10(needed));
-  return decade * ([1, 2, 5].find(step => step * decade >= needed) ?? 10);
-}
+export const ringToHold = (distance: number) =>
+  roundUpToStep(Math.max(distance, SMALLEST_RING));

@@ -1,4 +1,5 @@
 import type {Track, TrackPoint} from '../../models/track';
+import {clamp} from '../clamp';
 import {createClimbMeter, type Climb} from './climb';
 import {createTrackMeasurer} from './measure';
 import {averageSpeedMps} from './totals';
@@ -47,7 +48,7 @@ function createCurve(stride: number) {
         }
         const from = knots[next - 1]!;
         const to = knots[next]!;
-        const share = Math.max(0, Math.min(1, (x - from.x) / (to.x - from.x)));
+        const share = clamp((x - from.x) / (to.x - from.x), 0, 1);
         return from.y + share * (to.y - from.y);
       });
     },

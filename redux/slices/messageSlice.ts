@@ -13,7 +13,7 @@ export interface Message<Id extends string = string> {
   choices: MessageChoice<Id>[];
 }
 
-export interface Toast {
+interface Toast {
   text: string;
   kind: 'done' | 'error';
 }

@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {escapeXml} from '../../formats/xml';
 import {LANGUAGES, type Language} from '../../models/settings';
 
 const APP_FOLDER = 'ios/Northing';
@@ -6,9 +7,6 @@ const APPLE_NAMES: Partial<Record<Language, string>> = {zh: 'zh-Hans'};
 
 const usageTexts = (language: Language): Record<string, string> | undefined =>
   JSON.parse(readFileSync(`assets/locales/${language}.json`, 'utf8')).ios;
-
-const escapeXml = (text: string) =>
-  text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 
 /** What each file with iOS's usage texts should hold, by its path. */
 export function iosStringFiles(): Map<string, string> {

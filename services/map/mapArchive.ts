@@ -7,6 +7,7 @@ import {
   type Header,
 } from 'pmtiles';
 import type {MapCoverage} from '../../models/map';
+import {isOnEarth} from '../../models/position';
 import type {FileSystem} from '../files/fileSystem';
 
 const HEADER_BYTES = 127;
@@ -35,7 +36,7 @@ export class MapFileRefused extends Error {
   }
 }
 
-export interface MapFile {
+interface MapFile {
   path: string;
   sizeBytes: number;
 }
@@ -90,8 +91,8 @@ const isSound = (header: Header, sizeBytes: number) =>
   header.maxZoom <= MAX_ZOOM &&
   header.minLat < header.maxLat &&
   header.minLon !== header.maxLon &&
-  [header.minLon, header.maxLon].every(lon => Math.abs(lon) <= 180) &&
-  [header.minLat, header.maxLat].every(lat => Math.abs(lat) <= 90);
+  isOnEarth(header.minLat, header.minLon) &&
+  isOnEarth(header.maxLat, header.maxLon);
 
 /** Rejects with `MapFileRefused` unless the file is a map that can be shown. */
 export async function readCoverage(

@@ -1,5 +1,6 @@
 import type {FileEntry, FileSystem} from '../files/fileSystem';
 import type {Clock} from '../system/clock';
+import {createTurns} from '../system/turns';
 
 export const TILE_CACHE_LIMIT_BYTES = 200e6;
 /** Noting a use costs a rename, so it is done this seldom. */
@@ -34,9 +35,9 @@ export function createTileCache(
 ) {
   const folder = `${fileSystem.dataFolder}/tiles`;
   const unfinishedPath = `${folder}/unfinished`;
+  const takeTurn = createTurns();
   let known: Tiles | undefined;
   let totalBytes = 0;
-  let lastTurn: Promise<unknown> = Promise.resolve();
 
   const pathOf = ({key, savedMs, usedMs}: CachedTile) =>
     `${folder}/${key}.${savedMs}.${usedMs}`;
@@ -68,11 +69,8 @@ export function createTileCache(
   }
 
   /** One at a time, so that no file is read while it is being renamed. */
-  function inTurn<Result>(work: (tiles: Tiles) => Result | Promise<Result>) {
-    const turn = lastTurn.then(async () => work((known ??= await scan())));
-    lastTurn = turn.catch(() => {});
-    return turn;
-  }
+  const inTurn = <Result>(work: (tiles: Tiles) => Result | Promise<Result>) =>
+    takeTurn(async () => work((known ??= await scan())));
 
   async function noteUse(tiles: Tiles, key: string) {
     const tile = tiles.get(key);

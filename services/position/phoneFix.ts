@@ -1,4 +1,4 @@
-import type {Fix, FixStatus} from '../../models/position';
+import {isOnEarth, type Fix, type FixStatus} from '../../models/position';
 import type {RawLocation} from './phoneSensors';
 import {withoutWeekRollover} from './weekRollover';
 
@@ -19,8 +19,7 @@ export function toFix(
 ): Fix | null {
   const {lat, lon} = raw;
   const hAccM = accuracy(raw.hAccM);
-  const onEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
-  if (!onEarth || (lat === 0 && lon === 0 && hAccM === null)) {
+  if (!isOnEarth(lat, lon) || (lat === 0 && lon === 0 && hAccM === null)) {
     return null;
   }
   const ellipsoidalHeightM = finite(raw.ellipsoidalHeightM);

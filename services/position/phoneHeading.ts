@@ -1,4 +1,5 @@
 import {toDegrees, toRadians, wrap360} from '../../geo/angles';
+import {clamp} from '../../geo/clamp';
 import type {Heading, HeadingAccuracy} from '../../models/position';
 import type {RawAttitude, RawHeading} from './phoneSensors';
 
@@ -31,9 +32,10 @@ function facingDeg({rotationMatrix, displayQuarterTurns}: RawAttitude): number {
   const at = (row: number, column: number) =>
     rotationMatrix[row * 3 + column] ?? NaN;
   const tiltDeg = toDegrees(Math.acos(Math.min(1, Math.abs(at(2, 2)))));
-  const uprightness = Math.max(
+  const uprightness = clamp(
+    (tiltDeg - FLAT_TO_DEG) / (UPRIGHT_FROM_DEG - FLAT_TO_DEG),
     0,
-    Math.min(1, (tiltDeg - FLAT_TO_DEG) / (UPRIGHT_FROM_DEG - FLAT_TO_DEG)),
+    1,
   );
   const turn = toRadians(90 * displayQuarterTurns);
   const pointer = (row: number) =>

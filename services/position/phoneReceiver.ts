@@ -11,7 +11,7 @@ import {toSatellites} from './phoneSky';
 import {createPhoneStatus} from './phoneStatus';
 import type {Receiver, ReceiverEvents} from './positionSource';
 
-export interface PhoneReceiver extends Receiver {
+interface PhoneReceiver extends Receiver {
   /** The chip is never started without the user's leave. */
   setPermission(permission: LocationPermission): void;
 }

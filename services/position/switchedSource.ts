@@ -17,7 +17,7 @@ import type {
   Release,
 } from './positionSource';
 
-export interface SwitchedSource extends PositionSource {
+interface SwitchedSource extends PositionSource {
   /** Listeners and holds carry over, and the receiver before is heard no more. */
   switchTo(receiver: Receiver): void;
   /** At the current fix, or null without one. */

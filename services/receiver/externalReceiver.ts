@@ -14,7 +14,7 @@ import {createLink, type LinkState} from './link';
 /** `silent` is connected, with no NMEA coming. */
 export type ReceiverState = LinkState | 'silent';
 
-export interface ExternalReceiver extends Receiver {
+interface ExternalReceiver extends Receiver {
   choose(id: string): void;
   retry(): void;
   onState(listener: (state: ReceiverState) => void): Unsubscribe;

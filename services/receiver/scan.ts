@@ -2,11 +2,11 @@ import type {ReceiverIdentity} from '../../models/receiver';
 import type {Services} from '../services';
 import type {BluetoothProblem} from './link';
 
-export interface NearbyReceiver extends ReceiverIdentity {
+interface NearbyReceiver extends ReceiverIdentity {
   signal: 'strong' | 'fair' | 'weak';
 }
 
-export interface Scan {
+interface Scan {
   state: 'scanning' | 'finished' | BluetoothProblem;
   /** In the order found, so that no row moves under a finger. */
   nearby: NearbyReceiver[];

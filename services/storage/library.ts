@@ -1,5 +1,6 @@
 import type {Track} from '../../models/track';
 import {createPacer, type Pace} from '../system/pacer';
+import {createTurns} from '../system/turns';
 import {createBatch, type Batch} from './batch';
 import type {Database} from './database';
 import {inGroups} from '../system/groups';
@@ -41,14 +42,8 @@ export function createLibrary(
   waypointStore: WaypointStore,
   trackStore: TrackStore,
 ) {
-  let lastTurn: Promise<unknown> = Promise.resolve();
-
-  /** Otherwise a sweep or an erasure could take half of a batch that is being staged. */
-  function inTurn<Result>(work: () => Promise<Result>) {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => {});
-    return turn;
-  }
+  // Otherwise a sweep or an erasure could take half of a batch that is being staged.
+  const inTurn = createTurns();
 
   /** Reads all that is not in memory yet but track points, and sweeps leftovers. */
   async function load(rebuiltAs: RebuiltAs) {

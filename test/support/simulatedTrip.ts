@@ -1,21 +1,9 @@
+import {gaussian, seededRandom, wanderingError} from '../../dev/world/noise';
 import {toDegrees, toRadians, wrap360} from '../../geo/angles';
+import {movedBy} from '../../geo/offsets';
 import {destination} from '../../geo/sphere';
 
 export const TRIP_START_MS = Date.parse('2026-06-01T08:00:00Z');
-
-function seededGaussian(seed) {
-  let state = (seed * 7919 + 104729) % 2147483647;
-  const uniform = () => (state = (state * 48271) % 2147483647) / 2147483647;
-  return () =>
-    Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform());
-}
-
-const shifted = (from, [east, north]) =>
-  destination(
-    from,
-    toDegrees(Math.atan2(east, north)),
-    Math.hypot(east, north),
-  );
 
 /** One second's move each, as [speed, course, climb]. */
 export const straight = (lengthM, speedMps, courseDeg = 60, climbM = 0) => {
@@ -55,27 +43,25 @@ export function simulateFixes(
   {seed = 1, start = {lat: 47.42, lon: 10.98}, ...overrides} = {},
 ) {
   const receiver = {...PHONE, ...overrides};
-  const gaussian = seededGaussian(seed);
-  const kept = Math.exp(-1 / receiver.wanderS);
-  let wander = [0, 0, 0].map(() => receiver.wanderM * gaussian());
+  const random = seededRandom(seed * 7919 + 104729);
+  const wanders = [0, 0, 0].map(() => wanderingError(random, receiver.wanderS));
   let truth = start;
   let altitudeM = 400;
 
   return [[0, 0, 0], ...moves].map(([speedMps, courseDeg, climbM], second) => {
     truth = destination(truth, courseDeg, speedMps);
     altitudeM += climbM;
-    wander = wander.map(
-      error =>
-        error * kept + receiver.wanderM * Math.sqrt(1 - kept ** 2) * gaussian(),
+    const wander = wanders.map(step => receiver.wanderM * step(1));
+    const error = wander.map(
+      slow => slow + receiver.scatterM * gaussian(random),
     );
-    const error = wander.map(slow => slow + receiver.scatterM * gaussian());
     const [east, north] = [Math.sin, Math.cos].map(
       part =>
         speedMps * part(toRadians(courseDeg)) +
-        receiver.velocityNoiseMps * gaussian(),
+        receiver.velocityNoiseMps * gaussian(random),
     );
     return {
-      ...shifted(truth, error),
+      ...movedBy(truth, error[0], error[1]),
       altitudeM: altitudeM + 1.5 * error[2],
       hAccM: receiver.hAccM,
       vAccM: 1.5 * receiver.hAccM,
@@ -84,7 +70,7 @@ export function simulateFixes(
         ? wrap360(toDegrees(Math.atan2(east, north)))
         : null,
       time: new Date(
-        TRIP_START_MS + second * 1000 + Math.round(20 * gaussian()),
+        TRIP_START_MS + second * 1000 + Math.round(20 * gaussian(random)),
       ).toISOString(),
       fixType: 'gps',
     };

@@ -1,0 +1,24 @@
+import type {LatLon} from '../models/position';
+import {toDegrees, toRadians} from './angles';
+import {destination} from './sphere';
+
+/** In the plane that keeps ranges and bearings from one place, so it holds at the poles too. */
+export interface Offset {
+  eastM: number;
+  northM: number;
+}
+
+export function offsetAlong(bearingDeg: number, rangeM: number): Offset {
+  const bearing = toRadians(bearingDeg);
+  return {
+    eastM: rangeM * Math.sin(bearing),
+    northM: rangeM * Math.cos(bearing),
+  };
+}
+
+export const movedBy = (from: LatLon, eastM: number, northM: number) =>
+  destination(
+    from,
+    toDegrees(Math.atan2(eastM, northM)),
+    Math.hypot(eastM, northM),
+  );
