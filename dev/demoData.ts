@@ -2,6 +2,7 @@ import {isoTime} from '../formats/values';
 import {wrap360} from '../geo/angles';
 import {destination} from '../geo/sphere';
 import {createTrackMeasurer} from '../geo/track/measure';
+import {DAY_MS} from '../models/time';
 import type {TrackPoint} from '../models/track';
 import {WAYPOINT_SYMBOLS, type WaypointSymbol} from '../models/waypoint';
 import type {Batch} from '../services/storage/batch';
@@ -18,7 +19,6 @@ type Place = [
   notes?: string,
 ];
 
-const DAY_MS = 86_400_000;
 const STEP_S = 2;
 
 const PLACES: Place[] = [

@@ -64,6 +64,9 @@ export function isoTime(timeMs?: number | null) {
 export const readIsoTime = (text: string | undefined) =>
   isoTime(readTimeMs(text));
 
+/** `tidyText` or `tidyName`. */
+export type Tidy = (text: string) => string;
+
 /** Evens out what differs between systems: outer spaces, line ends and how accents are stored. */
 export function tidyText(text: string): string {
   const trimmed = text.trim();

@@ -1,7 +1,8 @@
 import {magvar, MODEL_EPOCH} from 'magvar';
 import type {Fix} from '../models/position';
+import {DAY_MS} from '../models/time';
 
-const MEAN_YEAR_MS = 365.2425 * 86_400_000;
+const MEAN_YEAR_MS = 365.2425 * DAY_MS;
 
 /** How far magnetic north lies east of true north, by the World Magnetic Model 2025. */
 export function declinationDeg(

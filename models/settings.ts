@@ -44,6 +44,9 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 export type CoordinateFormat = (typeof COORDINATE_FORMATS)[number];
 export type NorthReference = (typeof NORTH_REFERENCES)[number];
 
+export const isGridFormat = (format: CoordinateFormat) =>
+  format === 'UTM' || format === 'MGRS';
+
 export interface Settings {
   theme: (typeof THEMES)[number];
   locale: Language | 'system';

@@ -1,4 +1,3 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '../components/common/Banner';
 import EmptyState from '../components/common/EmptyState';
@@ -22,7 +21,7 @@ const CompassScreen = () => {
   const format = useFormat();
   const dispatch = useAppDispatch();
   const northRef = useSetting('northRef');
-  const hasCompass = useAppSelector(selectHasCompass) !== false;
+  const hasCompass = useAppSelector(selectHasCompass);
   const declination = useAppSelector(state => {
     const eastDeg = selectDeclinationDeg(state);
     return eastDeg === null

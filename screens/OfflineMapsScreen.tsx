@@ -37,7 +37,7 @@ const OfflineMapsScreen = () => {
         <Banner
           title={t('offlineMaps.unreadable')}
           action={{
-            label: t('offlineMaps.tryAgain'),
+            label: t('common.tryAgain'),
             onPress: () => dispatch(loadOwnMaps()),
           }}
         />

@@ -1,4 +1,3 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../components/common/Button';
 import ButtonRow from '../components/common/ButtonRow';
@@ -15,6 +14,7 @@ import {useHeldFix} from '../components/radio/useHeldFix';
 import {useFormat} from '../context/FormatContext';
 import {useCoordinateText} from '../components/hooks/useCoordinateText';
 import {useKeepAwake} from '../components/hooks/useKeepAwake';
+import {isGridFormat} from '../models/settings';
 import {sharePosition} from '../redux/actions/shareActions';
 import {useAppDispatch, useSetting} from '../redux/hooks/hooks';
 import {STALE_AFTER_S} from '../services/position/freshness';
@@ -29,7 +29,7 @@ const RadioScreen = () => {
   const {fix, ageS, stale, held, toggleHold} = useHeldFix();
   const color = stale ? 'muted' : undefined;
   // Coast guards and air crews take degrees and minutes.
-  const inDegrees = chosen === 'UTM' || chosen === 'MGRS' ? 'DDM' : chosen;
+  const inDegrees = isGridFormat(chosen) ? 'DDM' : chosen;
   useKeepAwake();
 
   return (
@@ -61,7 +61,7 @@ const RadioScreen = () => {
           <Card>
             <FigureRow>
               <Figure
-                label={t('radio.accuracy')}
+                label={t('figures.accuracy')}
                 quantity={format.accuracy(fix.hAccM)}
                 color={color}
               />

@@ -27,7 +27,7 @@ const SettingsScreen = ({navigation}: TabScreen<'Settings'>) => {
       <Card dense title={t('settings.network')}>
         <ActionRow
           opens
-          label={t('settings.offlineMaps')}
+          label={t('offlineMaps.title')}
           onPress={() => navigation.navigate('OfflineMaps')}
         />
         <TileCacheRow />

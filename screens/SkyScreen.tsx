@@ -1,11 +1,7 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
-import Card from '../components/common/Card';
-import Divider from '../components/common/Divider';
+import GeometryCard from '../components/sky/GeometryCard';
 import StatusBanners from '../components/status/StatusBanners';
 import Screen from '../components/common/Screen';
-import DopFigures from '../components/fix/DopFigures';
-import FixTypeRow from '../components/fix/FixTypeRow';
 import ConstellationCounts from '../components/sky/ConstellationCounts';
 import NoFeedBanner from '../components/sky/NoFeedBanner';
 import {describeTally} from '../components/sky/readings';
@@ -27,11 +23,7 @@ const SkyScreen = () => {
       {!satellites && <NoFeedBanner />}
       <SkyPlot satellites={satellites ?? []} />
       <ConstellationCounts satellites={satellites} />
-      <Card>
-        <DopFigures />
-        <Divider />
-        <FixTypeRow />
-      </Card>
+      <GeometryCard />
       <SatelliteTable satellites={satellites ?? []} />
     </Screen>
   );

@@ -1,10 +1,10 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '../components/common/Banner';
 import Card from '../components/common/Card';
 import DetailRow from '../components/common/DetailRow';
 import Divider from '../components/common/Divider';
 import EmptyState from '../components/common/EmptyState';
+import SolutionRows from '../components/fix/SolutionRows';
 import StatusBanners from '../components/status/StatusBanners';
 import Screen from '../components/common/Screen';
 import Bullseye from '../components/stakeOut/Bullseye';
@@ -58,18 +58,7 @@ const StakeOutScreen = () => {
                   .text
               }
             />
-            <DetailRow
-              label={t('stakeOut.fixType')}
-              value={t(`fixType.${fix.fixType}`)}
-            />
-            <DetailRow
-              label={t('stakeOut.horizontalAccuracy')}
-              value={format.accuracy(fix.hAccM).text}
-            />
-            <DetailRow
-              label={t('stakeOut.verticalAccuracy')}
-              value={format.accuracy(fix.vAccM).text}
-            />
+            <SolutionRows fix={fix} />
             <DetailRow
               label={t('settings.antennaHeight')}
               value={format.length(antennaHeightM, 3).text}

@@ -23,11 +23,7 @@ const WelcomeScreen = () => {
       hero={<WelcomeHero />}
       footer={
         <ButtonRow>
-          <Button
-            label={t('welcome.notNow')}
-            kind="secondary"
-            onPress={enter}
-          />
+          <Button label={t('common.notNow')} kind="secondary" onPress={enter} />
           <Button label={t('welcome.allow')} onPress={allow} />
         </ButtonRow>
       }>

@@ -22,7 +22,7 @@ const ProgressCard = ({average}: {average: Average | null}) => {
       <Divider />
       <FigureRow>
         <Figure
-          label={t('dashboard.accuracy')}
+          label={t('figures.accuracy')}
           quantity={format.accuracy(average?.fix.hAccM)}
         />
         <Figure

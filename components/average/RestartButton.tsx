@@ -1,6 +1,5 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {askToChoose} from '../../redux/actions/messageActions';
+import {askToConfirm} from '../../redux/actions/messageActions';
 import {useAppDispatch} from '../../redux/hooks/hooks';
 import Button from '../common/Button';
 
@@ -15,14 +14,13 @@ const RestartButton = ({asksFirst, onRestart}: RestartButtonProps) => {
   const label = t('average.restart');
 
   async function restart() {
-    const question = askToChoose({
+    const question = askToConfirm({
       title: t('average.discardTitle'),
-      choices: [
-        {id: 'restart', label, kind: 'danger'},
-        {id: 'keep', label: t('average.keep'), kind: 'secondary'},
-      ],
+      agreeLabel: label,
+      declineLabel: t('average.keep'),
+      kind: 'danger',
     });
-    if (!asksFirst || (await dispatch(question)) === 'restart') {
+    if (!asksFirst || (await dispatch(question))) {
       onRestart();
     }
   }

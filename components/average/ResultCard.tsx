@@ -23,10 +23,10 @@ const ResultCard = ({
   return (
     <Card>
       <DetailRow
-        label={t('average.position')}
+        label={t('figures.position')}
         value={coordinateText(fix, {precise: isSurveyGrade(fix)})}
       />
-      <DetailRow label={t('dashboard.altitude')} value={altitude.text} />
+      <DetailRow label={t('figures.altitude')} value={altitude.text} />
       <AntennaCaveat />
       <DetailRow
         label={t('average.fixes')}
@@ -37,11 +37,11 @@ const ResultCard = ({
         value={format.number(scatter.length - fixCount).text}
       />
       <DetailRow
-        label={t('receiver.vertical')}
+        label={t('figures.verticalAccuracy')}
         value={format.accuracy(fix.vAccM).text}
       />
       <DetailRow
-        label={t('receiver.fixType')}
+        label={t('figures.fixType')}
         value={t(`fixType.${fix.fixType}`)}
       />
     </Card>

@@ -80,7 +80,7 @@ const AddressLine = () => {
       {(obstacle === 'network' || obstacle === 'refused') && (
         <Button
           kind="secondary"
-          label={t('address.retry')}
+          label={t('common.tryAgain')}
           onPress={() => dispatch(lookupFailureForgotten())}
         />
       )}

@@ -1,4 +1,3 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import {useCoordinateText} from '../hooks/useCoordinateText';
@@ -31,14 +30,14 @@ const WhereaboutsCard = () => {
 
   return (
     <Card>
-      {hasCompass === false && (
+      {!hasCompass && (
         <DetailRow
-          label={t('compass.course')}
+          label={t('figures.course')}
           value={format.direction(fix?.courseDeg, declinationDeg).text}
         />
       )}
       <DetailRow
-        label={t('compass.position')}
+        label={t('figures.position')}
         value={
           fix
             ? coordinateText(fix, {precise: isSurveyGrade(fix)})

@@ -1,40 +1,19 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useFormat} from '../../context/FormatContext';
-import {altitudeAccuracyM} from '../../geo/accuracy';
 import Card from '../common/Card';
 import Divider from '../common/Divider';
-import Figure from '../common/Figure';
-import FigureRow from '../common/FigureRow';
+import AccuracyFigures from '../fix/AccuracyFigures';
 import DopFigures from '../fix/DopFigures';
-import {useShownFix} from './useShownFix';
+import {useShownFix} from '../fix/useShownFix';
 
 const AccuracyCard = () => {
   const {t} = useTranslation();
-  const format = useFormat();
-  const {last, color} = useShownFix();
+  const {last, current, color} = useShownFix();
 
   return (
-    <Card title={t('dashboard.accuracy')}>
-      <FigureRow>
-        <Figure
-          label={t('dashboard.horizontal')}
-          quantity={format.accuracy(last?.hAccM)}
-          color={color}
-        />
-        <Figure
-          label={t('dashboard.vertical')}
-          quantity={format.accuracy(last?.vAccM)}
-          color={color}
-        />
-        <Figure
-          label={t('dashboard.altitude')}
-          quantity={format.accuracy(last && altitudeAccuracyM(last))}
-          color={color}
-        />
-      </FigureRow>
+    <Card title={t('figures.accuracy')}>
+      <AccuracyFigures fix={last} color={color} />
       <Divider />
-      <DopFigures />
+      <DopFigures fix={current} />
     </Card>
   );
 };

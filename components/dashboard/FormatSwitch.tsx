@@ -13,7 +13,7 @@ const FormatSwitch = () => {
 
   return (
     <Segmented
-      label={t('dashboard.format')}
+      label={t('settings.coordFormat')}
       options={OPTIONS}
       value={useSetting('coordFormat')}
       onChange={coordFormat => dispatch(settingsChanged({coordFormat}))}

@@ -1,4 +1,4 @@
-import React, {useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
@@ -11,7 +11,7 @@ import FigureRow from '../common/FigureRow';
 import Touchable from '../common/Touchable';
 import AntennaCaveat from '../fix/AntennaCaveat';
 import {useGroundHeight} from '../fix/useGroundHeight';
-import {useShownFix} from './useShownFix';
+import {useShownFix} from '../fix/useShownFix';
 
 const MotionCard = () => {
   const {t} = useTranslation();
@@ -32,7 +32,7 @@ const MotionCard = () => {
           onPress={() => setOnEllipsoid(!onEllipsoid)}
           style={styles.altitude}>
           <Figure
-            label={t('dashboard.altitude')}
+            label={t('figures.altitude')}
             labelIcon="arrow-left-right"
             quantity={height}
             note={t(
@@ -46,11 +46,11 @@ const MotionCard = () => {
         <View style={styles.motion}>
           <FigureRow>
             <Figure
-              label={t('dashboard.speed')}
+              label={t('figures.speed')}
               quantity={format.speed(current?.speedMps)}
             />
             <Figure
-              label={t('dashboard.course')}
+              label={t('figures.course')}
               quantity={format.direction(current?.courseDeg, declinationDeg)}
             />
           </FigureRow>

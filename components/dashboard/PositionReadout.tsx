@@ -1,8 +1,8 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useFormat} from '../../context/FormatContext';
+import {isGridFormat} from '../../models/settings';
 import {useCoordinateText} from '../hooks/useCoordinateText';
 import {isSurveyGrade} from '../../geo/accuracy';
 import {formatCoordinate} from '../../geo/coordinates/format';
@@ -19,7 +19,7 @@ import Touchable from '../common/Touchable';
 import Caveat from '../common/Caveat';
 import LargeCoordinate, {withLineBreaks} from '../fix/LargeCoordinate';
 import NoPosition from '../fix/NoPosition';
-import {useShownFix} from './useShownFix';
+import {useShownFix} from '../fix/useShownFix';
 
 /** The position in the chosen format, and in small type as degrees or a grid reference too. */
 const PositionReadout = () => {
@@ -37,7 +37,7 @@ const PositionReadout = () => {
     return <NoPosition />;
   }
   const precise = isSurveyGrade(last);
-  const onGrid = chosen === 'UTM' || chosen === 'MGRS';
+  const onGrid = isGridFormat(chosen);
   const second = formatCoordinate(last, onGrid ? 'DD' : 'MGRS', {precise});
   const copyable = formatCoordinate(last, chosen, {precise}) ?? second;
   const copy = (text: string | null) => text && dispatch(copyText(text));
@@ -96,7 +96,7 @@ const PositionReadout = () => {
             />
             <IconButton
               icon="radio"
-              label={t('dashboard.radio')}
+              label={t('radio.title')}
               onPress={openRadio}
             />
           </View>

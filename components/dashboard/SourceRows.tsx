@@ -1,10 +1,9 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {selectSourceName} from '../../redux/slices/receiverSlice';
 import DetailRow from '../common/DetailRow';
-import {useShownFix} from './useShownFix';
+import {useShownFix} from '../fix/useShownFix';
 
 const SourceRows = () => {
   const {t} = useTranslation();

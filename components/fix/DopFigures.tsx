@@ -1,18 +1,20 @@
-import React from 'react';
 import {useFormat} from '../../context/FormatContext';
+import type {Fix} from '../../models/position';
 import Figure from '../common/Figure';
 import FigureRow from '../common/FigureRow';
-import {useShownFix} from '../dashboard/useShownFix';
 
-const DopFigures = () => {
+interface DopFiguresProps {
+  fix: Pick<Fix, 'hdop' | 'vdop' | 'pdop'> | null;
+}
+
+const DopFigures = ({fix}: DopFiguresProps) => {
   const format = useFormat();
-  const {current} = useShownFix();
 
   return (
     <FigureRow>
-      <Figure label="HDOP" quantity={format.number(current?.hdop, 1)} />
-      <Figure label="VDOP" quantity={format.number(current?.vdop, 1)} />
-      <Figure label="PDOP" quantity={format.number(current?.pdop, 1)} />
+      <Figure label="HDOP" quantity={format.number(fix?.hdop, 1)} />
+      <Figure label="VDOP" quantity={format.number(fix?.vdop, 1)} />
+      <Figure label="PDOP" quantity={format.number(fix?.pdop, 1)} />
     </FigureRow>
   );
 };

@@ -1,14 +1,13 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import DetailRow from '../common/DetailRow';
-import {useShownFix} from '../dashboard/useShownFix';
+import {useShownFix} from './useShownFix';
 
 const FixTypeRow = () => {
   const {t} = useTranslation();
   const fixType = useShownFix().current?.fixType ?? 'none';
 
   return (
-    <DetailRow label={t('receiver.fixType')} value={t(`fixType.${fixType}`)} />
+    <DetailRow label={t('figures.fixType')} value={t(`fixType.${fixType}`)} />
   );
 };
 

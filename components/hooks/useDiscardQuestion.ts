@@ -1,7 +1,7 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {askToChoose} from '../../redux/actions/messageActions';
+import {askToConfirm} from '../../redux/actions/messageActions';
 import {useAppDispatch} from '../../redux/hooks/hooks';
 
 /** Asks before the screen is left with changes. Gives a function that waives the question. */
@@ -16,17 +16,16 @@ export function useDiscardQuestion(
 
   const ask = () =>
     dispatch(
-      askToChoose({
+      askToConfirm({
         title,
-        choices: [
-          {id: 'discard', label: t('waypointEdit.discard'), kind: 'danger'},
-          {id: 'keep', label: keep, kind: 'secondary'},
-        ],
+        agreeLabel: t('waypointEdit.discard'),
+        declineLabel: keep,
+        kind: 'danger',
       }),
     );
 
   usePreventRemove(changed, async ({data}) => {
-    if (waived.current || (await ask()) === 'discard') {
+    if (waived.current || (await ask())) {
       navigation.dispatch(data.action);
     }
   });

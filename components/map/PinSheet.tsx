@@ -1,7 +1,7 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {useFormat} from '../../context/FormatContext';
+import {useStaleNotice} from '../fix/useStaleNotice';
 import {useCoordinateText} from '../hooks/useCoordinateText';
 import {bearingDeg, distanceM} from '../../geo/sphere';
 import {navigateToWaypoint} from '../../redux/actions/guidanceActions';
@@ -9,7 +9,6 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {
   selectCurrentFix,
   selectDeclinationDeg,
-  selectStaleAgeS,
 } from '../../redux/slices/positionSlice';
 import {selectWaypointById} from '../../redux/slices/waypointSlice';
 import AppText from '../common/AppText';
@@ -28,8 +27,8 @@ const PinSheet = ({id, onClose}: {id: string; onClose(): void}) => {
   const waypoint = useAppSelector(state => selectWaypointById(state, id));
   const fix = useAppSelector(selectCurrentFix);
   const declinationDeg = useAppSelector(selectDeclinationDeg);
-  const ageS = useAppSelector(selectStaleAgeS);
-  const color = ageS === null ? undefined : 'muted';
+  const staleNotice = useStaleNotice();
+  const color = staleNotice === null ? undefined : 'muted';
 
   return (
     waypoint && (
@@ -40,12 +39,12 @@ const PinSheet = ({id, onClose}: {id: string; onClose(): void}) => {
         )}
         <FigureRow>
           <Figure
-            label={t('map.distance')}
+            label={t('figures.distance')}
             color={color}
             quantity={format.distance(fix && distanceM(fix, waypoint))}
           />
           <Figure
-            label={t('map.bearing')}
+            label={t('figures.bearing')}
             color={color}
             quantity={format.direction(
               fix && bearingDeg(fix, waypoint),
@@ -53,9 +52,9 @@ const PinSheet = ({id, onClose}: {id: string; onClose(): void}) => {
             )}
           />
         </FigureRow>
-        {ageS !== null && (
+        {staleNotice !== null && (
           <AppText variant="caption" color="warning">
-            {t('navigate.lastFix', {age: format.duration(ageS).text})}
+            {staleNotice}
           </AppText>
         )}
         <ButtonRow>
@@ -70,7 +69,7 @@ const PinSheet = ({id, onClose}: {id: string; onClose(): void}) => {
           />
           <Button
             icon="navigation"
-            label={t('map.navigate')}
+            label={t('common.navigate')}
             onPress={() => {
               onClose();
               dispatch(navigateToWaypoint(id));

@@ -1,32 +1,27 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useFormat} from '../../context/FormatContext';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {
   selectLastFix,
   selectLocationAccess,
-  selectStaleAgeS,
 } from '../../redux/slices/positionSlice';
+import {useStaleNotice} from '../fix/useStaleNotice';
 import MapNote from './MapNote';
 
 /** Says so when the dot is old, or has yet to appear. */
 const PositionNote = () => {
   const {t} = useTranslation();
-  const format = useFormat();
   const hadFix = useAppSelector(state => selectLastFix(state) !== null);
-  const ageS = useAppSelector(selectStaleAgeS);
+  const staleNotice = useStaleNotice();
   const allowed = useAppSelector(selectLocationAccess) === 'granted';
 
   if (!hadFix) {
-    return allowed && <MapNote icon="satellite" text={t('map.noPosition')} />;
+    return (
+      allowed && <MapNote icon="satellite" text={t('navigate.waitingForFix')} />
+    );
   }
   return (
-    ageS !== null && (
-      <MapNote
-        icon="clock"
-        color="warning"
-        text={t('navigate.lastFix', {age: format.duration(ageS).text})}
-      />
+    staleNotice !== null && (
+      <MapNote icon="clock" color="warning" text={staleNotice} />
     )
   );
 };

@@ -46,7 +46,7 @@ const WayCard = () => {
     <Card>
       <FigureRow>
         <Figure
-          label={t('navigate.bearing')}
+          label={t('figures.bearing')}
           quantity={format.direction(way?.trueBearingDeg, declinationDeg)}
         />
         <Figure
@@ -55,7 +55,7 @@ const WayCard = () => {
           note={arrivalTime}
         />
         <Figure
-          label={t('navigate.speed')}
+          label={t('figures.speed')}
           quantity={format.speed(fix?.speedMps)}
         />
       </FigureRow>

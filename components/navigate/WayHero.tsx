@@ -1,31 +1,25 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {selectWay} from '../../redux/slices/guidanceSelectors';
-import {selectStaleAgeS} from '../../redux/slices/positionSlice';
 import AppText from '../common/AppText';
 import QuantityText from '../common/QuantityText';
 import Caveat from '../common/Caveat';
+import {useStaleNotice} from '../fix/useStaleNotice';
 import DirectionArrow from './DirectionArrow';
 
 const WayHero = ({alongTrack}: {alongTrack: boolean}) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const ageS = useAppSelector(selectStaleAgeS);
+  const staleNotice = useStaleNotice();
   const distance = format.distance(useAppSelector(selectWay)?.remainingM);
-  const label = t(alongTrack ? 'navigate.distanceLeft' : 'navigate.distance');
+  const label = t(alongTrack ? 'navigate.distanceLeft' : 'figures.distance');
 
   return (
     <>
-      {ageS !== null && (
-        <Caveat
-          icon="history"
-          text={t('navigate.lastFix', {age: format.duration(ageS).text})}
-        />
-      )}
-      <View style={[styles.way, ageS !== null && styles.stale]}>
+      {staleNotice !== null && <Caveat icon="history" text={staleNotice} />}
+      <View style={[styles.way, staleNotice !== null && styles.stale]}>
         <DirectionArrow />
         <View accessible role="group" aria-label={`${label}: ${distance.text}`}>
           <QuantityText

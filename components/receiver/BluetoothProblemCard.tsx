@@ -31,7 +31,7 @@ const BluetoothProblemCard = ({
       {problem !== 'unsupported' && (
         <Button
           kind={problem === 'denied' ? 'secondary' : 'primary'}
-          label={t('receiver.tryAgain')}
+          label={t('common.tryAgain')}
           onPress={onRetry}
         />
       )}

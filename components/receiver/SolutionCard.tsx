@@ -1,4 +1,3 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import {useAppSelector} from '../../redux/hooks/hooks';
@@ -6,6 +5,7 @@ import {selectCurrentFix} from '../../redux/slices/positionSlice';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import DetailRow from '../common/DetailRow';
+import SolutionRows from '../fix/SolutionRows';
 
 const SolutionCard = () => {
   const {t} = useTranslation();
@@ -13,19 +13,8 @@ const SolutionCard = () => {
   const fix = useAppSelector(selectCurrentFix);
 
   return (
-    <Card title={t('receiver.solution')}>
-      <DetailRow
-        label={t('receiver.fixType')}
-        value={t(`fixType.${fix?.fixType ?? 'none'}`)}
-      />
-      <DetailRow
-        label={t('receiver.horizontal')}
-        value={format.accuracy(fix?.hAccM).text}
-      />
-      <DetailRow
-        label={t('receiver.vertical')}
-        value={format.accuracy(fix?.vAccM).text}
-      />
+    <Card title={t('figures.fixQuality')}>
+      <SolutionRows fix={fix} />
       <DetailRow
         label={t('receiver.satellitesUsed')}
         value={format.number(fix?.satellitesUsed).text}

@@ -41,7 +41,7 @@ const RecordingProgress = ({track}: {track: Track}) => {
           <RecordingStatus paused={track.state === 'paused'} />
           <FigureRow>
             <Figure
-              label={t('tracks.distance')}
+              label={t('figures.distance')}
               quantity={format.distance(track.distanceM)}
             />
             <Stopwatch track={track} />
@@ -51,7 +51,7 @@ const RecordingProgress = ({track}: {track: Track}) => {
       </View>
       <Divider />
       <FigureRow>
-        <Figure label={t('tracks.speed')} quantity={format.speed(speedMps)} />
+        <Figure label={t('figures.speed')} quantity={format.speed(speedMps)} />
         <Figure
           label={t('tracks.average')}
           quantity={format.speed(averageSpeedMps(track))}

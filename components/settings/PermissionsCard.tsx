@@ -1,9 +1,6 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  mendBackgroundAccess,
-  mendLocationAccess,
-} from '../../redux/actions/accessActions';
+import {mendLocationAccess} from '../../redux/actions/accessActions';
+import {manageBackgroundAccess} from '../../redux/actions/backgroundActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {
   selectBackgroundAccess,
@@ -31,7 +28,7 @@ const PermissionsCard = () => {
         label={t('settings.background')}
         hint={t('settings.backgroundHint')}
         value={t(`settings.access.${inBackground ? 'granted' : 'denied'}`)}
-        onPress={() => dispatch(mendBackgroundAccess())}
+        onPress={() => dispatch(manageBackgroundAccess())}
       />
     </Card>
   );

@@ -30,7 +30,7 @@ const NoTracks = () => {
           onPress={record}
         />
         <Button
-          label={t('tracks.import')}
+          label={t('waypoints.importGpx')}
           icon="download"
           kind="secondary"
           onPress={() => dispatch(importFile())}

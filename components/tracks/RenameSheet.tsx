@@ -22,7 +22,7 @@ const NameForm = ({initialName, onChange, onSubmit}: NameFormProps) => {
   return (
     <>
       <TextField
-        label={t('tracks.name')}
+        label={t('common.name')}
         value={typed}
         error={blank ? t('tracks.nameMissing') : undefined}
         maxLength={Math.max(MAX_NAME_LENGTH, initialName.length)}

@@ -30,7 +30,7 @@ const TrackCharts = ({track}: {track: Track}) => {
       <Banner
         tone="danger"
         title={t('tracks.unreadable')}
-        action={{label: t('tracks.retry'), onPress: retry}}
+        action={{label: t('common.tryAgain'), onPress: retry}}
       />
     );
   }
@@ -68,7 +68,7 @@ const TrackCharts = ({track}: {track: Track}) => {
       )}
       {speedsMps.length > 0 && (
         <ProfileChart
-          title={t('tracks.speed')}
+          title={t('figures.speed')}
           values={speedsMps}
           unit={SPEED_UNIT[units]}
           floor={0}

@@ -14,7 +14,7 @@ const TrackFigures = ({track}: {track: Track}) => {
   const averageMps = averageSpeedMps(track);
   const distance = (
     <Figure
-      label={t('tracks.distance')}
+      label={t('figures.distance')}
       quantity={format.distance(track.distanceM)}
     />
   );

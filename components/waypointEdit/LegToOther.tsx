@@ -36,12 +36,12 @@ const LegToOther = ({from}: {from: Waypoint}) => {
       </AppText>
       <FigureRow>
         <Figure
-          label={t('survey.distance')}
+          label={t('figures.distance')}
           quantity={format.length(leg.distanceM, 3)}
           note={t('survey.onEllipsoid')}
         />
         <Figure
-          label={t('navigate.bearing')}
+          label={t('figures.bearing')}
           quantity={format.direction(
             leg.distanceM > 0 ? leg.bearingDeg : null,
             declinationDeg,

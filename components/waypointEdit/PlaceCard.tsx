@@ -25,7 +25,7 @@ const PlaceCard = ({
   return (
     <Card>
       <TextField
-        label={t('waypointEdit.name')}
+        label={t('common.name')}
         value={values.name}
         error={errors.name}
         onChangeText={handleChange('name')}
@@ -48,7 +48,7 @@ const PlaceCard = ({
         />
       )}
       <NumberField
-        label={t('waypointEdit.altitude')}
+        label={t('figures.altitude')}
         unit={t(`units.${heightUnit.name}`)}
         hint={t('waypointEdit.altitudeHint')}
         value={values.altitude}

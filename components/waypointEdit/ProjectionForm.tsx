@@ -1,6 +1,7 @@
-import React, {useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
+import {UNKNOWN} from '../../utils/formatter';
 import {useCoordinateText} from '../hooks/useCoordinateText';
 import {isSurveyGrade} from '../../geo/accuracy';
 import {geodesicEnd} from '../../geo/ellipsoid';
@@ -71,7 +72,7 @@ const ProjectionForm = ({from, onDone}: ProjectionFormProps) => {
         unit="°"
         {...bearingField}
       />
-      <NumberField label={t('survey.distance')} {...distanceField} />
+      <NumberField label={t('figures.distance')} {...distanceField} />
       <Segmented<number>
         label={t('survey.distanceUnit')}
         options={[SHORT_UNIT[units], LONG_UNIT[units]].map(({name, size}) => ({
@@ -83,7 +84,7 @@ const ProjectionForm = ({from, onDone}: ProjectionFormProps) => {
       />
       <DetailRow
         label={t('survey.newPoint')}
-        value={end ? coordinateText(end, {precise}) : '—'}
+        value={end ? coordinateText(end, {precise}) : UNKNOWN.text}
       />
       <Button
         label={t('survey.continue')}

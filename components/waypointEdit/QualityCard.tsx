@@ -1,15 +1,12 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
-import {altitudeAccuracyM, isSurveyGrade} from '../../geo/accuracy';
+import {isSurveyGrade} from '../../geo/accuracy';
 import type {FixQuality} from '../../models/waypoint';
 import Card from '../common/Card';
 import DetailRow from '../common/DetailRow';
 import Divider from '../common/Divider';
-import Figure from '../common/Figure';
-import FigureRow from '../common/FigureRow';
-
-const DOPS = ['hdop', 'vdop', 'pdop'] as const;
+import AccuracyFigures from '../fix/AccuracyFigures';
+import DopFigures from '../fix/DopFigures';
 
 interface QualityCardProps {
   quality: FixQuality;
@@ -24,33 +21,12 @@ const QualityCard = ({quality, altitudeM}: QualityCardProps) => {
     format.length(metres, isSurveyGrade(quality) ? 3 : 1).text;
 
   return (
-    <Card title={t('waypointEdit.quality')}>
-      <FigureRow>
-        <Figure
-          label={t('dashboard.horizontal')}
-          quantity={format.accuracy(quality.hAccM)}
-        />
-        <Figure
-          label={t('dashboard.vertical')}
-          quantity={format.accuracy(quality.vAccM)}
-        />
-        <Figure
-          label={t('dashboard.altitude')}
-          quantity={format.accuracy(altitudeAccuracyM(quality))}
-        />
-      </FigureRow>
-      <FigureRow>
-        {DOPS.map(dop => (
-          <Figure
-            key={dop}
-            label={dop.toUpperCase()}
-            quantity={format.number(quality[dop], 1)}
-          />
-        ))}
-      </FigureRow>
+    <Card title={t('figures.fixQuality')}>
+      <AccuracyFigures fix={quality} />
+      <DopFigures fix={quality} />
       <Divider />
       <DetailRow
-        label={t('receiver.fixType')}
+        label={t('figures.fixType')}
         value={t(`fixType.${quality.fixType}`)}
       />
       <DetailRow

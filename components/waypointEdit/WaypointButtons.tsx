@@ -24,7 +24,7 @@ const WaypointButtons = ({
   const buttons = [
     {
       icon: 'navigation',
-      label: t('waypointEdit.navigate'),
+      label: t('common.navigate'),
       onPress: onNavigate,
     },
     {icon: 'map', label: t('waypointEdit.showOnMap'), onPress: onShowOnMap},

@@ -1,4 +1,4 @@
-type Tidy = (text: string) => string;
+import type {Tidy} from '../values';
 
 // Spreadsheets run a cell that starts with one of these. An apostrophe makes it text.
 const FORMULA = /^['\s]*[=+\-@＝＋－＠]/;

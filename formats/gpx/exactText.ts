@@ -1,6 +1,5 @@
+import type {Tidy} from '../values';
 import {withoutIllegalCharacters} from '../xml';
-
-type Tidy = (text: string) => string;
 
 /**
  * XML cannot hold control characters, and reading tidies text. Where either

@@ -1,8 +1,7 @@
+import {DAY_MS} from '../../models/time';
 import {dateMs, timeOfDayMs} from './fields';
 import {typeOf} from './sentences';
 import type {Fields} from './splitter';
-
-export const DAY_MS = 86_400_000;
 
 /** From one time of day to another, the short way round midnight. */
 export const stepMs = (fromMs: number, toMs: number) =>

@@ -1,5 +1,6 @@
 import type {Fix, SatelliteStatus} from '../../models/position';
-import {DAY_MS, instantMs} from './calendar';
+import {DAY_MS} from '../../models/time';
+import {instantMs} from './calendar';
 import {createNmeaReader} from './reader';
 import {createSplitter} from './splitter';
 

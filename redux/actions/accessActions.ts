@@ -2,12 +2,11 @@ import type {LocationPermission} from '../../services/system/permissions';
 import {
   accessChanged,
   backgroundAccessChanged,
-  selectBackgroundAccess,
   selectLocationAccess,
 } from '../slices/positionSlice';
 import {settingsChanged} from '../slices/settingsSlice';
 import type {AppThunk} from '../store/store';
-import {askToChoose} from './messageActions';
+import {askToConfirm} from './messageActions';
 import {watchState} from './watchState';
 
 const isRefusal = (permission: LocationPermission) =>
@@ -68,17 +67,14 @@ const requestPreciseAccess =
       return;
     }
     // The system may have stopped showing its question.
-    const answer = await dispatch(
-      askToChoose({
+    const agreed = await dispatch(
+      askToConfirm({
         title: i18n.t('locationAccess.approximate'),
         body: i18n.t('locationAccess.approximateHint'),
-        choices: [
-          {id: 'open', label: i18n.t('common.openSettings')},
-          {id: 'cancel', label: i18n.t('common.cancel'), kind: 'secondary'},
-        ],
+        agreeLabel: i18n.t('common.openSettings'),
       }),
     );
-    if (answer === 'open') {
+    if (agreed) {
       await permissions.openAppSettings();
     }
   };
@@ -97,19 +93,5 @@ export const mendLocationAccess =
         return dispatch(requestLocationAccess());
       default:
         return permissions.openAppSettings();
-    }
-  };
-
-/** Asks where the system still allows a question, and otherwise opens its settings. */
-export const mendBackgroundAccess =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {permissions}) => {
-    const askable =
-      selectLocationAccess(getState()) === 'granted' &&
-      !selectBackgroundAccess(getState());
-    if (!askable) {
-      await dispatch(mendLocationAccess());
-    } else if (!(await dispatch(requestBackgroundAccess()))) {
-      await permissions.openAppSettings();
     }
   };

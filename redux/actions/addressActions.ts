@@ -1,3 +1,4 @@
+import {isoTime} from '../../formats/values';
 import type {LatLon} from '../../models/position';
 import type {Language, Settings} from '../../models/settings';
 import {
@@ -63,7 +64,7 @@ const lookUp =
       // There is no cache if all data was deleted meanwhile.
       const {cache} = getState().address;
       if (cache) {
-        const fetchedAt = new Date(clock.nowMs()).toISOString();
+        const fetchedAt = isoTime(clock.nowMs());
         const grown = pruned(
           [{key, language, text, fetchedAt}, ...cache],
           clock.nowMs(),

@@ -9,8 +9,8 @@ import {
 } from '../slices/recordingSlice';
 import {settingsChanged} from '../slices/settingsSlice';
 import type {AppThunk, RootState} from '../store/store';
-import {requestBackgroundAccess} from './accessActions';
-import {askToChoose} from './messageActions';
+import {mendLocationAccess, requestBackgroundAccess} from './accessActions';
+import {askToConfirm} from './messageActions';
 import {watchState} from './watchState';
 
 /** The system grants background location only on top of the ordinary kind. */
@@ -18,20 +18,16 @@ export const selectCanAskForBackground = (state: RootState) =>
   selectLocationAccess(state) === 'granted' && !selectBackgroundAccess(state);
 
 const explain =
-  (body: string, agreeLabel: string): AppThunk<Promise<boolean>> =>
-  async (dispatch, _getState, {i18n}) => {
-    const answer = await dispatch(
-      askToChoose({
+  (agreeLabel: string): AppThunk<Promise<boolean>> =>
+  (dispatch, _getState, {i18n}) =>
+    dispatch(
+      askToConfirm({
         title: i18n.t('recording.backgroundTitle'),
-        body,
-        choices: [
-          {id: 'agree', label: agreeLabel},
-          {id: 'later', label: i18n.t('recording.notNow'), kind: 'secondary'},
-        ],
+        body: i18n.t('recording.backgroundBody'),
+        agreeLabel,
+        declineLabel: i18n.t('common.notNow'),
       }),
     );
-    return answer === 'agree';
-  };
 
 /** Explains and asks once, at the first recording. */
 export const offerBackgroundAccess =
@@ -42,14 +38,13 @@ export const offerBackgroundAccess =
       return;
     }
     dispatch(settingsChanged({backgroundOffered: true}));
-    const agreed = await dispatch(
-      explain(i18n.t('recording.backgroundBody'), i18n.t('recording.allow')),
-    );
+    const agreed = await dispatch(explain(i18n.t('recording.allow')));
     if (agreed) {
       await dispatch(requestBackgroundAccess());
     }
   };
 
+/** For the warning over a recording, which leaves the app only once the user agrees. */
 export const mendBackgroundAccess =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {permissions, i18n}) => {
@@ -57,20 +52,26 @@ export const mendBackgroundAccess =
       return;
     }
     // The system may have stopped showing its question.
-    const agreed = await dispatch(
-      explain(
-        i18n.t('recording.backgroundBody'),
-        i18n.t('common.openSettings'),
-      ),
-    );
+    const agreed = await dispatch(explain(i18n.t('common.openSettings')));
     if (agreed) {
+      await permissions.openAppSettings();
+    }
+  };
+
+/** For Settings: asks where the system still allows a question, and otherwise opens its settings. */
+export const manageBackgroundAccess =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {permissions}) => {
+    if (!selectCanAskForBackground(getState())) {
+      await dispatch(mendLocationAccess());
+    } else if (!(await dispatch(requestBackgroundAccess()))) {
       await permissions.openAppSettings();
     }
   };
 
 const selectBackgroundWanted = (state: RootState) =>
   selectOpenTrack(state)?.state === 'recording' &&
-  Boolean(selectBackgroundAccess(state));
+  selectBackgroundAccess(state);
 
 /** Keeps the app running with the screen locked for just as long as it records. */
 export const superviseBackground =

@@ -10,22 +10,19 @@ import {selectSettingsUnread} from '../slices/storageSlice';
 import type {AppThunk} from '../store/store';
 import {runJob, shareTextFile} from './jobActions';
 import {addToLibrary, isLibraryWhole, requireLibrary} from './libraryActions';
-import {askToChoose, showMessage} from './messageActions';
+import {askToConfirm, showMessage} from './messageActions';
 import {firstSettings} from './storageActions';
 
 const askToBackUpPart =
   (): AppThunk<Promise<boolean>> =>
-  async (dispatch, _getState, {i18n}) =>
-    (await dispatch(
-      askToChoose({
+  (dispatch, _getState, {i18n}) =>
+    dispatch(
+      askToConfirm({
         title: i18n.t('storage.unread'),
         body: i18n.t('backup.partial'),
-        choices: [
-          {id: 'anyway', label: i18n.t('backup.anyway')},
-          {id: 'cancel', label: i18n.t('common.cancel'), kind: 'secondary'},
-        ],
+        agreeLabel: i18n.t('backup.anyway'),
       }),
-    )) === 'anyway';
+    );
 
 export const backUpEverything =
   (): AppThunk<Promise<void>> => async (dispatch, getState, runtime) => {

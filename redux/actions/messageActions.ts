@@ -3,6 +3,7 @@ import {
   messageAnswered,
   messageQueued,
   type Message,
+  type MessageChoice,
 } from '../slices/messageSlice';
 import type {AppThunk} from '../store/store';
 
@@ -30,20 +31,48 @@ export const askToChoose =
       dispatch(messageQueued({...message, id}));
     });
 
-export const askToDelete =
-  (wording: Wording): AppThunk<Promise<boolean>> =>
+interface Confirmation extends Wording {
+  agreeLabel: string;
+  /** In place of "Cancel". */
+  declineLabel?: string;
+  kind?: MessageChoice['kind'];
+}
+
+/** Dismissing the sheet declines. */
+export const askToConfirm =
+  ({
+    agreeLabel,
+    declineLabel,
+    kind,
+    ...wording
+  }: Confirmation): AppThunk<Promise<boolean>> =>
   async (dispatch, _getState, {i18n}) => {
     const answer = await dispatch(
       askToChoose({
         ...wording,
         choices: [
-          {id: 'delete', label: i18n.t('common.delete'), kind: 'danger'},
-          {id: 'cancel', label: i18n.t('common.cancel'), kind: 'secondary'},
+          {id: 'agree', label: agreeLabel, kind},
+          {
+            id: 'decline',
+            label: declineLabel ?? i18n.t('common.cancel'),
+            kind: 'secondary',
+          },
         ],
       }),
     );
-    return answer === 'delete';
+    return answer === 'agree';
   };
+
+export const askToDelete =
+  (wording: Wording): AppThunk<Promise<boolean>> =>
+  (dispatch, _getState, {i18n}) =>
+    dispatch(
+      askToConfirm({
+        ...wording,
+        agreeLabel: i18n.t('common.delete'),
+        kind: 'danger',
+      }),
+    );
 
 export const showMessage =
   (wording: Wording): AppThunk<Promise<unknown>> =>

@@ -9,7 +9,7 @@ import type {AppThunk} from '../store/store';
 import {offerBackgroundAccess} from './backgroundActions';
 import {followTrack} from './guidanceActions';
 import {deleteTrack, libraryLoaded, saveTrack} from './libraryActions';
-import {askToChoose} from './messageActions';
+import {askToConfirm} from './messageActions';
 import {reportWrite} from './storageActions';
 import {changeTrack} from './trackActions';
 
@@ -98,17 +98,14 @@ export const stopRecording =
   (): AppThunk<Promise<string | null>> =>
   async (dispatch, _getState, {recorder, i18n}) => {
     if (recorder.track()?.pointCount) {
-      const answer = await dispatch(
-        askToChoose({
+      const agreed = await dispatch(
+        askToConfirm({
           title: i18n.t('recording.finishTitle'),
           body: i18n.t('recording.finishBody'),
-          choices: [
-            {id: 'finish', label: i18n.t('recording.finish')},
-            {id: 'cancel', label: i18n.t('common.cancel'), kind: 'secondary'},
-          ],
+          agreeLabel: i18n.t('recording.finish'),
         }),
       );
-      if (answer !== 'finish') {
+      if (!agreed) {
         return null;
       }
     }

@@ -21,7 +21,7 @@ export const sharePosition =
     }
     const label = selectCurrentFix(state)
       ? ''
-      : `${i18n.t('share.lastKnown')}\n`;
+      : `${i18n.t('common.lastKnownPosition')}\n`;
     try {
       await exchange.shareText(label + positionMessage(fix, state.settings));
     } catch {

@@ -3,7 +3,7 @@ import {recordingChanged} from '../slices/recordingSlice';
 import {selectTrackById} from '../slices/trackSlice';
 import type {AppThunk} from '../store/store';
 import {deleteTrack, saveTrack} from './libraryActions';
-import {askToChoose, askToDelete} from './messageActions';
+import {askToConfirm, askToDelete} from './messageActions';
 import {reportWrite} from './storageActions';
 
 /** The recorder holds the newest version of the open track, so changes go through it. */
@@ -30,16 +30,13 @@ export const renameTrack =
 export const askToRenameTrack =
   (id: string, name: string): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {i18n}) => {
-    const answer = await dispatch(
-      askToChoose({
+    const agreed = await dispatch(
+      askToConfirm({
         title: i18n.t('tracks.renameTo', {name}),
-        choices: [
-          {id: 'rename', label: i18n.t('tracks.rename')},
-          {id: 'cancel', label: i18n.t('common.cancel'), kind: 'secondary'},
-        ],
+        agreeLabel: i18n.t('tracks.rename'),
       }),
     );
-    if (answer === 'rename') {
+    if (agreed) {
       await dispatch(renameTrack(id, name));
     }
   };

@@ -1,10 +1,11 @@
 import {distanceM} from '../../geo/sphere';
 import type {LatLon} from '../../models/position';
+import {DAY_MS} from '../../models/time';
 
 /** An address stands for the place where it was looked up, to this far. */
 const SAME_PLACE_M = 50;
 const MAX_ENTRIES = 200;
-const MAX_AGE_MS = 30 * 24 * 3_600_000;
+const MAX_AGE_MS = 30 * DAY_MS;
 
 export interface CachedAddress {
   /** "lat,lon", to four decimals. */

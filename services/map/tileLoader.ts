@@ -1,9 +1,10 @@
 import {tileKey, withCoarserTiles} from '../../geo/tiles';
 import type {MapMode, TileId} from '../../models/map';
+import {DAY_MS} from '../../models/time';
 import type {TileCache} from './tileCache';
 import {TileRefused, type TileSource} from './tileSource';
 
-const REFRESH_AFTER_MS = 14 * 24 * 3600_000;
+const REFRESH_AFTER_MS = 14 * DAY_MS;
 const RETRY_AFTER_MS = {offline: 5000, refused: 60_000};
 
 /** Why part of the view has no tile at all. */

@@ -1,4 +1,7 @@
-const WEEK_MS = 7 * 86_400_000;
+import {isoTime} from '../../formats/values';
+import {DAY_MS} from '../../models/time';
+
+const WEEK_MS = 7 * DAY_MS;
 const ROLLOVER_MS = 1024 * WEEK_MS;
 
 /**
@@ -9,7 +12,5 @@ const ROLLOVER_MS = 1024 * WEEK_MS;
 export function withoutWeekRollover(timeMs: number, nowMs: number): string {
   const rollovers = Math.round((nowMs - timeMs) / ROLLOVER_MS);
   const movedMs = timeMs + Math.max(0, rollovers) * ROLLOVER_MS;
-  return new Date(
-    Math.abs(nowMs - movedMs) < WEEK_MS ? movedMs : timeMs,
-  ).toISOString();
+  return isoTime(Math.abs(nowMs - movedMs) < WEEK_MS ? movedMs : timeMs);
 }

@@ -113,7 +113,7 @@ test('Acceptance check 11: the time switches to UTC, and the language changes wi
   await chooseSetting(app, 'Language', 'Deutsch');
   await expect(tabs).toHaveText(Object.values(de.tabs));
   await tabs.first().click();
-  await expect(app.figure(de.dashboard.speed)).toContainText('0,0');
+  await expect(app.figure(de.figures.speed)).toContainText('0,0');
 
   await tabs.last().click();
   await app

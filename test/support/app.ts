@@ -66,7 +66,7 @@ export function driveApp(page: Page, panel: Panel, languageTag: string) {
       await panel.jumpTo(at);
       await byRole(
         'button',
-        t(allowLocation ? 'welcome.allow' : 'welcome.notNow'),
+        t(allowLocation ? 'welcome.allow' : 'common.notNow'),
       ).click();
       await expect(byRole('heading', t('tabs.Dashboard'))).toBeVisible();
     },

@@ -30,13 +30,13 @@ export async function tourApp(
   await look('Dashboard');
   await pressRow(t('dashboard.satellites'));
   await lookAndLeave('Sky');
-  await press('dashboard.radio');
+  await press('radio.title');
   await lookAndLeave('Radio');
   await press('dashboard.average');
   await expect(app.button(t('common.save'))).toBeEnabled();
   await look('Average');
   await press('common.save');
-  await expect(app.field(t('waypointEdit.name'))).toBeVisible();
+  await expect(app.field(t('common.name'))).toBeVisible();
   await look('Waypoint edit');
   await press('survey.project');
   await lookAndClose('Project');
@@ -52,7 +52,7 @@ export async function tourApp(
   await press('waypoints.menu');
   await lookAndClose('Import and export');
   await pressRow('Summit cross');
-  await press('waypointEdit.navigate');
+  await press('common.navigate');
   await expect(app.button(t('navigate.stop'))).toBeVisible();
   await look('Navigate');
   await press('navigate.stakeOut');
@@ -87,7 +87,7 @@ export async function tourApp(
   await pressRow(t('settings.receiver'));
   await expect(app.button(/RTK Rover/)).toBeVisible();
   await lookAndLeave('Receiver');
-  await press('settings.offlineMaps');
+  await press('offlineMaps.title');
   await lookAndLeave('Offline maps');
   await press('about.title');
   await look('About');

@@ -35,7 +35,7 @@ const PositionFeed = ({link}: {link: MapLink}) => {
       accuracyM: lastFix.hAccM,
       courseDeg,
       live,
-      label: t(live ? 'map.myPosition' : 'map.lastPosition'),
+      label: t(live ? 'map.myPosition' : 'common.lastKnownPosition'),
     },
   });
   useMapCommand(link, {

@@ -105,7 +105,7 @@ test('the settings are offered when location stays approximate', async () => {
   app.dispatch(mendLocationAccess());
   await pass();
   app.dispatch(
-    messageAnswered({id: app.read(selectMessage).id, choiceId: 'open'}),
+    messageAnswered({id: app.read(selectMessage).id, choiceId: 'agree'}),
   );
   await pass();
   expect(app.permissions.openAppSettings).toHaveBeenCalled();

@@ -185,7 +185,7 @@ describe('background location', () => {
 
   test('is offered only once', async () => {
     const app = await recordingFor(5, withoutBackgroundAccess());
-    await app.answer('later');
+    await app.answer('decline');
     await app.act(finishRecording());
     await app.act(startRecording());
     expect(app.read(selectMessage)).toBeUndefined();
@@ -274,7 +274,7 @@ test('Stop asks first, and records meanwhile', async () => {
   await app.answer(null);
   await app.walk(10);
   await app.act(stopRecording());
-  await app.answer('finish');
+  await app.answer('agree');
   expect(app.track()).toMatchObject({state: 'done', pointCount: 16});
   expect(await app.segments()).toEqual([0]);
 });
@@ -315,7 +315,7 @@ test.each([
     'the open track',
     async app => {
       await app.act(askToDeleteTrack(app.track()));
-      await app.answer('delete');
+      await app.answer('agree');
     },
   ],
   ['all data', app => app.act(deleteAllData())],

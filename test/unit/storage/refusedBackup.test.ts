@@ -104,8 +104,8 @@ test('Cancel halfway leaves nothing', async () => {
 test('a backup that would be incomplete is made only if the user agrees', async () => {
   const phone = await startPhone(new Map(), failing(isRead));
   for (const [choiceId, files] of [
-    ['cancel', 0],
-    ['anyway', 1],
+    ['decline', 0],
+    ['agree', 1],
   ] as const) {
     const backingUp = phone.dispatch(backUpEverything());
     await settled();

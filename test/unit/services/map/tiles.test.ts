@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import {tileKey} from '../../../../geo/tiles';
+import {DAY_MS} from '../../../../models/time';
 import {createProviderTiles} from '../../../../services/map/providerTiles';
 import {createTileCache} from '../../../../services/map/tileCache';
 import {createTileLoader} from '../../../../services/map/tileLoader';
@@ -7,7 +8,6 @@ import {loopbackServer} from '../../../support/loopbackServer';
 import {memoryFileSystem} from '../../../support/memoryFileSystem';
 import {plainPng} from '../../../support/pmtilesFile';
 
-const DAY_MS = 86_400_000;
 const TILE = {z: 16, x: 34767, y: 22936};
 const KEY = tileKey('standard', TILE);
 const PICTURE = plainPng('#102030');

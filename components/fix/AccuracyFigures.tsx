@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import type {ColorName} from '../../context/ThemeContext';
+import {altitudeAccuracyM} from '../../geo/accuracy';
+import type {Fix} from '../../models/position';
+import Figure from '../common/Figure';
+import FigureRow from '../common/FigureRow';
+
+interface AccuracyFiguresProps {
+  fix: Pick<Fix, 'hAccM' | 'vAccM'> | null;
+  color?: ColorName;
+}
+
+const AccuracyFigures = ({fix, color}: AccuracyFiguresProps) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+
+  return (
+    <FigureRow>
+      <Figure
+        label={t('dashboard.horizontal')}
+        quantity={format.accuracy(fix?.hAccM)}
+        color={color}
+      />
+      <Figure
+        label={t('dashboard.vertical')}
+        quantity={format.accuracy(fix?.vAccM)}
+        color={color}
+      />
+      <Figure
+        label={t('figures.altitude')}
+        quantity={format.accuracy(fix && altitudeAccuracyM(fix))}
+        color={color}
+      />
+    </FigureRow>
+  );
+};
+
+export default AccuracyFigures;
