@@ -18,23 +18,26 @@ const MapScreen = () => {
   return (
     <View style={styles.screen}>
       <View style={[styles.behindStatusBar, {height: top}]} />
-      <LiveMap measuring={measuring} bottomInset={sheetHeight} />
-      <MapSheet onCover={setSheetHeight}>
-        {measuring.open ? (
-          <MeasurePanel measuring={measuring} />
-        ) : (
-          <>
-            <StatusBanners />
-            <RecordingPanel />
-          </>
-        )}
-      </MapSheet>
+      <View style={styles.body}>
+        <LiveMap measuring={measuring} bottomInset={sheetHeight} />
+        <MapSheet onCover={setSheetHeight}>
+          {measuring.open ? (
+            <MeasurePanel measuring={measuring} />
+          ) : (
+            <>
+              <StatusBanners />
+              <RecordingPanel />
+            </>
+          )}
+        </MapSheet>
+      </View>
     </View>
   );
 };
 
 const useStyles = themedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.page},
+  body: {flex: 1},
   // The clock is light, and no tile can be trusted to be dark.
   behindStatusBar: {backgroundColor: colors.headerTop},
 }));

@@ -38,8 +38,9 @@ const MapSheet = ({onCover, children}: PropsWithChildren<MapSheetProps>) => {
   const [contentHeight, setContentHeight] = useState(LOWERED_HEIGHT);
   const [hidden, setHidden] = useState(false);
   const [lowered, setLowered] = useState(false);
-  const high = Math.ceil(
-    Math.min(SHEET_HANDLE_HEIGHT + contentHeight, tallestIn(roomHeight)),
+  const high = Math.min(
+    Math.ceil(SHEET_HANDLE_HEIGHT + contentHeight),
+    Math.floor(tallestIn(roomHeight)),
   );
   const low = Math.min(LOWERED_HEIGHT, high - 1);
   const snapPoints = useMemo(() => [low, high], [low, high]);

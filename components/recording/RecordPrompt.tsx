@@ -6,6 +6,7 @@ import {startRecording} from '../../redux/actions/recordingActions';
 import {useAppDispatch} from '../../redux/hooks/hooks';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
+import {MAX_MAP_TEXT_SCALE} from '../map/MapNote';
 
 const RecordPrompt = () => {
   const {t} = useTranslation();
@@ -14,8 +15,13 @@ const RecordPrompt = () => {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <AppText variant="heading">{t('recording.idleTitle')}</AppText>
-        <AppText variant="label" color="muted">
+        <AppText variant="heading" maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}>
+          {t('recording.idleTitle')}
+        </AppText>
+        <AppText
+          variant="label"
+          color="muted"
+          maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}>
           {t('recording.idleHint')}
         </AppText>
       </View>

@@ -5,6 +5,9 @@ import type {Runtime} from '../runtime';
 import {createPacer} from '../system/pacer';
 import type {SendToPage} from './mapLink';
 
+/** The page redraws, and may frame the line anew, for each message. */
+const POINTS_PER_MESSAGE = 10_000;
+
 export interface TrackLine {
   trackId: string;
   role: LineRole;
@@ -50,14 +53,22 @@ export function feedTrack(
 
   async function sendStored() {
     const pace = createPacer();
+    const read: TrackPoint[] = [];
     let remaining = pointCount;
-    for await (const points of trackStore.readPoints(trackId)) {
-      extend(points.slice(0, remaining));
-      remaining -= points.length;
-      if (stopped || remaining <= 0) {
-        break;
+    try {
+      for await (const points of trackStore.readPoints(trackId)) {
+        read.push(...points.slice(0, remaining));
+        remaining -= points.length;
+        if (stopped || remaining <= 0) {
+          break;
+        }
+        if (read.length >= POINTS_PER_MESSAGE) {
+          extend(read.splice(0));
+        }
+        await pace();
       }
-      await pace();
+    } finally {
+      extend(read);
     }
     storedSent = true;
     sendRecorded();

@@ -92,6 +92,14 @@ describe('tracks', () => {
     expect(sentIndexes()).toEqual(upTo(2552));
   });
 
+  test('a long recording reaches the page in a few messages', async () => {
+    const {feed, send, sentIndexes} = recording(25_050);
+    await feed({role: 'saved'}).caughtUp;
+
+    expect(send).toHaveBeenCalledTimes(3);
+    expect(sentIndexes()).toEqual(upTo(25_050));
+  });
+
   test('a new point is sent alone, and none once the line is removed', async () => {
     const {record, feed, send} = recording(5000);
     const {caughtUp, remove} = feed({role: 'recording'});
