@@ -16,14 +16,14 @@ const ENTRY_ONLY = ['device', 'dev', 'test', 'scripts', 'map-page'];
 const PURE = ['geo', 'formats', 'models', 'map-page'];
 
 const forbidImports = (folder, folders) => ({
-  files: [`${folder}/**`],
+  files: [folder, `${folder}/**`],
   rules: {
     'no-restricted-imports': [
       'error',
       {
         patterns: [
           {
-            regex: `^(\\.\\./)+(${folders.filter(other => other !== folder).join('|')})/(?!routes$)`,
+            regex: `^(\\.\\.?/)+(${folders.filter(other => other !== folder).join('|')})/(?!routes$)`,
             message: 'Imports point down the layers: see docs/architecture.md.',
           },
           ...(PURE.includes(folder)
@@ -74,5 +74,12 @@ module.exports = [
   ),
   forbidImports('map-page', [...LAYERS.slice(0, -2).flat(), ...ENTRY_ONLY]),
   forbidImports('device', ENTRY_ONLY),
+  forbidImports('App.tsx', ENTRY_ONLY),
+  forbidImports(
+    'index.js',
+    ENTRY_ONLY.filter(folder => folder !== 'device'),
+  ),
+  forbidImports('scripts', ENTRY_ONLY),
   forbidImports('dev', ['device', 'test']),
+  {...forbidImports('test', ['device']), ignores: ['test/phone/**']},
 ];

@@ -22,6 +22,8 @@ const withoutReactNative = folder => ({
   displayName: folder,
   testMatch: [`<rootDir>/test/${folder}/**/*.test.ts`],
   setupFiles: ['<rootDir>/test/support/seedProperties.js'],
+  // Jest's sandbox makes each look-up of a global slow, and the field maths does millions.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array'],
   transform: {
     '\\.m?[jt]s$': [
       'babel-jest',

@@ -5,7 +5,7 @@ import {removeSharedFiles} from './jobActions';
 import {clearTilesWithAllData} from './mapActions';
 import {startPosition} from './positionActions';
 import {followPreferences} from './preferenceActions';
-import {startRecorder} from './recorderActions';
+import {startRecorder} from './startRecorder';
 import {loadLibrary, startStorage} from './storageActions';
 
 export const startApp = (): AppThunk<Promise<void>> => async dispatch => {

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, test} from '../support/app';
+import {chooseSetting} from '../support/journeys';
 import {misfitsIn} from '../support/misfits';
 import {tourApp} from '../support/tour';
 
@@ -16,8 +17,7 @@ for (const theme of ['Light', 'Dark', 'Night (red)']) {
 
     await tourApp(app, panel, async place => {
       if (place === 'Dashboard') {
-        await app.goTo('Settings');
-        await app.field('Theme').selectOption({label: theme});
+        await chooseSetting(app, 'Theme', theme);
         await app.goTo('Dashboard');
       }
       const {violations} = await new AxeBuilder({page})

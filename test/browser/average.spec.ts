@@ -1,7 +1,5 @@
-import {expect, test, type App} from '../support/app';
-
-const fixesUsed = async (app: App) =>
-  Number((await app.figure('Fixes used').innerText()).replace(/\D/g, ''));
+import {expect, numberIn, test} from '../support/app';
+import {setAntennaHeight} from '../support/journeys';
 
 test('an averaged point is saved at ground level, better than one fix', async ({
   app,
@@ -10,9 +8,7 @@ test('an averaged point is saved at ground level, better than one fix', async ({
   await app.open();
   await app.button('Average').click();
   await expect(panel.switchedOn).toContainText('Keep awake');
-  await app.button(/^Antenna height/).click();
-  await app.field('Antenna height (m)').fill('2');
-  await app.sheet.getByRole('button', {name: 'Save'}).click();
+  await setAntennaHeight(app, 2);
   await expect(app.text('Antenna height of 2.000 m taken off')).toBeVisible();
   await expect(app.figure('Altitude')).toContainText('2,960.0 m');
 
@@ -38,7 +34,9 @@ test('averaging waits while the user moves, and is not left without a question',
   await app.open();
   await app.button('Average').click();
   await panel.choose('Replay speed', '10×');
-  await expect.poll(() => fixesUsed(app)).toBeGreaterThan(20);
+  await expect
+    .poll(() => numberIn(app.figure('Fixes used')))
+    .toBeGreaterThan(20);
   await panel.walkAlong(90, 5000);
   await expect(app.text('You are moving')).toBeVisible();
   await panel.jumpTo('47.422, 10.986');
@@ -50,7 +48,7 @@ test('averaging waits while the user moves, and is not left without a question',
   await app.back();
   await app.button('Keep averaging').click();
   await app.button('Start again').click();
-  await app.sheet.getByRole('button', {name: 'Start again'}).click();
+  await app.answer('Start again');
   await expect(app.figure('Position')).toContainText(
     '47.422000° N 10.986000° E',
   );

@@ -84,7 +84,7 @@ test('Acceptance check 9: in airplane mode all works but the address', async ({
   await expect(app.figure('Signal')).toContainText('3D');
   await app.goTo('Map');
   await app.button('Record').click();
-  await app.sheet.getByRole('button', {name: 'Allow'}).click();
+  await app.answer('Allow');
   await navigateTo(app, 'Hut', fromStart(0, 300));
   await panel.choose('Replay speed', '20×');
   await panel.walkToTarget();

@@ -28,7 +28,7 @@ test('a hiker’s day with no network: own map, a route, a kill and the way back
   await map.open();
   await map.shows(OWN_MAP_COLOR, [60, 60]);
   await app.button('Record').click();
-  await app.sheet.getByRole('button', {name: 'Allow'}).click();
+  await app.answer('Allow');
 
   await importRoute(app, 'Ridge', [
     START,
@@ -48,7 +48,7 @@ test('a hiker’s day with no network: own map, a route, a kill and the way back
   await expect(app.text(/^Off track/)).toHaveCount(0);
 
   await app.restart();
-  await app.sheet.getByRole('button', {name: 'Resume'}).click();
+  await app.answer('Resume');
   await expect(
     app.button(/^Return to navigation: Ridge, 120\sm/),
   ).toBeVisible();

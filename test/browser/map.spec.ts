@@ -192,7 +192,7 @@ test('a page that dies comes back with its view, pins and recording', async ({
   await map.open();
   await map.zoomIn(1);
   await app.button('Record').click();
-  await app.sheet.getByRole('button', {name: 'Allow'}).click();
+  await app.answer('Allow');
   await panel.choose('Replay speed', '20×');
   await panel.walkTo(fromStart(100, 0));
   await panel.arrival();

@@ -63,7 +63,7 @@ test('viewed tiles show offline, enlarged too, until they are cleared', async ({
 
   await app.goTo('Settings');
   await app.button(/^Clear saved map tiles/).click();
-  await app.sheet.getByRole('button', {name: 'Delete'}).click();
+  await app.answer('Delete');
   await expect(app.button(/^Clear saved map tiles/)).toContainText(/\D0\skB/);
   await app.restart();
   await map.open();
@@ -129,7 +129,7 @@ test('an own map is zoomed to, kept, hidden and deleted', async ({app}) => {
   await openLayers(app);
   await app.button(/^Offline maps/).click();
   await app.button('Delete').click();
-  await app.sheet.getByRole('button', {name: 'Delete'}).click();
+  await app.answer('Delete');
   await expect(app.heading('No map files yet')).toBeVisible();
 });
 

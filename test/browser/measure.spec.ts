@@ -1,5 +1,5 @@
 import palette from '../../assets/colors/palette.json';
-import {expect, test} from '../support/app';
+import {expect, numberIn, test} from '../support/app';
 import {chooseSetting, fromStart, importWaypoints} from '../support/journeys';
 import {driveMap} from '../support/map';
 
@@ -9,9 +9,6 @@ const SQUARE_M = [
   [50, 50],
   [-50, 50],
 ];
-
-const reading = async figure =>
-  Number((await figure.innerText()).match(/[\d,.]+/)[0].replaceAll(',', ''));
 
 async function measure(app, mode) {
   const map = driveMap(app);
@@ -32,10 +29,10 @@ test('Acceptance check 10: a square of 100 m sides is 10,000 m², and acres unde
   }
 
   await expect
-    .poll(() => reading(app.figure('Area')))
+    .poll(() => numberIn(app.figure('Area')))
     .toBeCloseTo(10_000, -2.8);
   await expect(app.figure('Area')).toContainText(/m².*WGS84: [\d,]+\sm²/);
-  expect(await reading(app.figure('Perimeter'))).toBeCloseTo(400, -1.1);
+  expect(await numberIn(app.figure('Perimeter'))).toBeCloseTo(400, -1.1);
 
   await chooseSetting(app, 'Units', 'Imperial');
   await map.open();

@@ -1,6 +1,8 @@
 import {positionSentences} from '../../dev/world/nmeaWriter';
 import {SOLUTIONS} from '../../dev/world/solutions';
 import {expect, test} from '../support/app';
+import {routeGpx} from '../support/generatedGpx';
+import {textFile} from '../support/libraryMenu';
 
 test.use({viewport: {width: 320, height: 640}});
 
@@ -27,12 +29,6 @@ test('on a narrow window the app fills it, and the world outlives a restart', as
   await expect(panel.requests('Asked for')).toHaveCount(0);
 });
 
-const asFile = (name: string, text: string) => ({
-  name,
-  mimeType: 'text/plain',
-  buffer: Buffer.from(text),
-});
-
 test('a receiver log is replayed with its own fix type', async ({
   app,
   panel,
@@ -47,7 +43,7 @@ test('a receiver log is replayed with its own fix type', async ({
     );
   });
   await app.open();
-  await panel.replay(asFile('survey.nmea', log.flat().join('')));
+  await panel.replay(textFile('survey.nmea', log.flat().join('')));
   await expect(app.figure('Signal')).toHaveText('3D · RTK Float');
   await expect(app.button('33.50000000° S 70.25000000° W')).toBeVisible();
 });
@@ -56,9 +52,12 @@ test('a GPX route is walked to its end', async ({app, panel}) => {
   await app.open();
   await panel.choose('Replay speed', '50×');
   await panel.replay(
-    asFile(
+    textFile(
       'route.gpx',
-      '<gpx><rte><rtept lat="47" lon="11"/><rtept lat="47.001" lon="11"/></rte></gpx>',
+      routeGpx('North', [
+        {lat: 47, lon: 11},
+        {lat: 47.001, lon: 11},
+      ]),
     ),
   );
   await panel.replayEnd();

@@ -32,7 +32,7 @@ test('a day’s use asks only for tiles on the map and, once allowed, a rounded 
   await driveMap(app).open();
   await expect(tiles).not.toHaveCount(0);
   await app.button('Record').click();
-  await app.sheet.getByRole('button', {name: 'Allow'}).click();
+  await app.answer('Allow');
   await app.goTo('Settings');
   await app.byRole('switch', /^Look up addresses/).click();
   const tilesOnMap = await tiles.allTextContents();

@@ -1,15 +1,5 @@
-import {expect, test, type App} from '../support/app';
-
-async function openReceiverScreen(app: App) {
-  await app.goTo('Settings');
-  await app.button(new RegExp(app.t('settings.receiver'))).click();
-}
-
-async function connect(app: App) {
-  await openReceiverScreen(app);
-  await app.button(/RTK Rover/).click();
-  await expect(app.text('Connected')).toBeVisible();
-}
+import {expect, test} from '../support/app';
+import {connectReceiver, openReceiverScreen} from '../support/journeys';
 
 test('a receiver replaces the phone, is remembered, and can be given up', async ({
   app,
@@ -19,7 +9,7 @@ test('a receiver replaces the phone, is remembered, and can be given up', async 
   await expect(panel.switchedOn).toContainText('Location');
   await expect(panel.requests('Bluetooth')).toHaveCount(0);
 
-  await connect(app);
+  await connectReceiver(app);
   await expect(app.figure('Fix type')).toContainText('RTK Fixed');
   await expect(app.figure('Horizontal accuracy')).toContainText('±0.0');
   await expect(app.figure('Age of corrections')).toContainText(/\d\ss/);
@@ -41,7 +31,7 @@ test('a lost link is announced and regained without the phone stepping in', asyn
   panel,
 }) => {
   await app.open();
-  await connect(app);
+  await connectReceiver(app);
   await app.back();
   await app.goTo('Compass');
 

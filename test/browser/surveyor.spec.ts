@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import {geodesicBetween, geodesicEnd} from '../../geo/ellipsoid';
-import {expect, START, test, type App} from '../support/app';
+import {expect, numberIn, START, test} from '../support/app';
+import {connectReceiver, setAntennaHeight} from '../support/journeys';
 import {exportAll, importFile} from '../support/libraryMenu';
 import {driveMap} from '../support/map';
 
@@ -19,11 +20,6 @@ const placeOf = ([eastM, northM]: number[]) =>
     distanceM: eastM,
   });
 
-const reading = async (app: App, label: string) =>
-  parseFloat(
-    (await app.figure(label).getAttribute('aria-label')).split(': ')[1],
-  );
-
 const rowsOf = ({buffer}) =>
   Papa.parse(buffer.toString(), {header: true, skipEmptyLines: true}).data;
 
@@ -40,11 +36,8 @@ test("a surveyor's morning", async ({app, panel}) => {
 
   await test.step('connect the receiver on a 2 m pole', async () => {
     await app.goTo('Settings');
-    await app.button(/^Antenna height/).click();
-    await app.field('Antenna height (m)').fill('2');
-    await app.button('Save').click();
-    await app.button(new RegExp(app.t('settings.receiver'))).click();
-    await app.button(/RTK Rover/).click();
+    await setAntennaHeight(app, 2);
+    await connectReceiver(app);
     await app.back();
     await app.goTo('Dashboard');
     await expect(app.figure('Source')).toContainText('RTK Rover');
@@ -55,7 +48,9 @@ test("a surveyor's morning", async ({app, panel}) => {
     for (const [index, corner] of CORNERS.entries()) {
       await panel.jumpTo(placeOf(corner));
       await app.button('Average').click();
-      await expect.poll(() => reading(app, 'Fixes used')).toBeGreaterThan(2);
+      await expect
+        .poll(() => numberIn(app.figure('Fixes used')))
+        .toBeGreaterThan(2);
       await app.button('Save').click();
       if (index === 0) {
         await app.field('Name').fill('BH-001');
@@ -97,7 +92,7 @@ test("a surveyor's morning", async ({app, panel}) => {
     await expect(app.figure('Go west')).toContainText(/0\.4\d\sm/);
     await panel.jumpTo(placeOf([-50, -25]));
     await expect
-      .poll(() => reading(app, 'Distance (WGS84)'))
+      .poll(() => numberIn(app.figure('Distance (WGS84)')))
       .toBeLessThanOrEqual(0.02);
   });
 

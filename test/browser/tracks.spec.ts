@@ -1,27 +1,26 @@
-import {expect, START, test} from '../support/app';
+import {expect, numberIn, START, test} from '../support/app';
+import {routeGpx} from '../support/generatedGpx';
+import {textFile} from '../support/libraryMenu';
 import {driveMap} from '../support/map';
 
-const numberIn = async figure =>
-  Number((await figure.innerText()).match(/[\d.]+/)[0]);
-
 /** Along the meridian from START, a point every 111 m. */
-const routeFile = (name, heightsM) => ({
-  name: 'route.gpx',
-  mimeType: 'application/gpx+xml',
-  buffer: Buffer.from(
-    `<gpx version="1.1"><rte><name>${name}</name>${heightsM
-      .map(
-        (heightM, index) =>
-          `<rtept lat="${START.lat + index / 1000}" lon="${START.lon}">${heightM === null ? '' : `<ele>${heightM}</ele>`}</rtept>`,
-      )
-      .join('')}</rte></gpx>`,
-  ),
-});
+const routeFile = (name, heightsM) =>
+  textFile(
+    'route.gpx',
+    routeGpx(
+      name,
+      heightsM.map((altitudeM, index) => ({
+        ...START,
+        lat: START.lat + index / 1000,
+        altitudeM,
+      })),
+    ),
+  );
 
 async function startRecording(app, backgroundAnswer = 'Allow') {
   await driveMap(app).open();
   await app.button('Record').click();
-  await app.sheet.getByRole('button', {name: backgroundAnswer}).click();
+  await app.answer(backgroundAnswer);
   await stopwatchRuns(app);
 }
 
@@ -95,7 +94,7 @@ test('a recording survives a kill, and a pause leaves its stretch out', async ({
   await app.restart();
   await expect(app.sheet).toContainText('“Track 1”');
   await walk(panel, 90, 60);
-  await app.sheet.getByRole('button', {name: 'Resume'}).click();
+  await app.answer('Resume');
   await app.goTo('Map');
   await stopwatchRuns(app);
   await walk(panel, 180, 50);

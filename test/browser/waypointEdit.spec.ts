@@ -1,11 +1,7 @@
 import {expect, START, test} from '../support/app';
+import {chooseSetting, startNewWaypoint} from '../support/journeys';
 
 const VIENNA = {lat: 48.2082, lon: 16.3738};
-
-async function startNewWaypoint(app) {
-  await app.goTo('Waypoints');
-  await app.button(/^Add( waypoint)?$/).click();
-}
 
 async function addWaypoint(app, fields) {
   await startNewWaypoint(app);
@@ -13,11 +9,6 @@ async function addWaypoint(app, fields) {
     await app.field(label).fill(text);
   }
   await app.button('Save').click();
-}
-
-async function chooseSetting(app, name, label) {
-  await app.goTo('Settings');
-  await app.field(name).selectOption(label);
 }
 
 async function openWaypoint(app, name) {
@@ -29,11 +20,11 @@ test('Acceptance check 3: a typed MGRS reference is saved, and shows in DD', asy
   app,
 }) => {
   await app.open();
-  await chooseSetting(app, app.t('settings.coordFormat'), 'MGRS');
+  await chooseSetting(app, 'Coordinate format', 'MGRS');
   await addWaypoint(app, {Name: 'Danube', Coordinate: '33UXP0500444996'});
   await expect(app.button(/^Danube/)).toContainText('33U XP 05004 44996');
 
-  await chooseSetting(app, app.t('settings.coordFormat'), 'DD');
+  await chooseSetting(app, 'Coordinate format', 'DD');
   await app.goTo('Waypoints');
   await expect(app.button(/^Danube/)).toContainText(
     '48.249479° N 16.414501° E',
@@ -139,7 +130,7 @@ test('a new waypoint that is shared and then saved exists once, and can be delet
   await openWaypoint(app, 'Hut');
   await expect(app.field('Notes')).toHaveValue('Open in winter');
   await app.button('Delete').click();
-  await app.sheet.getByRole('button', {name: 'Delete'}).click();
+  await app.answer('Delete');
   await expect(app.heading('No waypoints yet')).toBeVisible();
 });
 
@@ -147,7 +138,7 @@ test('a point set out by magnetic bearing measures back the same', async ({
   app,
 }) => {
   await app.open();
-  await chooseSetting(app, app.t('settings.northRef'), 'magnetic');
+  await chooseSetting(app, 'North', 'Magnetic');
   // Declination is about 15° east here, and 4° where the user stands.
   await addWaypoint(app, {
     Name: 'Base',
@@ -171,16 +162,16 @@ test('a point set out by magnetic bearing measures back the same', async ({
   await app.button('Save').click();
 
   await app.button('Distance to another waypoint').click();
-  await app.sheet.getByRole('button', {name: /^Peg/}).click();
+  await app.answer(/^Peg/);
   await expect(app.figure('Distance')).toContainText('1,234.000 m');
   await expect(app.figure('Bearing')).toContainText('75.500° M');
   await expect(app.figure('Height difference')).toContainText('-2.500 m');
 
   await app.button('Close').click();
   await app.back();
-  await chooseSetting(app, app.t('settings.northRef'), 'true');
+  await chooseSetting(app, 'North', 'True');
   await openWaypoint(app, 'Base');
   await app.button('Distance to another waypoint').click();
-  await app.sheet.getByRole('button', {name: /^Peg/}).click();
+  await app.answer(/^Peg/);
   await expect(app.figure('Bearing')).toContainText(/(8[89]|9[01])\.\d{3}°\sT/);
 });

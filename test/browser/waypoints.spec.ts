@@ -1,9 +1,10 @@
 import {expect, START, test, type App} from '../support/app';
-import {gpxOf, trackGpx, waypointsGpx} from '../support/generatedGpx';
+import {gpxOf, trackGpx, waypointsGpx, wptOf} from '../support/generatedGpx';
+import {chooseSetting} from '../support/journeys';
 import {exportAll, importFile, textFile} from '../support/libraryMenu';
 
 const wpt = (name: string, lat: number, lon = START.lon, notes = '') =>
-  `<wpt lat="${lat}" lon="${lon}"><name>${name}</name><desc>${notes}</desc></wpt>`;
+  wptOf(name, {lat, lon}, notes);
 
 const gpxFile = (...waypoints: string[]) =>
   textFile('places.gpx', gpxOf(waypoints.join('\n')));
@@ -35,8 +36,7 @@ test('Acceptance check 5: a degree of latitude is 111.2 km or 60.0 NM', async ({
   await panel.jumpTo({lat: START.lat + 1, lon: START.lon});
   await expect(app.button(/^South/)).toContainText(/111\.2\skm\s*180°\sT/);
 
-  await app.goTo('Settings');
-  await app.field('Units').selectOption({label: 'Nautical'});
+  await chooseSetting(app, 'Units', 'Nautical');
   await app.goTo('Waypoints');
   await expect(app.button(/^South/)).toContainText(/60\.0\sNM/);
 });

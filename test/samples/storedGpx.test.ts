@@ -1,7 +1,12 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {importFile} from '../../redux/actions/fileActions';
-import {backupOf, restart, restore, startPhone} from '../unit/storage/phone';
+import {
+  backupOf,
+  restart,
+  restore,
+  startPhone,
+} from '../unit/services/storage/phone';
 
 const FOLDER = join(__dirname, '../../../shared/samples/gpx');
 

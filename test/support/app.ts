@@ -37,6 +37,7 @@ export function driveApp(page: Page, panel: Panel, languageTag: string) {
       .filter({visible: true});
   const byRole = (role: Role, name?: Name) =>
     inFront(phone.getByRole(role, {name, exact: true}));
+  const sheet = byRole('dialog').last();
 
   return {
     /** The app's own text in the browser's language, which `test.use({locale})` sets. */
@@ -55,7 +56,9 @@ export function driveApp(page: Page, panel: Panel, languageTag: string) {
           `[role=group][aria-label^=${JSON.stringify(`${label}: `)}]`,
         ),
       ),
-    sheet: byRole('dialog').last(),
+    sheet,
+    /** Presses a button of the sheet in front. */
+    answer: (name: Name) => sheet.getByRole('button', {name}).click(),
     toast: byRole('status'),
     goTo: (tab: string) => byRole('tab', t(`tabs.${tab}`)).click(),
     back: () => byRole('button', t('common.back')).click(),
@@ -102,6 +105,12 @@ export function driveApp(page: Page, panel: Panel, languageTag: string) {
       };
     },
   };
+}
+
+/** The number that a `Figure` or `DetailRow` shows, in English. */
+export async function numberIn(figure: Locator) {
+  const [, value] = (await figure.getAttribute('aria-label')).split(': ');
+  return parseFloat(value.replaceAll(',', ''));
 }
 
 /** A fresh install. A console error or a request to another machine fails the test. */

@@ -1,4 +1,5 @@
 import {seededRandom} from '../../dev/world/noise';
+import type {LatLon} from '../../models/position';
 
 const START_MS = Date.UTC(2026, 5, 1, 6);
 const KINDS = ['Summit', 'Spring', 'Hütte', 'Borehole', 'Camp', 'Ford'];
@@ -8,6 +9,20 @@ export const gpxOf = (content: string) =>
 <gpx version="1.1" creator="Test" xmlns="http://www.topografix.com/GPX/1/1">
 ${content}</gpx>
 `;
+
+export const wptOf = (name: string, {lat, lon}: LatLon, notes = '') =>
+  `<wpt lat="${lat}" lon="${lon}"><name><![CDATA[${name}]]></name><desc>${notes}</desc></wpt>`;
+
+export function routeGpx(
+  name: string,
+  points: (LatLon & {altitudeM?: number | null})[],
+) {
+  const rtepts = points.map(
+    ({lat, lon, altitudeM = null}) =>
+      `<rtept lat="${lat}" lon="${lon}">${altitudeM === null ? '' : `<ele>${altitudeM}</ele>`}</rtept>`,
+  );
+  return gpxOf(`<rte><name>${name}</name>${rtepts.join('')}</rte>`);
+}
 
 const timeAt = (seconds: number) =>
   new Date(START_MS + seconds * 1000).toISOString().replace('.000', '');

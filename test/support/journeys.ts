@@ -1,7 +1,8 @@
 import {destination} from '../../geo/sphere';
 import type {LatLon} from '../../models/position';
-import {START, type App} from './app';
-import {gpxOf} from './generatedGpx';
+import {expect, START, type App} from './app';
+import {gpxOf, routeGpx, wptOf} from './generatedGpx';
+import {importFile, textFile} from './libraryMenu';
 
 export const fromStart = (eastM: number, northM: number) =>
   destination(destination(START, 0, northM), 90, eastM);
@@ -11,6 +12,28 @@ export async function chooseSetting(app: App, setting: string, label: string) {
   await app.byRole('combobox', setting).selectOption({label});
 }
 
+export async function setAntennaHeight(app: App, metres: number) {
+  await app.button(/^Antenna height/).click();
+  await app.field('Antenna height (m)').fill(String(metres));
+  await app.answer('Save');
+}
+
+export async function openReceiverScreen(app: App) {
+  await app.goTo('Settings');
+  await app.button(new RegExp(app.t('settings.receiver'))).click();
+}
+
+export async function connectReceiver(app: App) {
+  await openReceiverScreen(app);
+  await app.button(/RTK Rover/).click();
+  await expect(app.text('Connected')).toBeVisible();
+}
+
+export async function startNewWaypoint(app: App) {
+  await app.goTo('Waypoints');
+  await app.button(/^Add( waypoint)?$/).click();
+}
+
 /** Types a new waypoint and presses Navigate. */
 export async function navigateTo(
   app: App,
@@ -18,8 +41,7 @@ export async function navigateTo(
   place: LatLon | string,
   altitudeM?: number,
 ) {
-  await app.goTo('Waypoints');
-  await app.button(/^Add( waypoint)?$/).click();
+  await startNewWaypoint(app);
   await app.field('Name').fill(name);
   await app
     .field('Coordinate')
@@ -33,12 +55,7 @@ export async function navigateTo(
 }
 
 export async function importGpx(app: App, gpx: string) {
-  await app.goTo('Waypoints');
-  await app.button('Import and export').click();
-  await app.pickFile(
-    {name: 'trip.gpx', mimeType: 'text/xml', buffer: Buffer.from(gpx)},
-    () => app.sheet.getByRole('button', {name: 'Import GPX'}).click(),
-  );
+  await importFile(app, textFile('trip.gpx', gpx));
   await app.button('OK').click();
 }
 
@@ -47,20 +64,14 @@ export const importWaypoints = (app: App, places: Record<string, LatLon>) =>
     app,
     gpxOf(
       Object.entries(places)
-        .map(
-          ([name, {lat, lon}]) =>
-            `<wpt lat="${lat}" lon="${lon}"><name><![CDATA[${name}]]></name></wpt>`,
-        )
+        .map(([name, place]) => wptOf(name, place))
         .join(''),
     ),
   );
 
 /** Imports a route and opens its summary. */
 export async function importRoute(app: App, name: string, points: LatLon[]) {
-  const rtepts = points
-    .map(({lat, lon}) => `<rtept lat="${lat}" lon="${lon}"/>`)
-    .join('');
-  await importGpx(app, gpxOf(`<rte><name>${name}</name>${rtepts}</rte>`));
+  await importGpx(app, routeGpx(name, points));
   await app.radio('Tracks').click();
   await app.button(new RegExp(`^${name}`)).click();
 }

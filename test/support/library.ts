@@ -3,6 +3,7 @@ import type {Track, TrackPoint} from '../../models/track';
 import type {WaypointDraft} from '../../models/waypoint';
 import {addToLibrary} from '../../redux/actions/libraryActions';
 import {newId, newWaypoint} from '../../services/storage/records';
+import type {TrackStore} from '../../services/storage/trackStore';
 
 const MORNING_MS = Date.UTC(2026, 5, 1, 8);
 
@@ -73,3 +74,11 @@ export const stock = ({
       await track.finish(trackNamed(`T${i}`));
     }
   });
+
+export async function storedPoints(trackStore: TrackStore, id: string) {
+  const points: TrackPoint[] = [];
+  for await (const chunk of trackStore.readPoints(id)) {
+    points.push(...chunk);
+  }
+  return points;
+}

@@ -6,6 +6,7 @@ import {
 import {messageAnswered, selectMessage} from '../../redux/slices/messageSlice';
 import {launch} from '../../redux/store/launch';
 import {fakeServices} from './fakeServices';
+import {storedPoints} from './library';
 
 /** The app on a phone in memory, worked through its Import and Export commands. */
 export async function libraryApp(services = fakeServices()) {
@@ -22,13 +23,10 @@ export async function libraryApp(services = fakeServices()) {
     return message;
   }
 
-  async function withPoints(track) {
-    const points = [];
-    for await (const chunk of runtime.trackStore.readPoints(track.id)) {
-      points.push(...chunk);
-    }
-    return {...track, points};
-  }
+  const withPoints = async track => ({
+    ...track,
+    points: await storedPoints(runtime.trackStore, track.id),
+  });
 
   return {
     services,

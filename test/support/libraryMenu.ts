@@ -9,7 +9,7 @@ export const textFile = (name: string, text: string) => ({
 async function chooseInMenu(app: App, labelKey: string) {
   await app.goTo('Waypoints');
   await app.button(app.t('waypoints.menu')).click();
-  await app.sheet.getByRole('button', {name: app.t(labelKey)}).click();
+  await app.answer(app.t(labelKey));
 }
 
 /** Leaves the summary, or the refusal, on screen. */

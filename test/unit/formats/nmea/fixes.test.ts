@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import {readNmeaLog} from '../../../formats/nmea/log';
-import {createNmeaReader} from '../../../formats/nmea/reader';
-import {createSplitter} from '../../../formats/nmea/splitter';
-import {gga, GSA, gst, nmea, rmc} from '../../support/nmea';
+import {readNmeaLog} from '../../../../formats/nmea/log';
+import {createNmeaReader} from '../../../../formats/nmea/reader';
+import {createSplitter} from '../../../../formats/nmea/splitter';
+import {gga, GSA, gst, nmea, rmc} from '../../../support/nmea';
 
 const fixesOf = (...bodies) => readNmeaLog(nmea(...bodies)).fixes;
 const each = (name, fixes) => fixes.map(fix => fix[name]);

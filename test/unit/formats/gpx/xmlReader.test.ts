@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import {Refusal} from '../../../formats/refusal';
-import {createXmlReader} from '../../../formats/gpx/xmlReader';
-import {parseSlice} from '../../../formats/gpx/xmlSlice';
+import {Refusal} from '../../../../formats/refusal';
+import {createXmlReader} from '../../../../formats/gpx/xmlReader';
+import {parseSlice} from '../../../../formats/gpx/xmlSlice';
 
 function readInPieces(xml, pieceLength) {
   let seen = '';

@@ -1,17 +1,17 @@
-import {loadGeoid} from '../../../geo/heights';
+import {loadGeoid} from '../../../../geo/heights';
 import {
   addToLibrary,
   deleteAllData,
   deleteTrack,
   requireLibrary,
   saveTrack,
-} from '../../../redux/actions/libraryActions';
-import {startRecording} from '../../../redux/actions/recordingActions';
-import {retryStorageOnRequest} from '../../../redux/actions/storageActions';
-import {addWaypoint} from '../../../redux/actions/waypointActions';
-import {settingsChanged} from '../../../redux/slices/settingsSlice';
-import {StorageWriteError} from '../../../services/storage/writeQueue';
-import {draftNamed, pointsFrom, stock} from '../../support/library';
+} from '../../../../redux/actions/libraryActions';
+import {startRecording} from '../../../../redux/actions/recordingActions';
+import {retryStorageOnRequest} from '../../../../redux/actions/storageActions';
+import {addWaypoint} from '../../../../redux/actions/waypointActions';
+import {settingsChanged} from '../../../../redux/slices/settingsSlice';
+import {StorageWriteError} from '../../../../services/storage/writeQueue';
+import {draftNamed, pointsFrom, stock} from '../../../support/library';
 import {
   failing,
   isRead,

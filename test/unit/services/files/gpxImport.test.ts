@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import {isTrack, isWaypoint} from '../../../formats/library/records';
-import {destination} from '../../../geo/sphere';
-import {importFile} from '../../../redux/actions/fileActions';
-import {saveTrack} from '../../../redux/actions/libraryActions';
-import {gpxOf, trackGpx, waypointsGpx} from '../../support/generatedGpx';
-import {libraryApp} from '../../support/libraryApp';
+import {isTrack, isWaypoint} from '../../../../formats/library/records';
+import {destination} from '../../../../geo/sphere';
+import {importFile} from '../../../../redux/actions/fileActions';
+import {saveTrack} from '../../../../redux/actions/libraryActions';
+import {gpxOf, trackGpx, waypointsGpx} from '../../../support/generatedGpx';
+import {libraryApp} from '../../../support/libraryApp';
 
 const INVALID = 'Not a valid GPX file';
 

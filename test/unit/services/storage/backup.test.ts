@@ -1,17 +1,17 @@
-import {saveTrack} from '../../../redux/actions/libraryActions';
+import {saveTrack} from '../../../../redux/actions/libraryActions';
 import {
   addWaypoint,
   deleteWaypoint,
   updateWaypoint,
-} from '../../../redux/actions/waypointActions';
-import {settingsChanged} from '../../../redux/slices/settingsSlice';
+} from '../../../../redux/actions/waypointActions';
+import {settingsChanged} from '../../../../redux/slices/settingsSlice';
 import {
   draftNamed,
   pointAt,
   pointsFrom,
   stock,
   trackNamed,
-} from '../../support/library';
+} from '../../../support/library';
 import {backupOf, keysLike, restart, restore, startPhone} from './phone';
 
 async function oldPhone() {

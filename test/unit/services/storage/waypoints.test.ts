@@ -1,21 +1,21 @@
-import {NO_STATUS} from '../../../models/position';
+import {NO_STATUS} from '../../../../models/position';
 import {
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
   MAX_SYMBOL_LENGTH,
-} from '../../../models/waypoint';
-import {draftFromFix} from '../../../geo/occupation';
+} from '../../../../models/waypoint';
+import {draftFromFix} from '../../../../geo/occupation';
 import {
   addWaypoint,
   deleteWaypoint,
   markPosition,
   updateWaypoint,
-} from '../../../redux/actions/waypointActions';
-import {fixAged, fixReceived} from '../../../redux/slices/positionSlice';
-import {settingsChanged} from '../../../redux/slices/settingsSlice';
-import {selectLibraryLoading} from '../../../redux/slices/storageSlice';
-import {selectTarget} from '../../../redux/slices/waypointSlice';
-import {draftNamed, stock} from '../../support/library';
+} from '../../../../redux/actions/waypointActions';
+import {fixAged, fixReceived} from '../../../../redux/slices/positionSlice';
+import {settingsChanged} from '../../../../redux/slices/settingsSlice';
+import {selectLibraryLoading} from '../../../../redux/slices/storageSlice';
+import {selectTarget} from '../../../../redux/slices/waypointSlice';
+import {draftNamed, stock} from '../../../support/library';
 import {keysLike, launchPhone, restart, settled, startPhone} from './phone';
 
 const FIX = {

@@ -1,23 +1,23 @@
-import {loadGeoid} from '../../../geo/heights';
-import {importFile} from '../../../redux/actions/fileActions';
+import {loadGeoid} from '../../../../geo/heights';
+import {importFile} from '../../../../redux/actions/fileActions';
 import {
   deleteAllData,
   deleteTrack,
-} from '../../../redux/actions/libraryActions';
+} from '../../../../redux/actions/libraryActions';
 import {
   finishRecording,
   startRecording,
-} from '../../../redux/actions/recordingActions';
-import {retryStorageOnRequest} from '../../../redux/actions/storageActions';
-import {changeTrack} from '../../../redux/actions/trackActions';
+} from '../../../../redux/actions/recordingActions';
+import {retryStorageOnRequest} from '../../../../redux/actions/storageActions';
+import {changeTrack} from '../../../../redux/actions/trackActions';
 import {
   addWaypoint,
   deleteWaypoint,
   markPosition,
   updateWaypoint,
-} from '../../../redux/actions/waypointActions';
-import {settingsChanged} from '../../../redux/slices/settingsSlice';
-import {draftNamed, pointsFrom, stock} from '../../support/library';
+} from '../../../../redux/actions/waypointActions';
+import {settingsChanged} from '../../../../redux/slices/settingsSlice';
+import {draftNamed, pointsFrom, stock} from '../../../support/library';
 import {
   backupOf,
   launchPhone,

@@ -1,7 +1,7 @@
-import {retryStorage} from '../../../redux/actions/storageActions';
-import {settingsChanged} from '../../../redux/slices/settingsSlice';
-import {launch} from '../../../redux/store/launch';
-import {fakeServices} from '../../support/fakeServices';
+import {retryStorage} from '../../../../redux/actions/storageActions';
+import {settingsChanged} from '../../../../redux/slices/settingsSlice';
+import {launch} from '../../../../redux/store/launch';
+import {fakeServices} from '../../../support/fakeServices';
 import {failing, isRead, restart, settled, startPhone, working} from './phone';
 
 test.each([true, false])(

@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import {createCsvWriter} from '../../../formats/csv/write';
-import {distanceM} from '../../../geo/sphere';
+import {createCsvWriter} from '../../../../formats/csv/write';
+import {distanceM} from '../../../../geo/sphere';
 import {
   exportLibrary,
   exportWaypoints,
-} from '../../../redux/actions/fileActions';
-import {addToLibrary} from '../../../redux/actions/libraryActions';
-import {addWaypoint} from '../../../redux/actions/waypointActions';
-import {safeFileName} from '../../../services/files/fileName';
-import {arbitraryDraft, numberUpTo} from '../../support/arbitraryWaypoints';
-import {libraryApp} from '../../support/libraryApp';
+} from '../../../../redux/actions/fileActions';
+import {addToLibrary} from '../../../../redux/actions/libraryActions';
+import {addWaypoint} from '../../../../redux/actions/waypointActions';
+import {safeFileName} from '../../../../services/files/fileName';
+import {arbitraryDraft, numberUpTo} from '../../../support/arbitraryWaypoints';
+import {libraryApp} from '../../../support/libraryApp';
 
 const PEG = {
   name: 'Peg',

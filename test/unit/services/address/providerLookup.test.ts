@@ -1,6 +1,6 @@
-import {LookupRefused} from '../../../services/address/addressLookup';
-import {createAddressLookup} from '../../../services/address/providerLookup';
-import {loopbackServer} from '../../support/loopbackServer';
+import {LookupRefused} from '../../../../services/address/addressLookup';
+import {createAddressLookup} from '../../../../services/address/providerLookup';
+import {loopbackServer} from '../../../support/loopbackServer';
 
 const server = loopbackServer();
 const LIMA = {lat: -12.046374, lon: -77.042793};

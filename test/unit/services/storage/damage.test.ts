@@ -1,5 +1,5 @@
-import {addWaypoint} from '../../../redux/actions/waypointActions';
-import {draftNamed, pointsFrom, stock} from '../../support/library';
+import {addWaypoint} from '../../../../redux/actions/waypointActions';
+import {draftNamed, pointsFrom, stock} from '../../../support/library';
 import {keysLike, restart, startPhone} from './phone';
 
 const NOTICE = 'Some saved data is damaged';

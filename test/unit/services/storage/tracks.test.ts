@@ -1,6 +1,6 @@
-import {deleteTrack, saveTrack} from '../../../redux/actions/libraryActions';
-import {settingsChanged} from '../../../redux/slices/settingsSlice';
-import {pointAt, pointsFrom, stock, trackNamed} from '../../support/library';
+import {deleteTrack, saveTrack} from '../../../../redux/actions/libraryActions';
+import {settingsChanged} from '../../../../redux/slices/settingsSlice';
+import {pointAt, pointsFrom, stock, trackNamed} from '../../../support/library';
 import {
   failing,
   isRead,

@@ -1,4 +1,4 @@
-import {ringToHold, stakeOutOffsets} from '../../../geo/guidance/stakeOut';
+import {ringToHold, stakeOutOffsets} from '../../../../geo/guidance/stakeOut';
 
 const POLE = {
   lat: 45,

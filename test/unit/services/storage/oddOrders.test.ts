@@ -1,20 +1,20 @@
 import {
   backUpEverything,
   restoreBackup,
-} from '../../../redux/actions/backupActions';
-import {exportLibrary, importFile} from '../../../redux/actions/fileActions';
-import {deleteAllData} from '../../../redux/actions/libraryActions';
+} from '../../../../redux/actions/backupActions';
+import {exportLibrary, importFile} from '../../../../redux/actions/fileActions';
+import {deleteAllData} from '../../../../redux/actions/libraryActions';
 import {
   finishRecording,
   startRecording,
-} from '../../../redux/actions/recordingActions';
-import {renameTrack} from '../../../redux/actions/trackActions';
+} from '../../../../redux/actions/recordingActions';
+import {renameTrack} from '../../../../redux/actions/trackActions';
 import {
   addWaypoint,
   deleteWaypoint,
-} from '../../../redux/actions/waypointActions';
-import {settingsChanged} from '../../../redux/slices/settingsSlice';
-import {draftNamed, stock} from '../../support/library';
+} from '../../../../redux/actions/waypointActions';
+import {settingsChanged} from '../../../../redux/slices/settingsSlice';
+import {draftNamed, stock} from '../../../support/library';
 import {
   backupOf,
   failing,

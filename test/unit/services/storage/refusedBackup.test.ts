@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import {backUpEverything} from '../../../redux/actions/backupActions';
-import {jobClosed, selectShownJob} from '../../../redux/slices/jobSlice';
-import {messageAnswered} from '../../../redux/slices/messageSlice';
-import {stock} from '../../support/library';
+import {backUpEverything} from '../../../../redux/actions/backupActions';
+import {jobClosed, selectShownJob} from '../../../../redux/slices/jobSlice';
+import {messageAnswered} from '../../../../redux/slices/messageSlice';
+import {stock} from '../../../support/library';
 import {backupOf, failing, isRead, restore, settled, startPhone} from './phone';
 
 async function backupWith(contents) {

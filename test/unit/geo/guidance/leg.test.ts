@@ -3,7 +3,7 @@ import {
   etaS,
   nextArrowReference,
   speedMadeGoodMps,
-} from '../../../geo/guidance/leg';
+} from '../../../../geo/guidance/leg';
 
 test.each([
   ['compass', 1.1, 90, 'compass'],

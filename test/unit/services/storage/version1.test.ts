@@ -1,11 +1,11 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {selectTarget} from '../../../redux/slices/waypointSlice';
+import {selectTarget} from '../../../../redux/slices/waypointSlice';
 import {restore, startPhone} from './phone';
 
 // Users have data like these files, so they are never made again.
 const fixture = (name: string) =>
-  readFileSync(join(__dirname, '../../fixtures/storage-v1', name), 'utf8');
+  readFileSync(join(__dirname, '../../../fixtures/storage-v1', name), 'utf8');
 
 const SETTINGS = {units: 'nautical', coordFormat: 'MGRS'};
 const CONTENTS = {

@@ -1,5 +1,5 @@
-import {readNmeaLog} from '../../../formats/nmea/log';
-import {gga, nmea} from '../../support/nmea';
+import {readNmeaLog} from '../../../../formats/nmea/log';
+import {gga, nmea} from '../../../support/nmea';
 
 const skyOf = (...bodies) =>
   readNmeaLog(nmea(gga('120000'), ...bodies)).satellites;

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import {createCsvReader} from '../../../formats/csv/read';
-import {isWaypoint} from '../../../formats/library/records';
-import {distanceM} from '../../../geo/sphere';
-import {libraryApp} from '../../support/libraryApp';
+import {createCsvReader} from '../../../../formats/csv/read';
+import {isWaypoint} from '../../../../formats/library/records';
+import {distanceM} from '../../../../geo/sphere';
+import {libraryApp} from '../../../support/libraryApp';
 
 const VIENNA = {lat: 48.249479, lon: 16.414501};
 const SANTIAGO = {lat: -33.4372, lon: -70.6506};

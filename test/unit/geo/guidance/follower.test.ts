@@ -1,13 +1,18 @@
 import fc from 'fast-check';
-import {createFollower} from '../../../geo/guidance/follower';
+import {createFollower} from '../../../../geo/guidance/follower';
 import {
   createLineBuilder,
   lengthM,
   nearestPass,
   pointAt,
-} from '../../../geo/guidance/line';
-import {bearingDeg, destination, distanceM} from '../../../geo/sphere';
-import {legs, rest, simulateFixes, straight} from '../../support/simulatedTrip';
+} from '../../../../geo/guidance/line';
+import {bearingDeg, destination, distanceM} from '../../../../geo/sphere';
+import {
+  legs,
+  rest,
+  simulateFixes,
+  straight,
+} from '../../../support/simulatedTrip';
 
 const ALPS = {lat: 47.4, lon: 11};
 const at = (eastM, northM, origin = ALPS) =>

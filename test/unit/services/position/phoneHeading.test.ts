@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import {toRadians, wrap180} from '../../../geo/angles';
+import {toRadians, wrap180} from '../../../../geo/angles';
 import {
   fromAttitude,
   fromCoreLocation,
-} from '../../../services/position/phoneHeading';
+} from '../../../../services/position/phoneHeading';
 
 const AXES = {right: [1, 2], top: [2, 0], screen: [0, 1]};
 

@@ -1,12 +1,12 @@
 import {
   backUpEverything,
   restoreBackup,
-} from '../../../redux/actions/backupActions';
-import {messageAnswered} from '../../../redux/slices/messageSlice';
-import {selectStorageFault} from '../../../redux/slices/storageSlice';
-import {launch} from '../../../redux/store/launch';
-import {fakeServices, memoryKeyValueStore} from '../../support/fakeServices';
-import {pointAt} from '../../support/library';
+} from '../../../../redux/actions/backupActions';
+import {messageAnswered} from '../../../../redux/slices/messageSlice';
+import {selectStorageFault} from '../../../../redux/slices/storageSlice';
+import {launch} from '../../../../redux/store/launch';
+import {fakeServices, memoryKeyValueStore} from '../../../support/fakeServices';
+import {pointAt, storedPoints} from '../../../support/library';
 
 export type Disk = Map<string, string>;
 type Call = {method: string; keys: string[]; perform(): Promise<unknown>};
@@ -62,13 +62,7 @@ export function launchPhone(disk: Disk = new Map(), intercept = working) {
   const {runtime, store, started} = launch(services);
   const state = store.getState;
 
-  async function pointsOf(id: string) {
-    const points = [];
-    for await (const chunk of runtime.trackStore.readPoints(id)) {
-      points.push(...chunk);
-    }
-    return points;
-  }
+  const pointsOf = (id: string) => storedPoints(runtime.trackStore, id);
 
   return Object.assign(phone, {
     disk,
