@@ -1,4 +1,4 @@
-import React, {useDeferredValue, useState} from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import IconButton from '../components/common/IconButton';
@@ -31,9 +31,8 @@ const WaypointsScreen = ({navigation}: TabScreen<'Waypoints'>) => {
   const dispatch = useAppDispatch();
   const [list, setList] = useState<LibraryList>('waypoints');
   const [order, setOrder] = useState<WaypointOrder>('distance');
-  const [typed, setTyped] = useState('');
-  // The letter shows at once, and the rows follow.
-  const query = useDeferredValue(typed);
+  const [query, setQuery] = useState('');
+  const [importCount, setImportCount] = useState(0);
   const waypoints = useAppSelector(selectWaypoints);
   const tracks = useAppSelector(selectTracks);
   const found = useFoundWaypoints(query, order);
@@ -49,7 +48,8 @@ const WaypointsScreen = ({navigation}: TabScreen<'Waypoints'>) => {
   async function importAndShow() {
     const added = await dispatch(importFile());
     if (added && added.waypoints.length + added.tracks.length > 0) {
-      setTyped('');
+      setQuery('');
+      setImportCount(count => count + 1);
       setList(added.waypoints.length > 0 ? 'waypoints' : 'tracks');
     }
   }
@@ -64,7 +64,7 @@ const WaypointsScreen = ({navigation}: TabScreen<'Waypoints'>) => {
           : undefined
       }
       searchBar={
-        <SearchBar query={typed} onChange={setTyped}>
+        <SearchBar key={importCount} initialQuery={query} onChange={setQuery}>
           {hasRows && <OrderButton order={order} onChange={setOrder} />}
         </SearchBar>
       }

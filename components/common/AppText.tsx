@@ -1,4 +1,4 @@
-import React, {Children} from 'react';
+import React, {Children, memo} from 'react';
 import {Platform, StyleSheet, Text, type TextProps} from 'react-native';
 import {FONTS, useTheme, type ColorName} from '../../context/ThemeContext';
 import {typeset} from '../../utils/typeset';
@@ -62,4 +62,4 @@ const styles = StyleSheet.create({
   centered: {textAlign: 'center'},
 });
 
-export default AppText;
+export default memo(AppText);

@@ -1,4 +1,4 @@
-import React, {useId} from 'react';
+import React, {memo, useId} from 'react';
 import {StyleSheet, View, type DimensionValue} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../../context/ThemeContext';
@@ -61,4 +61,4 @@ const styles = StyleSheet.create({
   gradient: {flex: 1, marginBottom: -1},
 });
 
-export default HeaderCurve;
+export default memo(HeaderCurve);

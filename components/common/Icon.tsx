@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ICONS, type IconName} from '../../assets/svgs';
 import {useTheme, type ColorName} from '../../context/ThemeContext';
@@ -28,4 +28,4 @@ const styles = StyleSheet.create({
   mirrored: {transform: [{scaleX: -1}]},
 });
 
-export default Icon;
+export default memo(Icon);

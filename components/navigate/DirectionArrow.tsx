@@ -1,4 +1,4 @@
-import React, {useEffect, useRef, useState} from 'react';
+import React, {memo, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -16,6 +16,25 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import {useDialSize} from '../hooks/useDialSize';
 import {useTurning} from '../hooks/useTurning';
+
+const Pointer = memo(({size, arrived}: {size: number; arrived: boolean}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+
+  return (
+    <View accessible role="img" aria-label={t('navigate.arrow')}>
+      <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Path
+          d={arrived ? RIM_POINTER : ARROW}
+          fill={colors.onHeader}
+          stroke={colors.onHeader}
+          strokeWidth={3}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+});
 
 /** Points the way relative to where the user faces, or says why it cannot. */
 const DirectionArrow = () => {
@@ -65,19 +84,7 @@ const DirectionArrow = () => {
         />
       </Svg>
       <Animated.View style={[StyleSheet.absoluteFill, turned]}>
-        {pointing && (
-          <View accessible role="img" aria-label={t('navigate.arrow')}>
-            <Svg width={size} height={size} viewBox="0 0 100 100">
-              <Path
-                d={arrived ? RIM_POINTER : ARROW}
-                fill={colors.onHeader}
-                stroke={colors.onHeader}
-                strokeWidth={3}
-                strokeLinejoin="round"
-              />
-            </Svg>
-          </View>
-        )}
+        {pointing && <Pointer size={size} arrived={arrived} />}
       </Animated.View>
       {arrived ? (
         <>

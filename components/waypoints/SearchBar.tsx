@@ -1,4 +1,4 @@
-import React, {type PropsWithChildren} from 'react';
+import React, {startTransition, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 import {FONTS, SIZES, themedStyles, useTheme} from '../../context/ThemeContext';
@@ -8,19 +8,26 @@ import IconButton from '../common/IconButton';
 import {INPUT_DIRECTIONS} from '../common/TextField';
 
 interface SearchBarProps {
-  query: string;
+  initialQuery: string;
   onChange(query: string): void;
 }
 
 /** Children sit at its end, or under it when space is short. */
 const SearchBar = ({
-  query,
+  initialQuery,
   onChange,
   children,
 }: PropsWithChildren<SearchBarProps>) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {name, colors, direction} = useTheme();
+  const [query, setQuery] = useState(initialQuery);
+
+  // The letter shows at once, and the rows follow.
+  function type(text: string) {
+    setQuery(text);
+    startTransition(() => onChange(text));
+  }
 
   return (
     <Card style={styles.bar}>
@@ -31,7 +38,7 @@ const SearchBar = ({
           aria-label={t('waypoints.searchLabel')}
           placeholder={t('waypoints.search')}
           value={query}
-          onChangeText={onChange}
+          onChangeText={type}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
@@ -45,7 +52,7 @@ const SearchBar = ({
             icon="x"
             color="muted"
             label={t('waypoints.clearSearch')}
-            onPress={() => onChange('')}
+            onPress={() => type('')}
           />
         )}
       </View>

@@ -9,7 +9,7 @@ import {
 import WaypointRow from './WaypointRow';
 
 /** In screens. Every row that is drawn costs a little at each fix. */
-const DRAWN_WINDOW = 3;
+const DRAWN_WINDOW = 2;
 
 const countOf = (ranked: RankedWaypoints) => ranked.length;
 const itemAt = (ranked: RankedWaypoints, rank: number) => ranked.at(rank);

@@ -1,6 +1,5 @@
 import React, {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {shallowEqual} from 'react-redux';
 import {useFormat} from '../../context/FormatContext';
 import {workingAccuracyM} from '../../geo/accuracy';
 import {bearingDeg, distanceM} from '../../geo/sphere';
@@ -16,40 +15,48 @@ import Icon from '../common/Icon';
 
 const ARROW_SIZE = 22;
 
-const Arrow = memo(() => <Icon name="navigation-2" size={ARROW_SIZE} />);
+interface FiguresProps {
+  distance: string;
+  bearing: string;
+  arrowDeg: number | null;
+  stale: boolean;
+}
 
-/** The only part of a row that a fix renders, and only when what it shows has changed. */
+const Figures = memo(({distance, bearing, arrowDeg, stale}: FiguresProps) => (
+  <View style={styles.range}>
+    <View style={styles.figures}>
+      <AppText weight="medium" color={stale ? 'muted' : 'text'}>
+        {distance}
+      </AppText>
+      <AppText variant="caption" color="muted">
+        {bearing}
+      </AppText>
+    </View>
+    <View
+      style={[styles.arrow, {transform: [{rotate: `${arrowDeg ?? 0}deg`}]}]}>
+      {arrowDeg !== null && <Icon name="navigation-2" size={ARROW_SIZE} />}
+    </View>
+  </View>
+));
+
+/** The only part of a row that follows the fix. */
 const WaypointRange = ({to}: {to: LatLon}) => {
   const format = useFormat();
-  const {distance, bearing, arrowDeg, stale} = useAppSelector(state => {
-    const fix = selectCurrentFix(state);
-    const awayM = fix && distanceM(fix, to);
-    // Inside the fix's own error, a bearing would be noise.
-    const trueDeg =
-      fix && awayM! > workingAccuracyM(fix) ? bearingDeg(fix, to) : null;
-    return {
-      distance: format.distance(awayM).text,
-      bearing: format.direction(trueDeg, selectDeclinationDeg(state)).text,
-      arrowDeg: trueDeg && Math.round(trueDeg),
-      stale: selectStaleAgeS(state) !== null,
-    };
-  }, shallowEqual);
+  const fix = useAppSelector(selectCurrentFix);
+  const declinationDeg = useAppSelector(selectDeclinationDeg);
+  const stale = useAppSelector(selectStaleAgeS) !== null;
+  const awayM = fix && distanceM(fix, to);
+  // Inside the fix's own error, a bearing would be noise.
+  const trueDeg =
+    fix && awayM! > workingAccuracyM(fix) ? bearingDeg(fix, to) : null;
 
   return (
-    <View style={styles.range}>
-      <View style={styles.figures}>
-        <AppText weight="medium" color={stale ? 'muted' : 'text'}>
-          {distance}
-        </AppText>
-        <AppText variant="caption" color="muted">
-          {bearing}
-        </AppText>
-      </View>
-      <View
-        style={[styles.arrow, {transform: [{rotate: `${arrowDeg ?? 0}deg`}]}]}>
-        {arrowDeg !== null && <Arrow />}
-      </View>
-    </View>
+    <Figures
+      distance={format.distance(awayM).text}
+      bearing={format.direction(trueDeg, declinationDeg).text}
+      arrowDeg={trueDeg && Math.round(trueDeg)}
+      stale={stale}
+    />
   );
 };
 

@@ -1,4 +1,11 @@
-import React, {memo} from 'react';
+import React, {
+  createContext,
+  memo,
+  useContext,
+  useLayoutEffect,
+  useRef,
+  type RefObject,
+} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {SIZES} from '../../context/ThemeContext';
@@ -19,40 +26,63 @@ import WaypointRange from './WaypointRange';
 /** With less room than this for the words, the distance moves under them. */
 const MIN_WORDS_WIDTH = 96;
 
-const WaypointRow = ({waypoint}: {waypoint: Waypoint}) => {
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+const ShownWaypoint = createContext<Waypoint | null>(null);
+
+const RowContent = () => {
+  const waypoint = useContext(ShownWaypoint)!;
   const coordinateText = useCoordinateText();
   const {fontScale} = useWindowDimensions();
-  const {id, name, symbol, quality} = waypoint;
+  const {name, symbol, quality} = waypoint;
+
+  return (
+    <>
+      <IconBadge name={symbolIcon(symbol)} />
+      <View style={styles.texts}>
+        <View style={[styles.words, {flexBasis: MIN_WORDS_WIDTH * fontScale}]}>
+          <AppText weight="medium" numberOfLines={3}>
+            {name}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {coordinateText(waypoint, {precise: isSurveyGrade(quality)})}
+          </AppText>
+        </View>
+        <WaypointRange to={waypoint} />
+      </View>
+    </>
+  );
+};
+
+const RowCard = memo(({shown}: {shown: RefObject<Waypoint>}) => {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const open = () =>
+    navigation.navigate('WaypointEdit', {id: shown.current.id});
 
   return (
     <ContentColumn style={styles.row}>
-      <SwipeToDelete onDelete={() => dispatch(askToDeleteWaypoint(waypoint))}>
+      <SwipeToDelete
+        onDelete={() => dispatch(askToDeleteWaypoint(shown.current))}>
         <Card style={styles.card}>
-          <Touchable
-            onPress={() => navigation.navigate('WaypointEdit', {id})}
-            style={styles.content}>
-            <IconBadge name={symbolIcon(symbol)} />
-            <View style={styles.texts}>
-              <View
-                style={[
-                  styles.words,
-                  {flexBasis: MIN_WORDS_WIDTH * fontScale},
-                ]}>
-                <AppText weight="medium" numberOfLines={3}>
-                  {name}
-                </AppText>
-                <AppText variant="caption" color="muted">
-                  {coordinateText(waypoint, {precise: isSurveyGrade(quality)})}
-                </AppText>
-              </View>
-              <WaypointRange to={waypoint} />
-            </View>
+          <Touchable onPress={open} style={styles.content}>
+            <RowContent />
           </Touchable>
         </Card>
       </SwipeToDelete>
     </ContentColumn>
+  );
+});
+
+/** Another waypoint renders only the content. The card's gestures cost several times as much. */
+const WaypointRow = ({waypoint}: {waypoint: Waypoint}) => {
+  const shown = useRef(waypoint);
+  useLayoutEffect(() => {
+    shown.current = waypoint;
+  });
+
+  return (
+    <ShownWaypoint value={waypoint}>
+      <RowCard shown={shown} />
+    </ShownWaypoint>
   );
 };
 
