@@ -1,10 +1,18 @@
 import {Refusal} from '../refusal';
+import {entities} from './xmlSlice';
 
 // XML forbids this character, so it can stand for something else.
 const BLANK = '\0';
-// A run with none of the characters that XML gives a meaning to, and no place
-// for a name. Whatever it holds, the parser would only pass it on.
-const PLAIN_RUN = /([>;"'[])(\s*[^\s<>&;"'=[\]][^<>&;"'=[\]]*)(?=[<&;"'\]])/g;
+// Each gives what leads to a run, then the run, which the parser would only pass on.
+const RUNS = [
+  // An element's whole text, unless it is only spaces or has an odd entity.
+  /(>)(?=\s*[^\s<])([^<>&]*(?:&(?:[a-z]{2,8}|#\d{1,5}|#x[\dA-Fa-f]{1,5});[^<>&]*)*)(?=<|$)/,
+  /(<!\[CDATA\[)([^]*?)(?=\]\]>|$)/,
+  /(<!--)([^]*?)(?=-->|$)/,
+  // Anywhere else: none of the characters that XML gives a meaning to, and no place for a name.
+  /([>;"'])(\s*[^\s<>&;"'=[\]][^<>&;"'=[\]]*(?:=\w[^<>&;"'=[\]]*)*)(?=[<&;"'])/,
+];
+const ANY_RUN = new RegExp(RUNS.map(({source}) => source).join('|'), 'g');
 
 /** Gives a parsed text with its blanks filled, from the runs that start at `first`. */
 export type Fill = (runs: string[], first: number) => string;
@@ -15,10 +23,17 @@ export function blankOut(xml: string) {
     throw new Refusal('brokenXml');
   }
   const runs: string[] = [];
-  const form = xml.replace(PLAIN_RUN, (_whole, before: string, run: string) => {
-    runs.push(run);
-    return before + BLANK;
-  });
+  const form = xml.replace(
+    ANY_RUN,
+    (_whole, tagEnd, text, cdata, data, comment, remark, sign, plain) => {
+      runs.push(
+        text?.includes('&')
+          ? entities.decode(text)
+          : (text ?? plain ?? data ?? remark),
+      );
+      return (tagEnd ?? sign ?? cdata ?? comment) + BLANK;
+    },
+  );
   return {form, runs};
 }
 

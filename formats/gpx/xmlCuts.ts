@@ -44,8 +44,6 @@ function lastSection(xml: string) {
   return section;
 }
 
-export const endsInSection = (xml: string) => lastSection(xml)?.end === null;
-
 /** Cuts unfinished XML as late as it can without breaking a tag, entity, comment or CDATA. */
 export function cutXml(xml: string): Cut {
   const section = lastSection(xml);

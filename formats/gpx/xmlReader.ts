@@ -1,9 +1,10 @@
 import {Refusal} from '../refusal';
 import {blankOut, fillFor, numberBlanks, type Fill} from './blanks';
-import {cutXml, endsInSection} from './xmlCuts';
+import {cutXml} from './xmlCuts';
 import {parseSlice, type XmlEvent} from './xmlSlice';
 
-const POINT_START = /(<[\w:]*pt\s)/;
+// A point's halves vary apart, so cutting it in two makes far fewer forms.
+const FORM_START = /(<[\w:]*pt\s|<sym>)/;
 const FORMS_KEPT = 500;
 
 export type Attributes = Partial<Record<string, string>>;
@@ -79,17 +80,12 @@ export function createXmlReader(document: ElementReader) {
 
   function read(xml: string) {
     const {form: wholeForm, runs} = blankOut(xml);
-    const parts = wholeForm.split(POINT_START);
+    const parts = wholeForm.split(FORM_START);
     let firstRun = 0;
-    let form = '';
     for (let index = 0; index < parts.length; index += 2) {
-      form += (index > 0 ? parts[index - 1]! : '') + parts[index];
+      const form = (index > 0 ? parts[index - 1]! : '') + parts[index];
       let parsed = parsedForms.get(form);
       if (parsed?.pathBefore !== last.pathAfter) {
-        // What looked like the next point is only quoted, in a comment or CDATA.
-        if (index + 1 < parts.length && endsInSection(form)) {
-          continue;
-        }
         if (parsedForms.size >= FORMS_KEPT) {
           parsedForms.clear();
         }
@@ -98,7 +94,6 @@ export function createXmlReader(document: ElementReader) {
       play(parsed.events, runs, firstRun);
       firstRun += parsed.blankCount;
       last = parsed;
-      form = '';
     }
   }
 

@@ -17,6 +17,13 @@ export type XmlEvent<Text = string> =
   | {kind: 'text'; text: Text}
   | {kind: 'close'};
 
+export const entities = new EntityDecoder({
+  namedEntities: COMMON_HTML,
+  onInputEntity() {
+    throw new Refusal('declaresEntities');
+  },
+});
+
 const parser = new XMLParser({
   preserveOrder: true,
   ignoreAttributes: false,
@@ -29,12 +36,7 @@ const parser = new XMLParser({
   jPath: false,
   // The depth is checked on the parsed tree, to give a reason of its own.
   maxNestedTags: Infinity,
-  entityDecoder: new EntityDecoder({
-    namedEntities: COMMON_HTML,
-    onInputEntity() {
-      throw new Refusal('declaresEntities');
-    },
-  }),
+  entityDecoder: entities,
 });
 
 function parse(xml: string): XmlNode[] {

@@ -36,15 +36,15 @@ function readWhole(xml) {
     .join('');
 }
 
-const WORDS = [...'a7. =;>[]-/ü\n', '&amp;', '&#252;', 'pt '];
+const WORDS = [...'a7. =;>[]-/ü\n', '&amp;', '&#252;', '&lt;', '&#xA;', 'pt '];
 const made = (...units) =>
   fc.string({unit: fc.constantFrom(...WORDS, ...units)});
-const quoted = made('"', "'", '<', '&', '<wpt ', '<!', '<![CDATA[');
+const quoted = made('"', "'", '<', '&', '<wpt ', '<!', '<![CDATA[', '<!--');
 
 const {element} = fc.letrec(tie => ({
   element: fc
     .tuple(
-      fc.constantFrom('wpt', 'x:trkpt', 'name'),
+      fc.constantFrom('wpt', 'x:trkpt', 'name', 'sym'),
       fc.option(made("'")),
       fc.option(made('"')),
       fc.array(tie('content'), {maxLength: 4}),
