@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import {formatMgrs} from '../../geo/coordinates/mgrs';
+import {mgrsOf} from '../../geo/coordinates/mgrs';
 import {gridZoneName, onGrid} from '../../geo/coordinates/grid';
 import type {Waypoint} from '../../models/waypoint';
 import {roundTo} from '../../utils/numbers';
@@ -34,7 +34,7 @@ function cellsOf(
     hemisphere: grid && (grid.south ? 'S' : 'N'),
     easting: grid?.eastingM,
     northing: grid?.northingM,
-    coordinate: formatMgrs(waypoint),
+    coordinate: grid && mgrsOf(grid),
     altitudeM,
     fixType: quality && FIX_TYPE_NAMES[quality.fixType],
     fixTime: quality?.time,

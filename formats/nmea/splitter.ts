@@ -28,15 +28,17 @@ export function createSplitter(): (text: string) => Fields[] {
   return piece => {
     const text = unfinished + piece;
     const sentences: Fields[] = [];
-    let end = 0;
-    for (const sentence of text.match(SENTENCE) ?? []) {
+    // Most small packets finish no sentence, and this search is much the quicker.
+    const found = (text.includes('*') && text.match(SENTENCE)) || [];
+    for (const sentence of found) {
       const body = sentence.slice(1, -3);
       if (checksumOf(body) === parseInt(sentence.slice(-2), 16)) {
         sentences.push(body.split(','));
       }
-      end = text.indexOf(sentence, end) + sentence.length;
     }
-    unfinished = text.slice(Math.max(end, text.length - MAX_SENTENCE_LENGTH));
+    const rest = text.slice(text.lastIndexOf('$'));
+    const isRead = found.length > 0 && rest.startsWith(found.at(-1)!);
+    unfinished = isRead || rest.length > MAX_SENTENCE_LENGTH ? '' : rest;
     return sentences;
   };
 }

@@ -71,14 +71,25 @@ export function bandLimits(band: string) {
   return {southDeg, northDeg: band === 'X' ? NORTH_LIMIT_DEG : southDeg + 8};
 }
 
+// Zones and bands meet at whole degrees, and asking mgrs costs a whole conversion.
+const gridZonesByDegree = new Map<number, GridZone>();
+
 /** With the wider zones of Norway and Svalbard. Null in the polar caps. */
 export function gridZoneOf({lat, lon}: LatLon): GridZone | null {
   if (!(lat >= SOUTH_LIMIT_DEG && lat <= NORTH_LIMIT_DEG)) {
     return null;
   }
   // At exactly 84° N, mgrs forgets Svalbard's zones.
-  const square = forward([wrap180(lon), Math.min(lat, NORTH_LIMIT_DEG - 1)], 0);
-  return {zone: parseInt(square, 10), band: square.slice(-3, -2)};
+  const southDeg = Math.min(Math.floor(lat), NORTH_LIMIT_DEG - 1);
+  const westDeg = Math.floor(wrap180(lon));
+  const key = southDeg * 360 + westDeg;
+  let gridZone = gridZonesByDegree.get(key);
+  if (!gridZone) {
+    const square = forward([westDeg + 0.5, southDeg + 0.5], 0);
+    gridZone = {zone: parseInt(square, 10), band: square.slice(-3, -2)};
+    gridZonesByDegree.set(key, gridZone);
+  }
+  return gridZone;
 }
 
 /** "04Q". */
@@ -93,7 +104,8 @@ export function onGrid(position: LatLon): (GridPoint & GridZone) | null {
   }
   const point = project(position, projectionOf(gridZone));
   return {
-    ...point,
+    zone: point.zone,
+    south: point.south,
     band: gridZone.band,
     eastingM: point.eastingM + ROUND_TRIP_LOSS_M,
     northingM: Math.min(

@@ -5,6 +5,7 @@ import {
   projectionOf,
   unproject,
   type GridPoint,
+  type GridZone,
 } from './grid';
 import {faultInGridZone} from './gridZone';
 import {accept, refuse, type Reading, type Refused} from './reading';
@@ -21,16 +22,17 @@ export interface Cell {
 }
 
 /** "33U XP 05004 44996", or with six digits "33U XP 050 449". */
-export function formatMgrs(position: LatLon, digits = 10): string | null {
-  const point = onGrid(position);
+export function mgrsOf(point: GridPoint & GridZone, digits = 10): string {
   const inSquare = (metres: number) =>
     String(Math.floor(metres) % SQUARE_M)
       .padStart(5, '0')
       .slice(0, digits / 2);
-  return (
-    point &&
-    `${gridZoneName(point)} ${squareName(point)} ${inSquare(point.eastingM)} ${inSquare(point.northingM)}`
-  );
+  return `${gridZoneName(point)} ${squareName(point)} ${inSquare(point.eastingM)} ${inSquare(point.northingM)}`;
+}
+
+export function formatMgrs(position: LatLon, digits?: number): string | null {
+  const point = onGrid(position);
+  return point && mgrsOf(point, digits);
 }
 
 /** From "050 449", "050449" or "05004E 44996N". */

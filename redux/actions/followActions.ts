@@ -2,6 +2,7 @@ import {workingAccuracyM} from '../../geo/accuracy';
 import {createFollower} from '../../geo/guidance/follower';
 import {createLineBuilder} from '../../geo/guidance/line';
 import type {FollowedTrack} from '../../models/guidance';
+import {pacedPoints} from '../../services/storage/pacedPoints';
 import type {TrackStore} from '../../services/storage/trackStore';
 import {selectSettledFix} from '../slices/guidanceSelectors';
 import {followProgressed} from '../slices/guidanceSlice';
@@ -19,7 +20,7 @@ async function readLine(
 ) {
   const builder = createLineBuilder();
   let unread = pointCount;
-  for await (const points of trackStore.readPoints(trackId)) {
+  for await (const points of pacedPoints(trackStore, trackId)) {
     points.slice(0, unread).forEach(builder.add);
     unread = Math.max(0, unread - points.length);
   }

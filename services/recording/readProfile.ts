@@ -1,10 +1,7 @@
 import {createProfiler} from '../../geo/track/profile';
 import type {Track} from '../../models/track';
-import {inGroups} from '../system/groups';
+import {pacedPoints} from '../storage/pacedPoints';
 import type {TrackStore} from '../storage/trackStore';
-import {createPacer} from '../system/pacer';
-
-const SLICE_POINTS = 200;
 
 /** Null if it was called off. Rejects if the points cannot be read. */
 export async function readProfile(
@@ -12,16 +9,12 @@ export async function readProfile(
   track: Track,
   signal: AbortSignal,
 ) {
-  const pace = createPacer();
   const profiler = createProfiler(track);
-  for await (const points of trackStore.readPoints(track.id)) {
+  for await (const points of pacedPoints(trackStore, track.id)) {
     if (signal.aborted) {
       return null;
     }
-    for (const slice of inGroups(points, SLICE_POINTS)) {
-      await pace();
-      slice.forEach(profiler.add);
-    }
+    points.forEach(profiler.add);
   }
   return profiler.finish();
 }
