@@ -5,6 +5,8 @@ import {noiseBetweenM, wanderM, type Place} from './steadying';
 
 /** A bend counts as a corner when it stands out by this share of the noise. */
 const CORNER_SHARE_OF_NOISE = 0.65;
+/** Each step searches its whole leg for a corner. */
+const MAX_STEPS_PER_LEG = 12;
 const MAX_TRAIL_LENGTH = 64;
 const REST_S = 90;
 
@@ -49,6 +51,7 @@ export function createPathLength(start: Place) {
   let stepEnd = start;
   let stepSpanS = 0;
   let restNoiseM = 0;
+  let stepsInLeg = 0;
   let legNoiseM = 0;
   /** The places since the leg's start, any of which may turn out a corner. */
   let trail: Place[] = [];
@@ -59,6 +62,7 @@ export function createPathLength(start: Place) {
     // A rest's places would pass for corners beside the short steps that follow it.
     const sinceMs = Math.max(end.timeMs, stepEnd.timeMs);
     trail = trail.filter(place => place.timeMs >= sinceMs);
+    stepsInLeg = 1;
   }
 
   function reach(place: Place) {
@@ -74,7 +78,10 @@ export function createPathLength(start: Place) {
       CORNER_SHARE_OF_NOISE * legNoiseM,
     );
     // The noise of poor fixes would hide the corners among the better ones that follow.
-    if (corner || legNoiseM > wanderM(place)) {
+    const isClearer = legNoiseM > wanderM(place);
+    // A leg that began at a rest would take the wander behind it for a corner.
+    const isFull = spanS <= REST_S && ++stepsInLeg > MAX_STEPS_PER_LEG;
+    if (corner || isClearer || isFull) {
       closeLegAt(corner ?? stepEnd);
       legNoiseM = noiseM;
     }
