@@ -1,4 +1,4 @@
-import type {FixType} from '../models/position';
+import {FIX_TYPES, type FixType} from '../models/position';
 import type {FixQuality} from '../models/waypoint';
 import {isCount} from './json';
 
@@ -11,8 +11,6 @@ export const FIX_TYPE_NAMES: Record<FixType, string> = {
   rtkFloat: 'RTK Float',
   unknown: 'Unknown',
 };
-
-const FIX_TYPES = Object.keys(FIX_TYPE_NAMES) as FixType[];
 
 export type QualityFigure = Exclude<keyof FixQuality, 'fixType' | 'time'>;
 

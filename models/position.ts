@@ -8,8 +8,16 @@ export interface LatLon {
 export const isOnEarth = (lat: number, lon: number) =>
   Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 
-export type FixType =
-  'none' | 'gps' | 'dgps' | 'rtkFixed' | 'rtkFloat' | 'unknown';
+export const FIX_TYPES = [
+  'none',
+  'gps',
+  'dgps',
+  'rtkFixed',
+  'rtkFloat',
+  'unknown',
+] as const;
+
+export type FixType = (typeof FIX_TYPES)[number];
 
 export type SignalState = 'noFix' | 'searching' | '2D' | '3D';
 

@@ -1,4 +1,4 @@
-import React, {useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import IconButton from '../components/common/IconButton';
@@ -20,7 +20,7 @@ import {
 import WaypointList from '../components/waypoints/WaypointList';
 import {SIZES} from '../context/ThemeContext';
 import type {TabScreen} from '../navigation/routes';
-import {importFile} from '../redux/actions/fileActions';
+import {importFile} from '../redux/actions/importActions';
 import {useAppDispatch, useAppSelector} from '../redux/hooks/hooks';
 import {selectTracks} from '../redux/slices/trackSlice';
 import {selectWaypoints} from '../redux/slices/waypointSlice';

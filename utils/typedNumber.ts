@@ -1,4 +1,4 @@
-import {withPlainCharacters} from '../geo/plainCharacters';
+import {withPlainCharacters} from '../geo/coordinates/plainCharacters';
 import {formatNumber, roundTo} from './numbers';
 
 interface TypedNumber {

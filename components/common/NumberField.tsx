@@ -1,8 +1,7 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
-import {withPlainCharacters} from '../../geo/plainCharacters';
+import {withPlainCharacters} from '../../geo/coordinates/plainCharacters';
 import {parseTypedNumber} from '../../utils/typedNumber';
 import TextField, {type TextFieldProps} from './TextField';
 

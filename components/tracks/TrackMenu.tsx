@@ -1,8 +1,8 @@
-import React, {useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Track} from '../../models/track';
-import {exportTrack, type TrackFormat} from '../../redux/actions/fileActions';
+import {exportTrack, type TrackFormat} from '../../redux/actions/exportActions';
 import {askToDeleteTrack} from '../../redux/actions/trackActions';
 import {useAppDispatch} from '../../redux/hooks/hooks';
 import type {AppThunk} from '../../redux/store/store';

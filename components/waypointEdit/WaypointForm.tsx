@@ -1,11 +1,10 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {useFormat} from '../../context/FormatContext';
 import {useDiscardQuestion} from '../hooks/useDiscardQuestion';
 import type {Waypoint, WaypointDraft} from '../../models/waypoint';
 import type {StackScreen} from '../../navigation/routes';
-import {exportWaypoints} from '../../redux/actions/fileActions';
+import {exportWaypoints} from '../../redux/actions/exportActions';
 import {navigateToWaypoint} from '../../redux/actions/guidanceActions';
 import {
   addWaypoint,

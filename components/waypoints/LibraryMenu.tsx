@@ -1,11 +1,11 @@
-import React, {useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {IconName} from '../../assets/svgs';
 import {
   exportLibrary,
   type ExportFormat,
-} from '../../redux/actions/fileActions';
+} from '../../redux/actions/exportActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {selectTracks} from '../../redux/slices/trackSlice';
 import {selectWaypoints} from '../../redux/slices/waypointSlice';

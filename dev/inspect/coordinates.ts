@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import {formatCoordinate} from '../../geo/coordinates/format';
 import {parseCoordinate} from '../../geo/coordinates/parse';
 import type {LatLon} from '../../models/position';
@@ -6,14 +5,13 @@ import {COORDINATE_FORMATS} from '../../models/settings';
 import {readText} from '../../services/files/readText';
 import {createTranslator} from '../../services/system/translator';
 import {describeProblem} from '../../utils/coordinateProblem';
-import {createBlobFileSystem} from '../standIns/blobFileSystem';
 import type {Inspector} from './inspector';
+import {openFromDisk} from './openFromDisk';
 
 const {t} = createTranslator();
 
 async function readLines(path: string): Promise<string[]> {
-  const fileSystem = createBlobFileSystem();
-  const file = fileSystem.lend(path, new Blob([await readFile(path)]));
+  const {fileSystem, file} = await openFromDisk(path);
   let text = '';
   await readText(fileSystem, file, async piece => {
     text += piece;

@@ -1,5 +1,3 @@
-import {openAsBlob} from 'node:fs';
-import {basename} from 'node:path';
 import {noContents} from '../../formats/contents';
 import {
   countWaypoints,
@@ -8,14 +6,13 @@ import {
 import {stageImport} from '../../services/files/stageImport';
 import {createStorage} from '../../services/storage/storage';
 import {createTranslator} from '../../services/system/translator';
-import {createBlobFileSystem} from '../standIns/blobFileSystem';
 import type {Inspector} from './inspector';
+import {openFromDisk} from './openFromDisk';
 
 const nothing = async () => {};
 
 export const inspect: Inspector = async path => {
-  const fileSystem = createBlobFileSystem();
-  const file = fileSystem.lend(basename(path), await openAsBlob(path));
+  const {fileSystem, file} = await openFromDisk(path);
   const storage = createStorage({
     getAllKeys: async () => [],
     getMany: async () => ({}),

@@ -1,17 +1,10 @@
 import {readFile} from 'node:fs/promises';
-import {createFixTracker} from '../../geo/track/fixTracker';
 import type {Fix} from '../../models/position';
-import {DEFAULT_SETTINGS} from '../../models/settings';
 import type {Inspector} from './inspector';
+import {trackOfFixes} from './trackOfFixes';
 
 export const inspect: Inspector = async path => {
   const fixes: Fix[] = JSON.parse(await readFile(path, 'utf8'));
-  let points = 0;
-  const tracker = createFixTracker({
-    intervalS: () => DEFAULT_SETTINGS.trackIntervalS,
-    onPoint: () => points++,
-  });
-  fixes.forEach(tracker.add);
-  tracker.endSegment();
-  return {points, ...tracker.totals()};
+  const {points, ...totals} = trackOfFixes(fixes);
+  return {points: points.length, ...totals};
 };

@@ -1,46 +1,75 @@
-import {openDB, type DBSchema} from 'idb';
-import {createBlobFileSystem} from './blobFileSystem';
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
+import type {PickedFile} from '../../services/files/exchange';
+import type {FileSystem} from '../../services/files/fileSystem';
+import {shelf} from './fileShelf';
 
-/** A file is kept in numbered parts, so that appending copies nothing. */
-interface Files extends DBSchema {
-  parts: {
-    key: [path: string, index: number];
-    value: Blob;
-  };
+interface BrowserFileSystem extends FileSystem {
+  /** Offers a file from outside as the picker does, without copying or reading it. */
+  lend(name: string, content: Blob): PickedFile;
 }
 
-const database = openDB<Files>('northing-files', 1, {
-  upgrade: created => created.createObjectStore('parts'),
-});
+const lent = new Map<string, Blob>();
+let lentCount = 0;
 
-const partsOf = (path: string) =>
-  IDBKeyRange.bound([path, 0], [path, Infinity]);
-
-async function addPart(path: string, content: Blob, replacing: boolean) {
-  const {store, done} = (await database).transaction('parts', 'readwrite');
-  if (replacing) {
-    await store.delete(partsOf(path));
+async function open(path: string) {
+  const content = lent.get(path) ?? (await shelf.get(path));
+  if (!content) {
+    throw new Error(`No such file: ${path}`);
   }
-  const index = await store.count(partsOf(path));
-  await Promise.all([store.add(content, [path, index]), done]);
+  return content;
 }
 
-/** In IndexedDB, where files outlive a reload and stay on disk until a range is read. */
-export const fileSystem = createBlobFileSystem({
-  async get(path) {
-    const parts = await (await database).getAll('parts', partsOf(path));
-    return parts.length > 0 ? new Blob(parts) : undefined;
-  },
-  set: (path, content) => addPart(path, content, true),
-  append: (path, part) => addPart(path, part, false),
-  delete: async path => (await database).delete('parts', partsOf(path)),
-  async pathsUnder(folder) {
-    const keys = await (
-      await database
-    ).getAllKeys(
-      'parts',
-      IDBKeyRange.bound([`${folder}/`], [`${folder}/\uffff`]),
+async function remove(path: string) {
+  lent.delete(path);
+  await Promise.all(
+    [path, ...(await shelf.pathsUnder(path))].map(inside =>
+      shelf.delete(inside),
+    ),
+  );
+}
+
+/** Refuses the reads and moves that a phone does. */
+export const fileSystem: BrowserFileSystem = {
+  temporaryFolder: '/temporary',
+  dataFolder: '/data',
+  makeFolder: async () => {},
+  async list(folder) {
+    const names = (await shelf.pathsUnder(folder))
+      .map(path => path.slice(folder.length + 1))
+      .filter(name => !name.includes('/'));
+    const entries = await Promise.all(
+      names.map(async name => {
+        const file = await shelf.get(`${folder}/${name}`);
+        return file ? [{name, sizeBytes: file.size}] : [];
+      }),
     );
-    return [...new Set(keys.map(([path]) => path))];
+    return entries.flat();
   },
-});
+  async readBytes(path, offset, length) {
+    const content = await open(path);
+    if (offset < 0 || length <= 0 || offset + length > content.size) {
+      throw new RangeError(`${length} bytes at ${offset} are outside ${path}`);
+    }
+    return new Uint8Array(
+      await content.slice(offset, offset + length).arrayBuffer(),
+    );
+  },
+  readBase64: async path =>
+    toBase64(new Uint8Array(await (await open(path)).arrayBuffer())),
+  writeBase64: (path, content) =>
+    shelf.set(path, new Blob([fromBase64(content)])),
+  appendText: (path, text) => shelf.append(path, new Blob([text])),
+  async move(fromPath, toPath) {
+    if (await shelf.get(toPath)) {
+      throw new Error(`Already exists: ${toPath}`);
+    }
+    await shelf.set(toPath, await open(fromPath));
+    await remove(fromPath);
+  },
+  remove,
+  lend(name, content) {
+    const path = `/temporary/picked/${++lentCount}`;
+    lent.set(path, content);
+    return {name, path, sizeBytes: content.size, discard: () => remove(path)};
+  },
+};

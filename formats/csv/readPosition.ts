@@ -1,6 +1,6 @@
 import {parseCoordinate} from '../../geo/coordinates/parse';
 import {fold, hemispheresOf} from '../../geo/coordinates/words';
-import {withPlainCharacters} from '../../geo/plainCharacters';
+import {withPlainCharacters} from '../../geo/coordinates/plainCharacters';
 import type {LatLon} from '../../models/position';
 import {validPosition} from '../contents';
 import {Refusal} from '../refusal';

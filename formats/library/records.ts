@@ -1,4 +1,4 @@
-import type {LatLon} from '../../models/position';
+import {FIX_TYPES, type LatLon} from '../../models/position';
 import type {Track} from '../../models/track';
 import type {FixQuality, Waypoint} from '../../models/waypoint';
 import {
@@ -28,7 +28,7 @@ const isTime = (value: unknown): value is string =>
 const isQuality = shapeOf<FixQuality>({
   hAccM: isFigure,
   vAccM: isFigure,
-  fixType: oneOf(['none', 'gps', 'dgps', 'rtkFixed', 'rtkFloat', 'unknown']),
+  fixType: oneOf(FIX_TYPES),
   hdop: isFigure,
   vdop: isFigure,
   pdop: isFigure,

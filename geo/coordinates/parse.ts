@@ -1,5 +1,5 @@
 import type {LatLon} from '../../models/position';
-import {withPlainCharacters} from '../plainCharacters';
+import {withPlainCharacters} from './plainCharacters';
 import {distanceM} from '../sphere';
 import {readDegrees} from './degrees/read';
 import {readGridReference} from './gridReference';

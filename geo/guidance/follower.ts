@@ -2,14 +2,8 @@ import type {FollowProgress} from '../../models/guidance';
 import type {LatLon} from '../../models/position';
 import {clamp} from '../clamp';
 import {distanceM} from '../sphere';
-import {
-  lengthM,
-  nearestPass,
-  passesWithin,
-  pointAt,
-  type Line,
-  type Pass,
-} from './line';
+import {lengthM, pointAt, type Line} from './line';
+import {nearestPass, passesWithin, type Pass} from './passes';
 
 const OFF_TRACK_M = 30;
 /** Coming back takes less than leaving, so the notice does not flicker. */

@@ -1,10 +1,10 @@
 import {appReadied} from '../slices/appSlice';
 import type {AppThunk} from '../store/store';
 import {startGuidance} from './guidanceActions';
-import {removeSharedFiles} from './jobActions';
 import {clearTilesWithAllData} from './mapActions';
 import {startPosition} from './positionActions';
 import {followPreferences} from './preferenceActions';
+import {removeSharedFiles} from './shareActions';
 import {startRecorder} from './startRecorder';
 import {loadLibrary, startStorage} from './storageActions';
 

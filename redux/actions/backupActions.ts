@@ -5,12 +5,12 @@ import {writeBackup} from '../../services/backup/writeBackup';
 import type {PickedFile} from '../../services/files/exchange';
 import {withPickedFile} from '../../services/files/withPickedFile';
 import {StorageWriteError} from '../../services/storage/writeQueue';
-import {createDateFormatter} from '../../utils/dates';
 import {selectSettingsUnread} from '../slices/storageSlice';
 import type {AppThunk} from '../store/store';
-import {runJob, shareTextFile} from './jobActions';
+import {runJob} from './jobActions';
 import {addToLibrary, isLibraryWhole, requireLibrary} from './libraryActions';
 import {askToConfirm, showMessage} from './messageActions';
+import {dateForFileName, shareTextFile} from './shareActions';
 import {firstSettings} from './storageActions';
 
 const askToBackUpPart =
@@ -31,11 +31,7 @@ export const backUpEverything =
       (await dispatch(askToBackUpPart()))
     ) {
       const {settings} = getState();
-      const date = createDateFormatter({
-        ...settings,
-        dateFormat: 'YYYY-MM-DD',
-        languageTag: runtime.i18n.language,
-      }).date(runtime.clock.nowMs());
+      const date = dispatch(dateForFileName());
       await dispatch(
         shareTextFile({
           name: runtime.i18n.t('backup.fileName', {date}),

@@ -1,9 +1,4 @@
 import {nanoid} from '@reduxjs/toolkit';
-import {
-  removeExportFiles,
-  writeExportFile,
-  type WriteText,
-} from '../../services/files/exportFile';
 import {createPacer} from '../../services/system/pacer';
 import type {Progress} from '../../services/system/progress';
 import {wakeHeld, wakeReleased} from '../slices/appSlice';
@@ -14,7 +9,6 @@ import {
   selectIsJobOpen,
 } from '../slices/jobSlice';
 import type {AppThunk} from '../store/store';
-import {showMessage} from './messageActions';
 
 const REPORT_EVERY_MS = 200;
 
@@ -53,44 +47,4 @@ export const runJob =
       dispatch(jobClosed(id));
       dispatch(wakeReleased());
     }
-  };
-
-interface TextFile {
-  /** Any text: it is made safe. */
-  name: string;
-  extension: string;
-  mimeType: string;
-  fill(write: WriteText, progress: Progress): Promise<void>;
-}
-
-/** Writes a file under the progress sheet and shares it, or says that it could not. */
-export const shareTextFile =
-  (file: TextFile): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, {fileSystem, exchange, i18n}) => {
-    try {
-      const path = await dispatch(
-        runJob(i18n.t('export.working'), progress =>
-          writeExportFile(fileSystem, file, write =>
-            file.fill(write, progress),
-          ),
-        ),
-      );
-      if (path !== null) {
-        await exchange.shareFile(path, file.mimeType);
-      }
-    } catch {
-      dispatch(
-        showMessage({
-          title: i18n.t('export.failed'),
-          body: i18n.t('export.failedHint'),
-        }),
-      );
-    }
-  };
-
-/** If this fails, the next launch tries again. */
-export const removeSharedFiles =
-  (): AppThunk =>
-  (_dispatch, _getState, {fileSystem}) => {
-    removeExportFiles(fileSystem).catch(() => {});
   };

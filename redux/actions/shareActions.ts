@@ -1,7 +1,16 @@
+import {
+  removeExportFiles,
+  writeExportFile,
+  type WriteText,
+} from '../../services/files/exportFile';
+import type {Progress} from '../../services/system/progress';
+import {createDateFormatter} from '../../utils/dates';
 import {positionMessage} from '../../utils/positionMessage';
 import {toastShown} from '../slices/messageSlice';
 import {selectCurrentFix, selectLastFix} from '../slices/positionSlice';
 import type {AppThunk} from '../store/store';
+import {runJob} from './jobActions';
+import {showMessage} from './messageActions';
 
 export const copyText =
   (text: string): AppThunk =>
@@ -27,4 +36,54 @@ export const sharePosition =
     } catch {
       dispatch(toastShown({text: i18n.t('share.failed'), kind: 'error'}));
     }
+  };
+
+/** Today, in the form that sorts files by date. */
+export const dateForFileName =
+  (): AppThunk<string> =>
+  (_dispatch, getState, {clock, i18n}) =>
+    createDateFormatter({
+      ...getState().settings,
+      dateFormat: 'YYYY-MM-DD',
+      languageTag: i18n.language,
+    }).date(clock.nowMs());
+
+interface TextFile {
+  /** Any text: it is made safe. */
+  name: string;
+  extension: string;
+  mimeType: string;
+  fill(write: WriteText, progress: Progress): Promise<void>;
+}
+
+/** Writes a file under the progress sheet and shares it, or says that it could not. */
+export const shareTextFile =
+  (file: TextFile): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {fileSystem, exchange, i18n}) => {
+    try {
+      const path = await dispatch(
+        runJob(i18n.t('export.working'), progress =>
+          writeExportFile(fileSystem, file, write =>
+            file.fill(write, progress),
+          ),
+        ),
+      );
+      if (path !== null) {
+        await exchange.shareFile(path, file.mimeType);
+      }
+    } catch {
+      dispatch(
+        showMessage({
+          title: i18n.t('export.failed'),
+          body: i18n.t('export.failedHint'),
+        }),
+      );
+    }
+  };
+
+/** If this fails, the next launch tries again. */
+export const removeSharedFiles =
+  (): AppThunk =>
+  (_dispatch, _getState, {fileSystem}) => {
+    removeExportFiles(fileSystem).catch(() => {});
   };

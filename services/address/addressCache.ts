@@ -1,3 +1,4 @@
+import {isText, orNull, shapeOf} from '../../formats/json';
 import {distanceM} from '../../geo/sphere';
 import type {LatLon} from '../../models/position';
 import {DAY_MS} from '../../models/time';
@@ -49,11 +50,12 @@ export const pruned = (cache: CachedAddress[], nowMs: number) =>
     )
     .slice(0, MAX_ENTRIES);
 
-const isCachedAddress = (
-  entry: Partial<CachedAddress> | null,
-): entry is CachedAddress =>
-  typeof entry?.key === 'string' &&
-  (entry.text === null || typeof entry.text === 'string');
+const isCachedAddress = shapeOf<CachedAddress>({
+  key: isText,
+  language: isText,
+  text: orNull(isText),
+  fetchedAt: isText,
+});
 
 export const addressesIn = (stored: unknown) =>
   Array.isArray(stored) ? stored.filter(isCachedAddress) : [];

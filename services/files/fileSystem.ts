@@ -24,3 +24,5 @@ export interface FileSystem {
   /** A file or a whole folder; a missing one is fine. */
   remove(path: string): Promise<void>;
 }
+
+export type ReadableFiles = Pick<FileSystem, 'readBytes'>;

@@ -4,7 +4,7 @@ import {createGpxReader, createWaypointTally} from '../../formats/gpx/read';
 import {MAX_FILE_BYTES, MAX_WAYPOINTS, Refusal} from '../../formats/refusal';
 import {countingTo, stageOf, type Progress} from '../system/progress';
 import type {PickedFile} from './exchange';
-import type {FileSystem} from './fileSystem';
+import type {ReadableFiles} from './fileSystem';
 import {readText, UndecodableText} from './readText';
 
 /** Takes a phone about 10 ms to parse. */
@@ -14,7 +14,7 @@ const TABLE_NAME = /\.(csv|tsv|txt)$/i;
 
 /** Decoding is quick, so it all comes first, and a refusal never waits for the parser. */
 async function readPieces(
-  fileSystem: FileSystem,
+  fileSystem: ReadableFiles,
   file: PickedFile,
   progress: Progress,
 ) {
@@ -68,7 +68,7 @@ function reworded(error: unknown, fileName: string) {
 
 /** Reads GPX or CSV, told apart by the content. Rejects with a `Refusal` for a bad file. */
 export async function readContents(
-  fileSystem: FileSystem,
+  fileSystem: ReadableFiles,
   file: PickedFile,
   progress: Progress,
 ): Promise<FileContents> {

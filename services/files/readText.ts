@@ -1,7 +1,7 @@
 import {TextDecoder} from '@exodus/bytes/encoding.js';
 import {getEncoding} from 'encoding-sniffer/sniffer';
 import type {PickedFile} from './exchange';
-import type {FileSystem} from './fileSystem';
+import type {ReadableFiles} from './fileSystem';
 
 // On a phone the bytes arrive as base64, which is decoded on the JS thread.
 const PIECE_BYTES = 32 * 1024;
@@ -13,7 +13,7 @@ export class UndecodableText extends Error {}
 
 /** Hands a file's text over in pieces, which may end anywhere but inside a character. */
 export async function readText(
-  fileSystem: FileSystem,
+  fileSystem: ReadableFiles,
   {path, sizeBytes}: Pick<PickedFile, 'path' | 'sizeBytes'>,
   onText: (text: string, fractionRead: number) => Promise<void>,
 ): Promise<void> {

@@ -9,15 +9,18 @@ import {newId, newWaypoint} from '../storage/records';
 import {countingTo, stageOf, type Progress} from '../system/progress';
 import {dropDuplicateTracks, dropDuplicateWaypoints} from './duplicates';
 import type {PickedFile} from './exchange';
+import type {ReadableFiles} from './fileSystem';
 import {readContents} from './readContents';
 
 const WAYPOINTS_PER_STEP = 100;
 const POINTS_PER_STEP = 1000;
 
-type Workshop = Pick<
+interface ImportServices extends Pick<
   Runtime,
-  'fileSystem' | 'waypointStore' | 'trackStore' | 'clock'
->;
+  'waypointStore' | 'trackStore' | 'clock'
+> {
+  fileSystem: ReadableFiles;
+}
 
 function nameTracksAfterFile({tracks}: FileContents, fileName: string) {
   const stem = fileName.replace(/(.)\.\w+$/, '$1') || 'GPX';
@@ -77,7 +80,7 @@ async function stage(
 
 /** Puts what is new in a file into the batch, and gives that with the remarks on the rest. */
 export async function stageImport(
-  {fileSystem, waypointStore, trackStore, clock}: Workshop,
+  {fileSystem, waypointStore, trackStore, clock}: ImportServices,
   file: PickedFile,
   batch: Batch,
   progress: Progress,

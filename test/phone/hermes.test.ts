@@ -1,7 +1,7 @@
 import {Buffer} from 'node:buffer';
 import {createDeviceServices} from '../../device/services';
 import {readTimeMs} from '../../formats/values';
-import {importFile} from '../../redux/actions/fileActions';
+import {importFile} from '../../redux/actions/importActions';
 import {
   importOwnMap,
   loadOwnMaps,

@@ -1,6 +1,6 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {importFile} from '../../redux/actions/fileActions';
+import {importFile} from '../../redux/actions/importActions';
 import {
   backupOf,
   restart,

@@ -1,10 +1,11 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {trackOfFixes} from '../../dev/inspect/trackOfFixes';
 import {createGpxReader} from '../../formats/gpx/read';
 import {readNmeaLog} from '../../formats/nmea/log';
 import {distanceM} from '../../geo/sphere';
 import {createTrackMeasurer} from '../../geo/track/measure';
-import {expectWithin, trackOfFixes} from '../support/trackOfFixes';
+import {expectWithin} from '../support/expectWithin';
 
 const sample = path =>
   readFileSync(join(__dirname, '../../../shared/samples', path), 'utf8');

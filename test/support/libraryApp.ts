@@ -1,8 +1,8 @@
 import {
   exportLibrary,
-  importFile,
   type ExportFormat,
-} from '../../redux/actions/fileActions';
+} from '../../redux/actions/exportActions';
+import {importFile} from '../../redux/actions/importActions';
 import {messageAnswered, selectMessage} from '../../redux/slices/messageSlice';
 import {launch} from '../../redux/store/launch';
 import {fakeServices} from './fakeServices';

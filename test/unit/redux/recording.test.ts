@@ -27,7 +27,7 @@ import {selectTracks} from '../../../redux/slices/trackSlice';
 import {stopwatchS} from '../../../services/recording/recorder';
 import {fakeServices, memoryKeyValueStore} from '../../support/fakeServices';
 import {pass, positionedApp} from '../../support/positionedApp';
-import {expectWithin} from '../../support/trackOfFixes';
+import {expectWithin} from '../../support/expectWithin';
 
 let walkedM;
 

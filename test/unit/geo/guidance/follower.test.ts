@@ -3,9 +3,9 @@ import {createFollower} from '../../../../geo/guidance/follower';
 import {
   createLineBuilder,
   lengthM,
-  nearestPass,
   pointAt,
 } from '../../../../geo/guidance/line';
+import {nearestPass} from '../../../../geo/guidance/passes';
 import {bearingDeg, destination, distanceM} from '../../../../geo/sphere';
 import {
   legs,

@@ -1,5 +1,6 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {trackOfFixes} from '../../../../dev/inspect/trackOfFixes';
 import {averageSpeedMps} from '../../../../geo/track/totals';
 import {
   legs,
@@ -8,7 +9,7 @@ import {
   simulateFixes,
   straight,
 } from '../../../support/simulatedTrip';
-import {expectWithin, trackOfFixes} from '../../../support/trackOfFixes';
+import {expectWithin} from '../../../support/expectWithin';
 
 const WALKS = join(__dirname, '../../../fixtures/walks');
 const SEEDS = [101, 102, 103, 104, 105, 106, 107, 108];

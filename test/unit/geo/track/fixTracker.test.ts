@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {trackOfFixes} from '../../../../dev/inspect/trackOfFixes';
 import {destination} from '../../../../geo/sphere';
 import {createFixTracker} from '../../../../geo/track/fixTracker';
 import {
@@ -6,7 +7,7 @@ import {
   straight,
   TRIP_START_MS,
 } from '../../../support/simulatedTrip';
-import {expectWithin, trackOfFixes} from '../../../support/trackOfFixes';
+import {expectWithin} from '../../../support/expectWithin';
 
 const walk = simulateFixes(straight(280, 1.4));
 const at = offsetMs => new Date(TRIP_START_MS + offsetMs).toISOString();
@@ -148,15 +149,21 @@ test('whatever the fixes, the totals are numbers and the distance never falls', 
       const tracker = createFixTracker({intervalS: () => 2, onPoint() {}});
       let fix = walk[0];
       let reachedM = 0;
+      const unsound = [];
       for (const {afterMs, rangeM, ...reported} of steps) {
         fix = {...shifted(moved(fix, rangeM), afterMs), ...reported};
         tracker.add(fix);
         const totals = tracker.totals();
-        expect(Object.values(totals).every(Number.isFinite)).toBe(true);
-        expect(totals.distanceM).toBeGreaterThanOrEqual(reachedM);
-        expect(totals.movingTimeS).toBeLessThanOrEqual(totals.elapsedS + 1e-6);
+        if (
+          !Object.values(totals).every(Number.isFinite) ||
+          totals.distanceM < reachedM ||
+          totals.movingTimeS > totals.elapsedS + 1e-6
+        ) {
+          unsound.push({...totals, reachedM});
+        }
         reachedM = totals.distanceM;
       }
+      expect(unsound).toEqual([]);
     }),
   );
 });

@@ -1,3 +1,4 @@
+import {trackOfFixes} from '../../../../dev/inspect/trackOfFixes';
 import {destination} from '../../../../geo/sphere';
 import {createTrackMeasurer} from '../../../../geo/track/measure';
 import {createProfiler} from '../../../../geo/track/profile';
@@ -9,7 +10,7 @@ import {
   simulateFixes,
   straight,
 } from '../../../support/simulatedTrip';
-import {expectWithin, trackOfFixes} from '../../../support/trackOfFixes';
+import {expectWithin} from '../../../support/expectWithin';
 
 const BARE = {speedMps: null, courseDeg: null, accuracyM: null};
 

@@ -5,7 +5,7 @@ import {distanceM} from '../../../../geo/sphere';
 import {
   exportLibrary,
   exportWaypoints,
-} from '../../../../redux/actions/fileActions';
+} from '../../../../redux/actions/exportActions';
 import {addToLibrary} from '../../../../redux/actions/libraryActions';
 import {addWaypoint} from '../../../../redux/actions/waypointActions';
 import {safeFileName} from '../../../../services/files/fileName';

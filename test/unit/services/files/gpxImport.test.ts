@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {isTrack, isWaypoint} from '../../../../formats/library/records';
 import {destination} from '../../../../geo/sphere';
-import {importFile} from '../../../../redux/actions/fileActions';
+import {importFile} from '../../../../redux/actions/importActions';
 import {saveTrack} from '../../../../redux/actions/libraryActions';
 import {gpxOf, trackGpx, waypointsGpx} from '../../../support/generatedGpx';
 import {libraryApp} from '../../../support/libraryApp';

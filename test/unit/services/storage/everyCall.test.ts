@@ -1,5 +1,5 @@
 import {loadGeoid} from '../../../../geo/heights';
-import {importFile} from '../../../../redux/actions/fileActions';
+import {importFile} from '../../../../redux/actions/importActions';
 import {
   deleteAllData,
   deleteTrack,

@@ -2,7 +2,8 @@ import {
   backUpEverything,
   restoreBackup,
 } from '../../../../redux/actions/backupActions';
-import {exportLibrary, importFile} from '../../../../redux/actions/fileActions';
+import {exportLibrary} from '../../../../redux/actions/exportActions';
+import {importFile} from '../../../../redux/actions/importActions';
 import {deleteAllData} from '../../../../redux/actions/libraryActions';
 import {
   finishRecording,

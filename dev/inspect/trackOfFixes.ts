@@ -1,8 +1,14 @@
 import {createFixTracker} from '../../geo/track/fixTracker';
+import type {Fix} from '../../models/position';
+import {DEFAULT_SETTINGS} from '../../models/settings';
+import type {TrackPoint} from '../../models/track';
 
 /** The points and totals that recording these fixes gives. */
-export function trackOfFixes(fixes, intervalS = 2) {
-  const points = [];
+export function trackOfFixes(
+  fixes: Fix[],
+  intervalS = DEFAULT_SETTINGS.trackIntervalS,
+) {
+  const points: TrackPoint[] = [];
   const tracker = createFixTracker({
     intervalS: () => intervalS,
     onPoint: point => points.push(point),
@@ -10,9 +16,4 @@ export function trackOfFixes(fixes, intervalS = 2) {
   fixes.forEach(tracker.add);
   tracker.endSegment();
   return {points, ...tracker.totals()};
-}
-
-export function expectWithin(value, expected, tolerance) {
-  expect(value).toBeGreaterThanOrEqual(expected - tolerance);
-  expect(value).toBeLessThanOrEqual(expected + tolerance);
 }

@@ -1,0 +1,80 @@
+import {createCsvWriter} from '../../formats/csv/write';
+import {geoJsonWriter} from '../../formats/geojson';
+import {gpxWriter} from '../../formats/gpx/write';
+import {kmlWriter} from '../../formats/kml';
+import {
+  writeLibrary,
+  type LibraryPart,
+} from '../../services/files/writeLibrary';
+import {withRegion} from '../../utils/languages';
+import {selectTracks} from '../slices/trackSlice';
+import {selectWaypoints} from '../slices/waypointSlice';
+import type {AppThunk} from '../store/store';
+import {requireLibrary} from './libraryActions';
+import {dateForFileName, shareTextFile} from './shareActions';
+
+const TRACK_WRITERS = {gpx: gpxWriter, geojson: geoJsonWriter, kml: kmlWriter};
+
+export type TrackFormat = keyof typeof TRACK_WRITERS;
+export type ExportFormat = TrackFormat | 'csv';
+
+const shareLibraryPart =
+  (format: ExportFormat, part: LibraryPart): AppThunk<Promise<void>> =>
+  (dispatch, _getState, {trackStore, deviceLocale, i18n}) => {
+    const {waypoints, tracks} = part;
+    const only =
+      waypoints.length + tracks.length === 1 && (waypoints[0] ?? tracks[0]);
+    const languageTag = withRegion(i18n.language, deviceLocale.languageTags());
+    const writer =
+      format === 'csv' ? createCsvWriter(languageTag) : TRACK_WRITERS[format];
+    return dispatch(
+      shareTextFile({
+        name: only ? only.name : `Northing ${dispatch(dateForFileName())}`,
+        extension: format,
+        mimeType: writer.mimeType,
+        fill: (write, progress) =>
+          writeLibrary(
+            writer,
+            {...part, readPoints: trackStore.readPoints},
+            write,
+            progress,
+          ),
+      }),
+    );
+  };
+
+export const exportWaypoints =
+  (format: ExportFormat, ids: string[]): AppThunk<Promise<void>> =>
+  (dispatch, getState) =>
+    dispatch(
+      shareLibraryPart(format, {
+        waypoints: selectWaypoints(getState()).filter(({id}) =>
+          ids.includes(id),
+        ),
+        tracks: [],
+      }),
+    );
+
+export const exportTrack =
+  (trackId: string, format: TrackFormat): AppThunk<Promise<void>> =>
+  (dispatch, getState) =>
+    dispatch(
+      shareLibraryPart(format, {
+        waypoints: [],
+        tracks: selectTracks(getState()).filter(({id}) => id === trackId),
+      }),
+    );
+
+/** Every waypoint and, except in CSV, every track. */
+export const exportLibrary =
+  (format: ExportFormat): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (await dispatch(requireLibrary())) {
+      await dispatch(
+        shareLibraryPart(format, {
+          waypoints: selectWaypoints(getState()),
+          tracks: format === 'csv' ? [] : selectTracks(getState()),
+        }),
+      );
+    }
+  };
