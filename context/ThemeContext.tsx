@@ -5,7 +5,7 @@ import palette from '../assets/colors/palette.json';
 import {useSetting} from '../redux/hooks/hooks';
 import {createRequiredContext} from './requiredContext';
 
-export type Colors = typeof palette.light;
+type Colors = typeof palette.light;
 export type ColorName = keyof Colors;
 
 interface Theme {

@@ -20,7 +20,7 @@ export interface FileWaypoint extends Omit<WaypointDraft, 'source'> {
   nameless?: boolean;
 }
 
-export interface FileTrack extends Pick<Track, 'startedAt' | 'endedAt'> {
+interface FileTrack extends Pick<Track, 'startedAt' | 'endedAt'> {
   /** Empty when the file gives none. */
   name: string;
   totals: TrackTotals;

@@ -2,7 +2,7 @@ import type {SatelliteStatus} from '../models/position';
 import {toRadians} from './angles';
 
 /** From the zenith, with north up: x to the right and y downward. */
-export interface PlotPoint {
+interface PlotPoint {
   x: number;
   y: number;
 }

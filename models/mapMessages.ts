@@ -20,7 +20,7 @@ export interface MapTheme {
   >;
 }
 
-export interface MapCamera {
+interface MapCamera {
   centre: LatLon;
   zoom: number;
   bearingDeg: number;

@@ -1,11 +1,11 @@
-import React, {useEffect, useTransition} from 'react';
+import {useEffect, useTransition} from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '../components/common/Banner';
 import Button from '../components/common/Button';
 import EmptyState from '../components/common/EmptyState';
 import Screen from '../components/common/Screen';
 import OwnMapCard from '../components/offlineMaps/OwnMapCard';
-import {importOwnMap, loadOwnMaps} from '../redux/actions/mapActions';
+import {importOwnMap, loadOwnMaps} from '../redux/actions/ownMapActions';
 import {useAppDispatch, useAppSelector} from '../redux/hooks/hooks';
 import {selectOwnMaps, selectOwnMapStatus} from '../redux/slices/ownMapSlice';
 

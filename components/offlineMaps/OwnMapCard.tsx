@@ -1,11 +1,10 @@
-import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {useFormat} from '../../context/FormatContext';
 import {framingPoints} from '../../geo/tiles';
 import type {OwnMap} from '../../models/map';
 import type {StackScreen} from '../../navigation/routes';
-import {askToDeleteOwnMap, showOwnMap} from '../../redux/actions/mapActions';
+import {askToDeleteOwnMap, showOwnMap} from '../../redux/actions/ownMapActions';
 import {useAppDispatch} from '../../redux/hooks/hooks';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';

@@ -1,4 +1,5 @@
 import {openAsBlob} from 'node:fs';
+import {readFile, stat} from 'node:fs/promises';
 import {basename} from 'node:path';
 import type {PickedFile} from '../../services/files/exchange';
 import type {ReadableFiles} from '../../services/files/fileSystem';
@@ -7,7 +8,10 @@ import type {ReadableFiles} from '../../services/files/fileSystem';
 export async function openFromDisk(
   path: string,
 ): Promise<{fileSystem: ReadableFiles; file: PickedFile}> {
-  const content = await openAsBlob(path);
+  // A pipe has no size until it has been read.
+  const content = (await stat(path)).isFile()
+    ? await openAsBlob(path)
+    : new Blob([await readFile(path)]);
   return {
     fileSystem: {
       readBytes: async (_path, offset, length) =>

@@ -10,7 +10,7 @@ const ASIDES =
   /\(.*\)|\[.*\]|[ _,/-](m|ft|feet|met(er|re)s|a?msl|deg(rees)?|decimal|dd|dms|ddm|wgs ?84|n\/s|e\/w)(?![a-z])/g;
 export const SIGNS = /[\s!-/:-@[-`{-~°\u200b-\u200f]/g;
 
-export type Columns = Partial<Record<Column, number>>;
+type Columns = Partial<Record<Column, number>>;
 
 export interface Layout {
   delimiter: string;

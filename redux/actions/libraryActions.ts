@@ -1,16 +1,14 @@
 import {addListener} from '@reduxjs/toolkit';
-import type {Track} from '../../models/track';
 import type {FillBatch} from '../../services/storage/library';
 import {allJobsClosed} from '../slices/jobSlice';
 import {toastShown} from '../slices/messageSlice';
-import {settingsChanged, settingsLoaded} from '../slices/settingsSlice';
+import {settingsLoaded} from '../slices/settingsSlice';
 import {
   allDataDeleted,
   libraryRead,
   selectLibraryLoading,
   selectLibraryUnread,
 } from '../slices/storageSlice';
-import {tracksChanged} from '../slices/trackSlice';
 import type {AppThunk} from '../store/store';
 import {showMessage} from './messageActions';
 import {firstSettings, publishLibrary, retryStorage} from './storageActions';
@@ -65,26 +63,6 @@ export const addToLibrary =
     dispatch(publishLibrary());
     dispatch(settingsLoaded(settings));
     return result;
-  };
-
-/** True once it is stored. Otherwise it is kept and tried again. */
-export const saveTrack =
-  (track: Track): AppThunk<Promise<boolean>> =>
-  (dispatch, _getState, {trackStore}) => {
-    const stored = trackStore.save(track);
-    dispatch(tracksChanged(trackStore.all()));
-    return stored;
-  };
-
-export const deleteTrack =
-  (id: string): AppThunk<Promise<boolean>> =>
-  (dispatch, getState, {trackStore}) => {
-    if (getState().settings.followedTrack?.trackId === id) {
-      dispatch(settingsChanged({followedTrack: null}));
-    }
-    const removed = trackStore.remove(id);
-    dispatch(tracksChanged(trackStore.all()));
-    return removed;
   };
 
 const eraseEverything =

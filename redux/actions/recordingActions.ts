@@ -8,10 +8,10 @@ import {selectTracks, tracksChanged} from '../slices/trackSlice';
 import type {AppThunk} from '../store/store';
 import {offerBackgroundAccess} from './backgroundActions';
 import {followTrack} from './guidanceActions';
-import {deleteTrack, libraryLoaded, saveTrack} from './libraryActions';
+import {libraryLoaded} from './libraryActions';
 import {askToConfirm} from './messageActions';
 import {reportWrite} from './storageActions';
-import {changeTrack} from './trackActions';
+import {changeTrack, deleteTrack, saveTrack} from './trackActions';
 
 /** Brings the store up to the recorder's last point. */
 export const publishRecording =

@@ -2,13 +2,13 @@ import type {Track} from '../../models/track';
 import {finished} from '../../services/recording/recorder';
 import {selectTrackById, selectTracks} from '../slices/trackSlice';
 import type {AppThunk} from '../store/store';
-import {deleteTrack, saveTrack} from './libraryActions';
 import {askToChoose} from './messageActions';
 import {
   finishRecording,
   publishRecording,
   setRecordingState,
 } from './recordingActions';
+import {deleteTrack, saveTrack} from './trackActions';
 
 /** Left unanswered, the track stays paused on the Map. */
 const offerToResume =

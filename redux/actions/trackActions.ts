@@ -1,10 +1,30 @@
 import type {Track} from '../../models/track';
 import {recordingChanged} from '../slices/recordingSlice';
-import {selectTrackById} from '../slices/trackSlice';
+import {settingsChanged} from '../slices/settingsSlice';
+import {selectTrackById, tracksChanged} from '../slices/trackSlice';
 import type {AppThunk} from '../store/store';
-import {deleteTrack, saveTrack} from './libraryActions';
 import {askToConfirm, askToDelete} from './messageActions';
 import {reportWrite} from './storageActions';
+
+/** True once it is stored. Otherwise it is kept and tried again. */
+export const saveTrack =
+  (track: Track): AppThunk<Promise<boolean>> =>
+  (dispatch, _getState, {trackStore}) => {
+    const stored = trackStore.save(track);
+    dispatch(tracksChanged(trackStore.all()));
+    return stored;
+  };
+
+export const deleteTrack =
+  (id: string): AppThunk<Promise<boolean>> =>
+  (dispatch, getState, {trackStore}) => {
+    if (getState().settings.followedTrack?.trackId === id) {
+      dispatch(settingsChanged({followedTrack: null}));
+    }
+    const removed = trackStore.remove(id);
+    dispatch(tracksChanged(trackStore.all()));
+    return removed;
+  };
 
 /** The recorder holds the newest version of the open track, so changes go through it. */
 export const changeTrack =

@@ -1,5 +1,5 @@
 /** Translated texts for Android's foreground service notification. */
-export interface RecordingNotice {
+interface RecordingNotice {
   channelName: string;
   title: string;
   text: string;

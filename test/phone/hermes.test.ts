@@ -2,11 +2,8 @@ import {Buffer} from 'node:buffer';
 import {createDeviceServices} from '../../device/services';
 import {readTimeMs} from '../../formats/values';
 import {importFile} from '../../redux/actions/importActions';
-import {
-  importOwnMap,
-  loadOwnMaps,
-  readTile,
-} from '../../redux/actions/mapActions';
+import {readTile} from '../../redux/actions/mapActions';
+import {importOwnMap, loadOwnMaps} from '../../redux/actions/ownMapActions';
 import {selectOwnMaps} from '../../redux/slices/ownMapSlice';
 import {launch} from '../../redux/store/launch';
 import {

@@ -1,8 +1,9 @@
 import {useEffect, useState} from 'react';
 import {useRuntime} from '../../../context/RuntimeContext';
+import {loadOwnMaps} from '../../../redux/actions/ownMapActions';
 import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {showsInTile} from '../../../geo/tiles';
-import {loadOwnMaps, readTile} from '../../../redux/actions/mapActions';
+import {readTile} from '../../../redux/actions/mapActions';
 import {
   useAppDispatch,
   useAppSelector,

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import {TileType} from 'pmtiles';
 import {framingPoints, showsInTile, tileKey} from '../../../geo/tiles';
 import {deleteAllData} from '../../../redux/actions/libraryActions';
+import {readTile} from '../../../redux/actions/mapActions';
 import {
   importOwnMap,
   loadOwnMaps,
-  readTile,
   showOwnMap,
-} from '../../../redux/actions/mapActions';
+} from '../../../redux/actions/ownMapActions';
 import {selectMessage} from '../../../redux/slices/messageSlice';
 import {selectOwnMaps} from '../../../redux/slices/ownMapSlice';
 import {launch} from '../../../redux/store/launch';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {isTrack, isWaypoint} from '../../../../formats/library/records';
 import {destination} from '../../../../geo/sphere';
 import {importFile} from '../../../../redux/actions/importActions';
-import {saveTrack} from '../../../../redux/actions/libraryActions';
+import {saveTrack} from '../../../../redux/actions/trackActions';
 import {gpxOf, trackGpx, waypointsGpx} from '../../../support/generatedGpx';
 import {libraryApp} from '../../../support/libraryApp';
 

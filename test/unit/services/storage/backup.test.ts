@@ -1,4 +1,4 @@
-import {saveTrack} from '../../../../redux/actions/libraryActions';
+import {saveTrack} from '../../../../redux/actions/trackActions';
 import {
   addWaypoint,
   deleteWaypoint,

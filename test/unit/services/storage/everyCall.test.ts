@@ -1,15 +1,12 @@
 import {loadGeoid} from '../../../../geo/heights';
 import {importFile} from '../../../../redux/actions/importActions';
-import {
-  deleteAllData,
-  deleteTrack,
-} from '../../../../redux/actions/libraryActions';
+import {deleteAllData} from '../../../../redux/actions/libraryActions';
 import {
   finishRecording,
   startRecording,
 } from '../../../../redux/actions/recordingActions';
 import {retryStorageOnRequest} from '../../../../redux/actions/storageActions';
-import {changeTrack} from '../../../../redux/actions/trackActions';
+import {changeTrack, deleteTrack} from '../../../../redux/actions/trackActions';
 import {
   addWaypoint,
   deleteWaypoint,

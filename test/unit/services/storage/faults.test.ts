@@ -2,12 +2,11 @@ import {loadGeoid} from '../../../../geo/heights';
 import {
   addToLibrary,
   deleteAllData,
-  deleteTrack,
   requireLibrary,
-  saveTrack,
 } from '../../../../redux/actions/libraryActions';
 import {startRecording} from '../../../../redux/actions/recordingActions';
 import {retryStorageOnRequest} from '../../../../redux/actions/storageActions';
+import {deleteTrack, saveTrack} from '../../../../redux/actions/trackActions';
 import {addWaypoint} from '../../../../redux/actions/waypointActions';
 import {settingsChanged} from '../../../../redux/slices/settingsSlice';
 import {StorageWriteError} from '../../../../services/storage/writeQueue';

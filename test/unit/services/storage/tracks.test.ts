@@ -1,4 +1,4 @@
-import {deleteTrack, saveTrack} from '../../../../redux/actions/libraryActions';
+import {deleteTrack, saveTrack} from '../../../../redux/actions/trackActions';
 import {settingsChanged} from '../../../../redux/slices/settingsSlice';
 import {pointAt, pointsFrom, stock, trackNamed} from '../../../support/library';
 import {

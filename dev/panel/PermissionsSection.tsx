@@ -1,0 +1,25 @@
+import {Choice, Section, Toggle} from './controls';
+
+const PERMISSIONS = {
+  Granted: 'granted',
+  Approximate: 'approximate',
+  Denied: 'denied',
+  Blocked: 'blocked',
+} as const;
+
+const PermissionsSection = () => (
+  <Section title="Permissions">
+    <Choice name="permission" label="Permission" options={PERMISSIONS} />
+    <Choice
+      name="permissionAnswer"
+      label="Answer when asked"
+      options={PERMISSIONS}
+    />
+    <Toggle name="locationServices" label="Location services" />
+    <Toggle name="backgroundPermission" label="Background permission" />
+    <Toggle name="backgroundAnswer" label="Grant background when asked" />
+    <Toggle name="appVisible" label="App visible" />
+  </Section>
+);
+
+export default PermissionsSection;

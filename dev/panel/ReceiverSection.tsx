@@ -1,0 +1,30 @@
+import {Choice, Section, Toggle} from './controls';
+
+const ReceiverSection = () => (
+  <Section title="External receiver">
+    <Choice
+      name="bluetooth"
+      label="Bluetooth"
+      options={{
+        On: 'ready',
+        Off: 'off',
+        Denied: 'denied',
+        Unsupported: 'unsupported',
+      }}
+    />
+    <Choice
+      name="receiverFix"
+      label="Receiver fix"
+      options={{
+        'RTK Fixed': 'rtkFixed',
+        'RTK Float': 'rtkFloat',
+        Differential: 'dgps',
+        GPS: 'gps',
+        None: 'none',
+      }}
+    />
+    <Toggle name="receiverInRange" label="Receiver in range" />
+  </Section>
+);
+
+export default ReceiverSection;
