@@ -34,6 +34,16 @@ export function unwrapped(positions: Position[]): Position[] {
   });
 }
 
+/** A ring on the flat map. One that goes round the earth is closed over the South Pole. */
+export function flatRing(ring: Position[]): Position[] {
+  const flat = unwrapped(ring);
+  const [west = 0, lat = 0] = flat[0] ?? [];
+  const [east = 0] = flat[flat.length - 1] ?? [];
+  return Math.abs(east - west) > 180
+    ? [...flat, [east, -90], [west, -90], [west, lat]]
+    : flat;
+}
+
 /** Along great circles, which is what the app measures and steers by. */
 export function path(points: LatLon[]): Position[] {
   const positions: Position[] = [];

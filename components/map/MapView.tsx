@@ -14,8 +14,8 @@ import ZoomButtons from './ZoomButtons';
 
 const BUTTON_GAP = 8;
 const BUTTON_PITCH = SIZES.target + BUTTON_GAP;
-/** Of the four tools in one column, with their margins. */
-export const TOOLS_HEIGHT = 4 * BUTTON_PITCH - BUTTON_GAP + 2 * SIZES.gap;
+/** Of the four tools in one column, with their margins and a point for rounding. */
+export const TOOLS_HEIGHT = 4 * BUTTON_PITCH - BUTTON_GAP + 2 * SIZES.gap + 1;
 
 interface MapViewProps {
   link: MapLink;

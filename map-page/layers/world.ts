@@ -3,7 +3,7 @@ import type {Map as MapLibre} from 'maplibre-gl';
 import {feature as fromTopology} from 'topojson-client';
 import atlas from 'world-atlas/countries-110m.json';
 import type {MapTheme} from '../../models/mapMessages';
-import {feature, unwrapped} from '../geometry';
+import {feature, flatRing} from '../geometry';
 import {addOverlay, stroke} from './overlay';
 
 /** Any closer, a coast drawn to 1:110 million would mislead. */
@@ -38,7 +38,7 @@ export function addWorld(map: MapLibre, {colors}: MapTheme) {
           : geometry.coordinates,
       )
       .map(rings =>
-        feature({type: 'Polygon', coordinates: rings.map(unwrapped)}),
+        feature({type: 'Polygon', coordinates: rings.map(flatRing)}),
       ),
   );
 }

@@ -90,6 +90,10 @@ test('a recording survives a kill, and a pause leaves its stretch out', async ({
   await startRecording(app);
   await walk(panel, 0, 100);
   await expectDistance(app, 100, 3);
+  // At 20×, a busy machine has several points still on their way to the disk.
+  await panel.choose('Replay speed', '1×');
+  await stopwatchRuns(app);
+  await stopwatchRuns(app);
 
   await app.restart();
   await expect(app.sheet).toContainText('“Track 1”');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {createExtent} from '../../../map-page/extent';
-import {path} from '../../../map-page/geometry';
+import {flatRing, path} from '../../../map-page/geometry';
 import {createPieceCutter} from '../../../map-page/pieces';
 
 const ACROSS_180 = [
@@ -13,6 +13,16 @@ test('a line takes the short way across the antimeridian', () => {
     [179.99, -16.8],
     [expect.closeTo(180.01, 9), -16.9],
   ]);
+});
+
+test('Antarctica is closed over the pole, and an island across 180° is not', () => {
+  const coast = [-180, -60, 60, -180].map(lon => [lon, -70]);
+  const island = [179, -179, 179].map(lon => [lon, -17]);
+
+  expect(flatRing(coast).slice(3).join(' ')).toBe(
+    '180,-70 180,-90 -180,-90 -180,-70',
+  );
+  expect(flatRing(island).join(' ')).toBe('179,-17 181,-17 179,-17');
 });
 
 test('a long leg bends towards the pole, as its great circle does', () => {
