@@ -1,8 +1,8 @@
 // File systems allow 255 bytes, and a character takes up to four.
 const MAX_STEM_LENGTH = 60;
 // "%" and "#" are legal in a name, but not in the file: URL that carries it.
-// eslint-disable-next-line no-control-regex -- they are what must go
 const UNSAFE =
+  // eslint-disable-next-line no-control-regex -- they are what must go
   /[\u0000-\u001f\u007f"#%*/:<>?\\|\u202a-\u202e\u2066-\u2069\s]+/g;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
