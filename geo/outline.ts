@@ -39,6 +39,10 @@ const holds = (edge: Edge, point: Vector) =>
   dot(minus(edge.from, point), minus(edge.to, point)) <= 0;
 
 function meet(a: Edge, b: Edge): boolean {
+  // Nearly every edge lies wholly to one side of another.
+  if (side(a, b.from) * side(a, b.to) > 0) {
+    return false;
+  }
   // Only these signs together rule out a crossing on the far side of the earth.
   const turns =
     side(a, b.to) - side(a, b.from) + side(b, a.from) - side(b, a.to);

@@ -23,8 +23,8 @@ const SwipeToDelete = ({
   const swipeable = useRef<SwipeableMethods>(null);
   const [swiping, setSwiping] = useState(false);
   const renderBin = () => (
-    <View aria-hidden style={styles.bin}>
-      <Icon name="trash-2" color="onAction" />
+    <View aria-hidden style={[styles.bin, swiping && styles.uncovered]}>
+      {swiping && <Icon name="trash-2" color="onAction" />}
     </View>
   );
 
@@ -55,8 +55,8 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: SIZES.radius,
-    backgroundColor: colors.danger,
   },
+  uncovered: {backgroundColor: colors.danger},
 }));
 
 export default SwipeToDelete;

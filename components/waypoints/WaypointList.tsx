@@ -1,6 +1,9 @@
 import React, {type ReactElement} from 'react';
-import {StyleSheet, VirtualizedList} from 'react-native';
-import type {Waypoint} from '../../models/waypoint';
+import {
+  StyleSheet,
+  VirtualizedList,
+  type ListRenderItemInfo,
+} from 'react-native';
 import {
   useRankedWaypoints,
   type FoundWaypoints,
@@ -10,12 +13,17 @@ import WaypointRow from './WaypointRow';
 
 /** In screens. Every row that is drawn costs a little at each fix. */
 const DRAWN_WINDOW = 2;
+/** A screenful. These stay drawn however far the list is scrolled. */
+const FIRST_ROWS = 6;
 
 const countOf = (ranked: RankedWaypoints) => ranked.length;
-const itemAt = (ranked: RankedWaypoints, rank: number) => ranked.at(rank);
+// The list asks for items far from the screen too, so only a drawn row looks its waypoint up.
+const itemAt = (ranked: RankedWaypoints) => ranked;
 // By rank, so that a new order refills the rows that are drawn and mounts none.
-const keyOf = (_waypoint: Waypoint, rank: number) => String(rank);
-const renderRow = ({item}: {item: Waypoint}) => <WaypointRow waypoint={item} />;
+const keyOf = (_ranked: RankedWaypoints, rank: number) => String(rank);
+const renderRow = ({item, index}: ListRenderItemInfo<RankedWaypoints>) => (
+  <WaypointRow waypoint={item.at(index)} />
+);
 
 interface WaypointListProps {
   found: FoundWaypoints;
@@ -30,6 +38,7 @@ const WaypointList = ({found, header, whenEmpty}: WaypointListProps) => (
     getItem={itemAt}
     keyExtractor={keyOf}
     renderItem={renderRow}
+    initialNumToRender={FIRST_ROWS}
     windowSize={DRAWN_WINDOW}
     ListHeaderComponent={header}
     ListEmptyComponent={whenEmpty}

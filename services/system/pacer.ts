@@ -1,5 +1,5 @@
-// With one more step of work on top, the thread is still free within 50 ms.
-const TURN_MS = 20;
+// With one more step of work and a garbage collection on top, the thread is still free within 50 ms.
+const TURN_MS = 12;
 
 export type Pace = () => Promise<void>;
 

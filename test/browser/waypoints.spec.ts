@@ -1,6 +1,6 @@
 import {expect, START, test, type App} from '../support/app';
 import {gpxOf, trackGpx, waypointsGpx, wptOf} from '../support/generatedGpx';
-import {chooseSetting} from '../support/journeys';
+import {chooseSetting, importWaypoints} from '../support/journeys';
 import {exportAll, importFile, textFile} from '../support/libraryMenu';
 
 const wpt = (name: string, lat: number, lon = START.lon, notes = '') =>
@@ -87,6 +87,9 @@ test('the order follows the user, or the names', async ({app, panel}) => {
 
   await app.button(/Sort by name/).click();
   await expect(rows(app)).toHaveText([/^BH-9/, /^BH-10/, /^Zeltplatz/]);
+
+  await rows(app).first().click();
+  await expect(app.field('Name')).toHaveValue('BH-9');
 });
 
 test('search looks in names and notes, whatever the case and accents', async ({
@@ -103,6 +106,11 @@ test('search looks in names and notes, whatever the case and accents', async ({
   await expect(app.heading('No matches')).toBeVisible();
   await app.button('Clear search').click();
   await expect(rows(app)).toHaveCount(3);
+
+  await search.fill('glacier');
+  await importWaypoints(app, {Cairn: START});
+  await expect(search).toHaveValue('');
+  await expect(rows(app)).toHaveCount(4);
 });
 
 test('a swipe deletes only once it is confirmed', async ({app, page}) => {

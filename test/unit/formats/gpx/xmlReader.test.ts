@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {XMLParser} from 'fast-xml-parser';
 import {Refusal} from '../../../../formats/refusal';
 import {createXmlReader} from '../../../../formats/gpx/xmlReader';
 import {parseSlice} from '../../../../formats/gpx/xmlSlice';
@@ -77,6 +78,18 @@ test('cutting and blanking give what the parser gives for the whole document', (
     ),
     {numRuns: 500},
   );
+});
+
+test('points that differ only in their words and links are parsed once', () => {
+  const parse = jest.spyOn(XMLParser.prototype, 'parse');
+  const points = Array.from(
+    {length: 100},
+    (_, i) =>
+      `<wpt lat="${i}"><name>${`"it's" &amp; `.repeat(i + 1)}</name><desc><![CDATA[${'<br>'.repeat(i)}]]></desc><link href="/?id=${i}"/></wpt>`,
+  );
+  readInPieces(`<gpx>${points.join('')}</gpx>`, Infinity);
+  expect(parse.mock.calls.filter(([xml]) => /<wpt/.test(xml))).toHaveLength(1);
+  parse.mockRestore();
 });
 
 test.each([
