@@ -26,7 +26,7 @@ export const point = ({lat, lon}: LatLon): Geometry => ({
 });
 
 /** Lets longitudes run past ±180°, so that a line takes the short way across. */
-export function unwrapped(positions: Position[]): Position[] {
+function unwrapped(positions: Position[]): Position[] {
   let lastLon = positions[0]?.[0] ?? 0;
   return positions.map(([lon = 0, lat = 0]) => {
     lastLon += wrap180(lon - lastLon);
