@@ -1,3 +1,4 @@
+import throttle from 'lodash.throttle';
 import {setWorkerUrl, type Map as MapLibre} from 'maplibre-gl';
 import type {Handlers, MapCommand, MapCommands} from '../models/mapMessages';
 import {listenToApp, tellApp} from './bridge';
@@ -14,6 +15,9 @@ import {addWorld} from './layers/world';
 import {reportViewport} from './viewport';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './page.css';
+
+/** Each position redraws the map, and a receiver may give twenty a second. */
+const POSITION_EVERY_MS = 330;
 
 type Start = MapCommands['start'];
 type Commands = Omit<MapCommands, 'start'>;
@@ -36,10 +40,10 @@ function furnish(map: MapLibre, start: Start): Handlers<Commands> {
     ...camera.commands,
     ...rasters,
     ...measure,
-    setPosition(command) {
+    setPosition: throttle((command: MapCommands['setPosition']) => {
       position.setPosition(command);
       camera.keepUpWith(command.position);
-    },
+    }, POSITION_EVERY_MS),
     setHeading: position.setHeading,
     setPins(command) {
       pins.setPins(command);

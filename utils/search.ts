@@ -7,23 +7,25 @@ interface Named {
   notes?: string;
 }
 
-/** Records are replaced and never changed, so what is made from one can be kept with it. */
-function oncePerRecord(make: (record: Named) => string) {
-  const made = new WeakMap<Named, string>();
-  return (record: Named) => {
-    let text = made.get(record);
-    if (text === undefined) {
-      made.set(record, (text = make(record)));
+/** Records and lists are replaced and never changed, so what is made from one can be kept with it. */
+function oncePer<Source extends object, Made>(make: (source: Source) => Made) {
+  const kept = new WeakMap<Source, Made>();
+  return (source: Source) => {
+    let made = kept.get(source);
+    if (made === undefined) {
+      kept.set(source, (made = make(source)));
     }
-    return text;
+    return made;
   };
 }
 
-const searchText = oncePerRecord(({name, notes = ''}) =>
+const searchText = oncePer(({name, notes = ''}: Named) =>
   foldText(`${name}\n${notes}`),
 );
 
-const sortKey = oncePerRecord(({name}) =>
+const searchTexts = oncePer((items: readonly Named[]) => items.map(searchText));
+
+const sortKey = oncePer(({name}: Named) =>
   foldText(name).replace(/\d+/g, digits =>
     digits.padStart(LONGEST_NUMBER, '0'),
   ),
@@ -34,10 +36,14 @@ export function matching<Item extends Named>(
   items: readonly Item[],
   query: string,
 ): readonly Item[] {
-  const words: string[] = foldText(query).match(/\S+/g) ?? [];
-  return words.reduce(
-    (found, word) => found.filter(item => searchText(item).includes(word)),
-    items,
+  const [first, ...others] = foldText(query).match(/\S+/g) ?? [];
+  if (!first) {
+    return items;
+  }
+  const texts = searchTexts(items);
+  const hasOthers = (text: string) => others.every(word => text.includes(word));
+  return items.filter(
+    (_, index) => texts[index]!.includes(first) && hasOthers(texts[index]!),
   );
 }
 

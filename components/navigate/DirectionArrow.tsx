@@ -17,22 +17,32 @@ import Icon from '../common/Icon';
 import {useDialSize} from '../hooks/useDialSize';
 import {useTurning} from '../hooks/useTurning';
 
-const Pointer = memo(({size, arrived}: {size: number; arrived: boolean}) => {
+interface PointerProps {
+  size: number;
+  outline: string | null;
+  turned: ReturnType<typeof useTurning>['turned'];
+}
+
+const Pointer = memo(({size, outline, turned}: PointerProps) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
 
   return (
-    <View accessible role="img" aria-label={t('navigate.arrow')}>
-      <Svg width={size} height={size} viewBox="0 0 100 100">
-        <Path
-          d={arrived ? RIM_POINTER : ARROW}
-          fill={colors.onHeader}
-          stroke={colors.onHeader}
-          strokeWidth={3}
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </View>
+    <Animated.View style={[StyleSheet.absoluteFill, turned]}>
+      {outline !== null && (
+        <View accessible role="img" aria-label={t('navigate.arrow')}>
+          <Svg width={size} height={size} viewBox="0 0 100 100">
+            <Path
+              d={outline}
+              fill={colors.onHeader}
+              stroke={colors.onHeader}
+              strokeWidth={3}
+              strokeLinejoin="round"
+            />
+          </Svg>
+        </View>
+      )}
+    </Animated.View>
   );
 });
 
@@ -67,6 +77,7 @@ const DirectionArrow = () => {
 
   const pointing =
     way !== null && (byCompass ? headingKnown : courseDeg !== null);
+  const outline = arrived ? RIM_POINTER : ARROW;
   const lacking = byCompass ? 'waitingForCompass' : 'walkForDirection';
 
   return (
@@ -83,9 +94,11 @@ const DirectionArrow = () => {
           strokeWidth={0.5}
         />
       </Svg>
-      <Animated.View style={[StyleSheet.absoluteFill, turned]}>
-        {pointing && <Pointer size={size} arrived={arrived} />}
-      </Animated.View>
+      <Pointer
+        size={size}
+        outline={pointing ? outline : null}
+        turned={turned}
+      />
       {arrived ? (
         <>
           <Icon name="circle-check" size={size / 4} color="onHeader" />

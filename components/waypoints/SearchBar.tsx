@@ -23,10 +23,10 @@ const SearchBar = ({
   const {name, colors, direction} = useTheme();
   const [query, setQuery] = useState(initialQuery);
 
-  // The letter shows at once, and the rows follow.
+  // The letter is drawn first, and the rows follow.
   function type(text: string) {
     setQuery(text);
-    startTransition(() => onChange(text));
+    requestAnimationFrame(() => startTransition(() => onChange(text)));
   }
 
   return (

@@ -14,6 +14,8 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
 const ARROW_SIZE = 22;
+/** Finer turns cannot be seen at that size. */
+const ARROW_STEP_DEG = 5;
 
 interface FiguresProps {
   distance: string;
@@ -54,7 +56,9 @@ const WaypointRange = ({to}: {to: LatLon}) => {
     <Figures
       distance={format.distance(awayM).text}
       bearing={format.direction(trueDeg, declinationDeg).text}
-      arrowDeg={trueDeg && Math.round(trueDeg)}
+      arrowDeg={
+        trueDeg && Math.round(trueDeg / ARROW_STEP_DEG) * ARROW_STEP_DEG
+      }
       stale={stale}
     />
   );
