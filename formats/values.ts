@@ -12,12 +12,13 @@ const MAY_BE_DECOMPOSED = /[\u0300-\u03ff\u0483-\uffff]/;
 
 /** Null unless it is a finite number. Some programs leak their language's decimal comma. */
 export function readDecimal(text: string | undefined): number | null {
+  if (!text) {
+    return null;
+  }
   // Without a point, Number also takes blank text and "0x10".
-  const value = text?.includes('.')
+  const value = text.includes('.')
     ? Number(text)
-    : text &&
-      /^[^box\d]*\d[^box]*$/i.test(text) &&
-      Number(text.replace(',', '.'));
+    : /^[^box\d]*\d[^box]*$/i.test(text) && Number(text.replace(',', '.'));
   return isNumber(value) ? value : null;
 }
 

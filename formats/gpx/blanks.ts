@@ -6,11 +6,11 @@ const BLANK = '\0';
 // Each gives what leads to a run, then the run, which the parser would only pass on.
 const RUNS = [
   // An element's whole text, unless it is only spaces or has an odd entity.
-  /(>)(?=\s*[^\s<])([^<>&]*(?:&(?:[a-z]{2,8}|#\d{1,5}|#x[\dA-Fa-f]{1,5});[^<>&]*)*)(?=<|$)/,
+  /(>)(?![\t-\r ]*(?:<|$))([^<>&]*(?:&(?:[a-z]{2,8}|#\d{1,5}|#x[\dA-Fa-f]{1,5});[^<>&]*)*)(?=<|$)/,
   /(<!\[CDATA\[)([^]*?)(?=\]\]>|$)/,
   /(<!--)([^]*?)(?=-->|$)/,
   // Anywhere else: none of the characters that XML gives a meaning to, and no place for a name.
-  /([>;"'])(\s*[^\s<>&;"'=[\]][^<>&;"'=[\]]*(?:=\w[^<>&;"'=[\]]*)*)(?=[<&;"'])/,
+  /([>;"'])( *[^\s<>&;"'=[\]][^<>&;"'=[\]]*(?:=\w[^<>&;"'=[\]]*)*)(?=[<&;"'])/,
 ];
 const ANY_RUN = new RegExp(RUNS.map(({source}) => source).join('|'), 'g');
 

@@ -25,7 +25,8 @@ function findCorner(from: Place, trail: Place[], to: Place, leastM: number) {
   const lineSquared = lineX * lineX + lineY * lineY;
   let farthestSquared = toDegrees(leastM / EARTH_RADIUS_M) ** 2;
   let corner: Place | null = null;
-  for (const place of trail) {
+  for (let index = 0; index < trail.length; index++) {
+    const place = trail[index]!;
     const x = wrap180(place.lon - from.lon) * lonScale;
     const y = place.lat - from.lat;
     const along = (x * lineX + y * lineY) / lineSquared;

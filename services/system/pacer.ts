@@ -1,5 +1,5 @@
 // With one more step of work and a garbage collection on top, the thread is still free within 50 ms.
-const TURN_MS = 12;
+const TURN_MS = 15;
 
 export type Pace = () => Promise<void>;
 
