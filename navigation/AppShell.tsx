@@ -6,7 +6,7 @@ import DirectedView from '../components/common/DirectedView';
 import JobSheet from '../components/overlays/JobSheet';
 import MessageSheet from '../components/overlays/MessageSheet';
 import SheetHost from '../components/common/SheetHost';
-import ToastHost from '../components/overlays/ToastHost';
+import ToastTimer from '../components/overlays/ToastTimer';
 import {themedStyles, useTheme} from '../context/ThemeContext';
 import {useAppSelector} from '../redux/hooks/hooks';
 import {selectAppReady} from '../redux/slices/appSlice';
@@ -50,7 +50,7 @@ const AppShell = () => {
             <MessageSheet />
           </SheetHost>
         </NavigationContainer>
-        <ToastHost />
+        <ToastTimer />
       </DirectedView>
     </SafeAreaView>
   );

@@ -11,8 +11,8 @@ import AppText from './AppText';
 import ContentColumn from './ContentColumn';
 import HeaderDescription, {MAX_HEADER_TEXT_SCALE} from './HeaderDescription';
 import IconButton from './IconButton';
+import Toast from './Toast';
 
-export const HEADER_HEIGHT = 76;
 // Rough widths, to tell when a title must be set smaller to stay on one line.
 const LETTER_WIDTH = 14;
 const BUTTONS_WIDTH = 130;
@@ -36,7 +36,9 @@ const HeaderBar = ({title, description, back, headerEnd}: HeaderBarProps) => {
 
   return (
     <View style={[styles.bar, {paddingTop: top}]}>
-      {title !== undefined && (
+      {title === undefined ? (
+        <Toast style={styles.loneToast} />
+      ) : (
         <ContentColumn style={styles.row}>
           {back && (
             <IconButton
@@ -48,17 +50,19 @@ const HeaderBar = ({title, description, back, headerEnd}: HeaderBarProps) => {
             />
           )}
           <View style={styles.texts}>
-            <AppText
-              role="heading"
-              variant="title"
-              color="onHeader"
-              {...(title.length * LETTER_WIDTH > width - BUTTONS_WIDTH && {
-                numberOfLines: 2,
-                style: styles.longTitle,
-              })}
-              maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
-              {title}
-            </AppText>
+            <Toast>
+              <AppText
+                role="heading"
+                variant="title"
+                color="onHeader"
+                {...(title.length * LETTER_WIDTH > width - BUTTONS_WIDTH && {
+                  numberOfLines: 2,
+                  style: styles.longTitle,
+                })}
+                maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
+                {title}
+              </AppText>
+            </Toast>
             {typeof description === 'string' ? (
               <HeaderDescription>{description}</HeaderDescription>
             ) : (
@@ -75,7 +79,7 @@ const HeaderBar = ({title, description, back, headerEnd}: HeaderBarProps) => {
 const useStyles = themedStyles(colors => ({
   bar: {backgroundColor: colors.headerTop},
   row: {
-    minHeight: HEADER_HEIGHT,
+    minHeight: 76,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 0,
@@ -83,6 +87,7 @@ const useStyles = themedStyles(colors => ({
   },
   back: {marginStart: -8},
   texts: {flex: 1, gap: 2, paddingHorizontal: 4},
+  loneToast: {alignSelf: 'center', marginTop: SIZES.gap},
   longTitle: {fontSize: 20, lineHeight: 30},
 }));
 

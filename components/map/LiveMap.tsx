@@ -6,6 +6,7 @@ import type {LatLon} from '../../models/position';
 import {useAppStore} from '../../redux/hooks/hooks';
 import {selectWaypointById} from '../../redux/slices/waypointSlice';
 import IconButton from '../common/IconButton';
+import Toast from '../common/Toast';
 import type {Measuring} from '../measure/useMeasuring';
 import CentreMark from './CentreMark';
 import LibraryFeed from './feeds/LibraryFeed';
@@ -57,7 +58,12 @@ const LiveMap = ({measuring, bottomInset}: LiveMapProps) => {
     <MapView
       link={link}
       bottomInset={bottomInset}
-      note={<PositionNote />}
+      note={
+        <>
+          <Toast />
+          <PositionNote />
+        </>
+      }
       needle={<NorthButton link={link} onPress={turnNorthUp} />}
       tools={
         <>

@@ -6,6 +6,7 @@ import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import type {MapLink} from '../../services/map/mapLink';
 import Banner from '../common/Banner';
 import ContentColumn from '../common/ContentColumn';
+import Toast from '../common/Toast';
 import {useMapEvent, useMapState} from './useMapLink';
 
 /** Keeps a page alive while it is on screen, in the present theme and language. */
@@ -45,6 +46,7 @@ const MapPage = ({link}: {link: MapLink}) => {
     return (
       <ContentColumn style={{paddingTop: SIZES.padding}}>
         <Banner title={t('map.unsupported')} hint={t('map.unsupportedHint')} />
+        <Toast />
       </ContentColumn>
     );
   }

@@ -34,6 +34,20 @@ test('a failed save is shown, kept, and stored once the phone allows', async ({
   await expectWaypoints(app, ['Hut']);
 });
 
+test('the toast of a failed save covers no control', async ({app, panel}) => {
+  await app.open();
+  await panel.toggle('Writes fail', true);
+  await app.button('+ Waypoint').click();
+  const name = await app.field('Name').boundingBox();
+  const toast = await app.toast.boundingBox();
+  const back = await app.button('Back').boundingBox();
+  const remove = await app.button('Delete').boundingBox();
+
+  expect(toast.y + toast.height).toBeLessThan(name.y);
+  expect(toast.x).toBeGreaterThan(back.x + back.width);
+  expect(toast.x + toast.width).toBeLessThan(remove.x);
+});
+
 test('a failed read shows a notice, and a save meanwhile overwrites nothing', async ({
   app,
   panel,
