@@ -59,7 +59,7 @@ const CompassScreen = () => {
           hint={t('compass.noneHint')}
         />
       )}
-      <StatusBanners withFixAge />
+      <StatusBanners withFixAge crowded />
       {hasCompass && north !== northRef && (
         <Banner
           tone="accent"

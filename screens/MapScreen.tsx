@@ -25,7 +25,7 @@ const MapScreen = () => {
             <MeasurePanel measuring={measuring} />
           ) : (
             <>
-              <StatusBanners />
+              <StatusBanners crowded />
               <RecordingPanel />
             </>
           )}

@@ -9,6 +9,8 @@ import Touchable from './Touchable';
 interface BannerProps {
   title: string;
   hint?: string;
+  /** Leaves the hint out, where room is short. */
+  brief?: boolean;
   icon?: IconName;
   tone?: 'accent' | 'warning' | 'danger';
   action?: {label: string; onPress(): void};
@@ -18,6 +20,7 @@ interface BannerProps {
 const Banner = ({
   title,
   hint,
+  brief,
   icon = 'triangle-alert',
   tone = 'warning',
   action,
@@ -29,7 +32,9 @@ const Banner = ({
       <Icon name={icon} color={tone} />
       <View style={styles.texts}>
         <AppText weight="medium">{title}</AppText>
-        {hint !== undefined && <AppText variant="label">{hint}</AppText>}
+        {hint !== undefined && !brief && (
+          <AppText variant="label">{hint}</AppText>
+        )}
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
             <AppText weight="medium" color={tone} centered>

@@ -25,7 +25,7 @@ const WORDING = {
   ],
 } as const;
 
-const LocationBanner = () => {
+const LocationBanner = ({brief}: {brief?: boolean}) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const access = useAppSelector(selectLocationAccess);
@@ -41,6 +41,7 @@ const LocationBanner = () => {
       icon="map-pin-off"
       title={t(title)}
       hint={t(hint)}
+      brief={brief}
       action={{label: t(remedy), onPress: () => dispatch(mendLocationAccess())}}
     />
   );

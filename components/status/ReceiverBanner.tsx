@@ -9,7 +9,7 @@ import {
 import Banner from '../common/Banner';
 
 /** Says why the chosen external receiver gives no position. */
-const ReceiverBanner = () => {
+const ReceiverBanner = ({brief}: {brief?: boolean}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const name = useAppSelector(selectSourceName);
@@ -32,6 +32,7 @@ const ReceiverBanner = () => {
       icon="bluetooth-off"
       title={t(`receiver.state.${state}`)}
       hint={t('receiver.noPositionFrom', {name})}
+      brief={brief}
       action={{
         label: t('receiver.check'),
         onPress: () => navigation.navigate('Receiver'),

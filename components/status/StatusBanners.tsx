@@ -1,21 +1,31 @@
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import ReceiverBanner from './ReceiverBanner';
 import LocationBanner from './LocationBanner';
 import StaleBanner from './StaleBanner';
 import StorageBanner from './StorageBanner';
 
+const SMALL_PHONE_HEIGHT = 700;
+
 interface StatusBannersProps {
   /** For a screen that shows the fix but does not give its age itself. */
   withFixAge?: boolean;
+  /** For a screen that has no room for the hints on a small phone. */
+  crowded?: boolean;
 }
 
 /** Whatever is wrong with location access, the receiver or storage. */
-const StatusBanners = ({withFixAge}: StatusBannersProps) => (
-  <>
-    <LocationBanner />
-    <ReceiverBanner />
-    <StorageBanner />
-    {withFixAge && <StaleBanner />}
-  </>
-);
+const StatusBanners = ({withFixAge, crowded}: StatusBannersProps) => {
+  const {height} = useSafeAreaFrame();
+  const brief = crowded && height < SMALL_PHONE_HEIGHT;
+
+  return (
+    <>
+      <LocationBanner brief={brief} />
+      <ReceiverBanner brief={brief} />
+      <StorageBanner brief={brief} />
+      {withFixAge && <StaleBanner />}
+    </>
+  );
+};
 
 export default StatusBanners;

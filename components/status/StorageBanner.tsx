@@ -5,7 +5,7 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks/hooks';
 import {selectStorageFault} from '../../redux/slices/storageSlice';
 import Banner from '../common/Banner';
 
-const StorageBanner = () => {
+const StorageBanner = ({brief}: {brief?: boolean}) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const fault = useAppSelector(selectStorageFault);
@@ -23,6 +23,7 @@ const StorageBanner = () => {
       tone={fault === 'unsaved' ? 'danger' : 'warning'}
       title={t(`storage.${fault}`)}
       hint={t(`storage.${fault}Hint`)}
+      brief={brief}
       action={fault === 'newer' ? undefined : retry}
     />
   );

@@ -43,7 +43,7 @@ const LibraryHeader = ({
           value={list}
           onChange={onChange}
         />
-        <StatusBanners withFixAge />
+        <StatusBanners withFixAge crowded />
         {note !== undefined && (
           <AppText variant="caption" color="muted" centered>
             {note}

@@ -29,3 +29,14 @@ test('each way of losing access while running has its remedy', async ({
   await expect(panel.requests('app settings')).toHaveCount(1);
   await expect(panel.switchedOn).not.toContainText('Location');
 });
+
+test.describe('on a small phone', () => {
+  test.use({viewport: {width: 320, height: 568}});
+
+  test('the banner leaves Record in view', async ({app}) => {
+    await app.open({allowLocation: false});
+    await app.goTo('Map');
+    await expect(app.button('Allow location')).toBeInViewport({ratio: 1});
+    await expect(app.button('Record')).toBeInViewport({ratio: 1});
+  });
+});
