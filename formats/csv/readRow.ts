@@ -14,6 +14,7 @@ import {
   refuseOtherSystem,
   type PositionCells,
 } from './readPosition';
+import {createTotalCheck} from './totals';
 
 const NO_VALUE = /^([-–—]*|#?n\/?a|null|nan|none)$/i;
 /** Unlike X or East, these never hold degrees. */
@@ -37,6 +38,7 @@ export function createRowReader(layout: Layout, contents: FileContents) {
       ? [createAngleJoiner(layout, 'lat'), createAngleJoiner(layout, 'lon')]
       : [];
   const readAltitudeM = createAltitudeReader(layout);
+  const isTotal = createTotalCheck();
 
   function readPosition(cells: PositionCells) {
     if (firstColumn === 'easting') {
@@ -52,14 +54,15 @@ export function createRowReader(layout: Layout, contents: FileContents) {
     refuseOtherSystem(cell('datum'));
     const name = readCellText(whole('name'), tidyName);
     const first = joinLat?.(cells) ?? cell(firstColumn);
+    const second = joinLon?.(cells) ?? cell(secondColumn);
     const position = readPosition({
       row,
       first,
-      second: joinLon?.(cells) ?? cell(secondColumn),
+      second,
       zone: cell('zone') + cell('band'),
       hemisphere: cell('hemisphere'),
     });
-    if (!position) {
+    if (isTotal(name || cells[0]!, first, second) || !position) {
       addRemark(
         contents,
         'invalidPosition',

@@ -104,6 +104,20 @@ test('reads each of several tables under its own header', async () => {
   ]);
 });
 
+test.each([
+  'Name,Lat,Lon\nA,10.1234,20.5\nB,11.2,-3.25\nTotal,21.32,17.25',
+  'Name;Breite;Länge\nA;10,5;20\nB;11;21\n\nSumme:;21,5;41',
+  'ID,Name,X,Y\n1,A,20,10\n2,B,21,11\n合计,,41,21',
+])('skips the row of sums in %j', async table => {
+  expect((await importTable(table)).title).toBe('Imported 2, skipped 1');
+  expect(app.waypoints()).toMatchObject([{name: 'A'}, {name: 'B'}]);
+});
+
+test('keeps a place called Total, and one that lies at the sums', async () => {
+  const table = 'Name,Lat,Lon\nA,1,1\nB,2,2\nSummit,3,3\nTotal,4,4';
+  expect((await importTable(table)).title).toBe('Imported 4, skipped 0');
+});
+
 test('names the rows and columns that it leaves out', async () => {
   expect(await importTable('Name,Lat,Lon,Owner\nA,1,2,x\n\nB,,2,y')).toEqual({
     title: 'Imported 1, skipped 1',

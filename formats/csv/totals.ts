@@ -1,0 +1,29 @@
+import {foldText} from '../../utils/foldText';
+import {readDecimal} from '../values';
+
+/** In the app's languages, folded. */
+const TOTAL_LABEL =
+  /total|totaal|\b(sum(me|a)?|som(ma|me|a)?)\b|gesamt|ergebnis|razem|итог|всего|сум|разом|всього|toplam|مجموع|جمالي|कुल|योग|jumlah|[合总][计計]|総計|합계|총계/;
+/** A sheet may show its sums with fewer decimals than its rows. */
+const ROUNDING_DEG = 0.051;
+
+/**
+ * Told of each row in turn, it knows the one that only adds up those above.
+ * Both the label and the sums must fit, since a place can be called Total.
+ */
+export function createTotalCheck() {
+  let firstSum = 0;
+  let secondSum = 0;
+
+  return (label: string, firstCell: string, secondCell: string) => {
+    const first = readDecimal(firstCell) ?? NaN;
+    const second = readDecimal(secondCell) ?? NaN;
+    const isTotal =
+      Math.abs(first - firstSum) < ROUNDING_DEG &&
+      Math.abs(second - secondSum) < ROUNDING_DEG &&
+      TOTAL_LABEL.test(foldText(label));
+    firstSum = isTotal ? 0 : firstSum + (first || 0);
+    secondSum = isTotal ? 0 : secondSum + (second || 0);
+    return isTotal;
+  };
+}
