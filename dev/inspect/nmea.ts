@@ -3,12 +3,17 @@ import {legacyHookDecode} from '@exodus/bytes/encoding.js';
 import {readNmeaLog} from '../../formats/nmea/log';
 import {loadGeoid, withEgm96Altitude} from '../../geo/heights';
 import {createTranslator} from '../../services/system/translator';
+import {whyNoFixes} from '../whyNoFixes';
 import type {Inspector} from './inspector';
 
 export const inspect: Inspector = async path => {
-  const log = readNmeaLog(legacyHookDecode(await readFile(path), 'utf-8'));
+  const text = legacyHookDecode(await readFile(path), 'utf-8');
+  const log = readNmeaLog(text);
   if (!log) {
     throw new Error(createTranslator().t('receiver.state.silent'));
+  }
+  if (log.fixes.length === 0) {
+    return {...log, note: `The log gives no fix: ${whyNoFixes(text)}`};
   }
   await Promise.all(log.fixes.map(loadGeoid));
   return {...log, fixes: log.fixes.map(withEgm96Altitude)};

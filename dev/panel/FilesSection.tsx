@@ -3,7 +3,7 @@ import {addToLibrary} from '../../redux/actions/libraryActions';
 import type {AppStore} from '../../redux/store/store';
 import {addDemoData, addSeason} from '../demoData';
 import {replay, startReplay} from '../world/replay';
-import {epochsIn} from '../world/replayFile';
+import {readReplayFile} from '../world/replayFile';
 import {currentWalker} from '../world/walker';
 import {CommandForm, Section, useObserved} from './controls';
 
@@ -17,8 +17,11 @@ const ReplayPicker = () => {
     input.value = '';
     if (file) {
       try {
-        startReplay(file.name, await epochsIn(file));
-        setProblem('');
+        const {epochs, noFixCause} = await readReplayFile(file);
+        startReplay(file.name, epochs);
+        setProblem(
+          noFixCause ? `${file.name} gives no fix: ${noFixCause}` : '',
+        );
       } catch (error) {
         setProblem(`Cannot replay ${file.name}: ${(error as Error).message}`);
       }

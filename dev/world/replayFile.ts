@@ -1,5 +1,6 @@
 import {legacyHookDecode} from '@exodus/bytes/encoding.js';
 import {createGpxReader} from '../../formats/gpx/read';
+import {looksLikeNmea} from '../../formats/nmea/log';
 import {createNmeaReader} from '../../formats/nmea/reader';
 import {createSplitter} from '../../formats/nmea/splitter';
 import {loadGeoid} from '../../geo/heights';
@@ -7,6 +8,7 @@ import {bearingDeg, destination, distanceM} from '../../geo/sphere';
 import type {Fix, LatLon} from '../../models/position';
 import type {TrackPoint} from '../../models/track';
 import type {RawLocation} from '../../services/position/phoneSensors';
+import {whyNoFixes} from '../whyNoFixes';
 import {epochOf, geoidAt, type Epoch} from './antenna';
 import {OPEN_SKY, SOLUTIONS} from './solutions';
 import {simulatedTimeMs} from './time';
@@ -105,22 +107,42 @@ function longestTrack(gpx: string): TrackPoint[] {
   return longest.points;
 }
 
+function hasFix(epochs: Iterable<Epoch>) {
+  for (const {location} of epochs) {
+    if (location) {
+      return true;
+    }
+  }
+  return false;
+}
+
+interface ReplayFile {
+  epochs: Iterable<Epoch>;
+  /** Such a log still plays, since it may have satellites. */
+  noFixCause?: string;
+}
+
 /** From an NMEA log, a GPX file or a JSON array of fixes. */
-export async function epochsIn(file: Blob): Promise<Iterable<Epoch>> {
+export async function readReplayFile(file: Blob): Promise<ReplayFile> {
   const text = legacyHookDecode(
     new Uint8Array(await file.arrayBuffer()),
     'utf-8',
   );
   if (/^\s*</.test(text)) {
-    return trackEpochs(longestTrack(text));
+    return {epochs: trackEpochs(longestTrack(text))};
   }
   if (/^\s*\[\s*\{/.test(text)) {
     const fixes: Fix[] = JSON.parse(text);
     await Promise.all(fixes.map(loadGeoid));
-    return fixes.map(fix => ({...emptyEpoch(), location: locationOf(fix)}));
+    return {
+      epochs: fixes.map(fix => ({...emptyEpoch(), location: locationOf(fix)})),
+    };
   }
-  if (createSplitter()(text).length === 0) {
+  if (!looksLikeNmea(text)) {
     throw new Error('it is not NMEA, GPX or a JSON array of fixes');
   }
-  return nmeaEpochs(text);
+  return {
+    epochs: nmeaEpochs(text),
+    noFixCause: hasFix(nmeaEpochs(text)) ? undefined : whyNoFixes(text),
+  };
 }

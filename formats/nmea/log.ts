@@ -10,9 +10,11 @@ interface NmeaLog {
   satellites: SatelliteStatus[];
 }
 
+export const looksLikeNmea = (text: string) => /[$!][A-Z]{4,},/.test(text);
+
 /** Null for text with no sentence in it. A log with no date starts on 1 January 1970. */
 export function readNmeaLog(text: string): NmeaLog | null {
-  if (!/[$!][A-Z]{4,},/.test(text)) {
+  if (!looksLikeNmea(text)) {
     return null;
   }
   const sentences = createSplitter()(text.replace(/^#.*/gm, ''));

@@ -3,6 +3,7 @@ import {SOLUTIONS} from '../../dev/world/solutions';
 import {expect, test} from '../support/app';
 import {routeGpx} from '../support/generatedGpx';
 import {textFile} from '../support/libraryMenu';
+import {gga} from '../support/nmea';
 
 test.use({viewport: {width: 320, height: 640}});
 
@@ -46,6 +47,14 @@ test('a receiver log is replayed with its own fix type', async ({
   await panel.replay(textFile('survey.nmea', log.flat().join('')));
   await expect(app.figure('Signal')).toHaveText('3D · RTK Float');
   await expect(app.button('33.50000000° S 70.25000000° W')).toBeVisible();
+});
+
+test('a log that gives no fix says why', async ({app, panel, page}) => {
+  await app.open();
+  await panel.replay(textFile('bare.nmea', `$${gga('120000')}\r\n`));
+  await expect(page.getByText(/^bare\.nmea gives no fix/)).toContainText(
+    'no checksums',
+  );
 });
 
 test('a GPX route is walked to its end', async ({app, panel}) => {
