@@ -5,6 +5,7 @@ import {createCanvas} from '../canvas';
 
 /** In points. The tip is at the middle of the lower edge. */
 export const PIN_SIZE = {width: 32, height: 42};
+export const PIN_HEAD_HEIGHT = PIN_SIZE.height - PIN_SIZE.width / 2;
 const PIN_SHAPE = 'M16 41C11 33 1 26 1 16a15 15 0 0 1 30 0c0 10-10 17-15 25z';
 const PIXEL_RATIO = 3;
 

@@ -2,9 +2,15 @@ import type {Point as GeoJsonPoint} from 'geojson';
 import throttle from 'lodash.throttle';
 import type {MapGeoJSONFeature, Map as MapLibre, Point} from 'maplibre-gl';
 import type {MapCommands, MapTheme, Pin} from '../../models/mapMessages';
+import {DEFAULT_SYMBOL} from '../../models/waypoint';
 import {feature, inWorldInView, point} from '../geometry';
 import {addOverlay, type OverlayLayer} from './overlay';
-import {PIN_SIZE, pinImageId, supplyPinImages} from './pinImages';
+import {
+  PIN_HEAD_HEIGHT,
+  PIN_SIZE,
+  pinImageId,
+  supplyPinImages,
+} from './pinImages';
 
 /** Round a pin or cluster, which makes it a 48-point target. */
 const REACH_POINTS = 10;
@@ -32,7 +38,17 @@ const pinLayer = ({colors}: MapTheme): OverlayLayer => ({
   },
 });
 
+/** A cluster stands on a pin, since the position dot would hide a flat one. */
 const clusterLayers = ({colors}: MapTheme): Record<string, OverlayLayer> => ({
+  clusterFoot: {
+    type: 'symbol',
+    filter: ['has', 'point_count'],
+    layout: {
+      'icon-image': pinImageId(DEFAULT_SYMBOL, 'action'),
+      'icon-anchor': 'bottom',
+      'icon-allow-overlap': true,
+    },
+  },
   cluster: {
     type: 'circle',
     filter: ['has', 'point_count'],
@@ -48,6 +64,8 @@ const clusterLayers = ({colors}: MapTheme): Record<string, OverlayLayer> => ({
         10_000,
         26,
       ],
+      'circle-translate': [0, -PIN_HEAD_HEIGHT],
+      'circle-translate-anchor': 'viewport',
       'circle-color': colors.action,
       'circle-stroke-width': 2,
       'circle-stroke-color': colors.onAction,
@@ -59,6 +77,7 @@ const clusterLayers = ({colors}: MapTheme): Record<string, OverlayLayer> => ({
     layout: {
       ...FONT,
       'text-field': ['to-string', ['get', 'point_count']],
+      'text-offset': [0, -PIN_HEAD_HEIGHT / FONT['text-size']],
       'text-allow-overlap': true,
     },
     paint: {'text-color': colors.onAction},
@@ -104,10 +123,10 @@ export function addPins(
     return inWorldInView(map, {lat, lon});
   }
 
-  function nearest({x, y}: Point, layers: string[], heightPoints: number) {
+  function nearest({x, y}: Point, layers: string[]) {
     const gap = (candidate: MapGeoJSONFeature) => {
       const foot = map.project(placeOf(candidate));
-      return Math.hypot(foot.x - x, foot.y - heightPoints / 2 - y);
+      return Math.hypot(foot.x - x, foot.y - PIN_SIZE.height / 2 - y);
     };
     return map
       .queryRenderedFeatures(
@@ -131,10 +150,9 @@ export function addPins(
       redraw();
     },
     pinAt: (tap: Point): string | null =>
-      nearest(tap, ['pin', 'target'], PIN_SIZE.height)?.properties.pinId ??
-      null,
+      nearest(tap, ['pin', 'target'])?.properties.pinId ?? null,
     clusterAt(tap: Point) {
-      const cluster = nearest(tap, ['cluster'], 0);
+      const cluster = nearest(tap, ['cluster']);
       return (
         cluster && {
           centre: placeOf(cluster),

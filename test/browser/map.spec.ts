@@ -153,13 +153,21 @@ test('a tap on a cluster zooms in until its pins part', async ({app}) => {
   await importWaypoints(app, {A: fromStart(-155, 0), B: fromStart(-145, 0)});
   await map.open();
   const spot = await map.spotAt(-150, 0);
-  await map.shows(PIN, [spot[0] + 9, spot[1] + 3]);
-  await map.tap(spot);
+  await map.shows(PIN, [spot[0] + 9, spot[1] - 23]);
+  await map.tapPin(spot);
 
   await expect(map.scale).toHaveAccessibleName(/ 20\sm/);
   await map.shows(PIN, [25, -12]);
   await map.tapPin([25, 0]);
   await expect(app.heading('B')).toBeVisible();
+});
+
+test('a cluster round the user shows above the position dot', async ({app}) => {
+  const map = driveMap(app);
+  await app.open();
+  await importWaypoints(app, {A: fromStart(-10, 0), B: fromStart(10, 0)});
+  await map.open();
+  await map.shows(PIN, [-9, -28]);
 });
 
 test('a pin and a track across the antimeridian lie beside the user', async ({
