@@ -1,25 +1,25 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useNavigation} from '@react-navigation/native';
 import type {LatLon} from '../../models/position';
 import type {Waypoint} from '../../models/waypoint';
-import type {StackScreen} from '../../navigation/routes';
 import ActionRow from '../common/ActionRow';
 import Card from '../common/Card';
 import Sheet from '../common/Sheet';
 import LegToOther from './LegToOther';
 import ProjectionForm from './ProjectionForm';
 
-const SurveyCard = ({from}: {from: Waypoint}) => {
+interface SurveyCardProps {
+  from: Waypoint;
+  onNewPoint(position: LatLon): void;
+}
+
+const SurveyCard = ({from, onNewPoint}: SurveyCardProps) => {
   const {t} = useTranslation();
-  const navigation = useNavigation<StackScreen<'WaypointEdit'>['navigation']>();
   const [tool, setTool] = useState<'project' | 'inverse' | null>(null);
 
   const editNewPoint = (position: LatLon) => {
     setTool(null);
-    navigation.push('WaypointEdit', {
-      draft: {...position, symbol: from.symbol},
-    });
+    onNewPoint(position);
   };
 
   return (

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {useFormat} from '../../context/FormatContext';
 import {useDiscardQuestion} from '../hooks/useDiscardQuestion';
+import type {LatLon} from '../../models/position';
 import type {Waypoint, WaypointDraft} from '../../models/waypoint';
 import type {StackScreen} from '../../navigation/routes';
 import {exportWaypoints} from '../../redux/actions/exportActions';
@@ -72,6 +73,10 @@ const WaypointForm = ({origin}: WaypointFormProps) => {
     navigation.popTo('Tabs', {screen: 'Map', params: {show: [{lat, lon}]}});
   });
   const share = saveThen(({id}) => dispatch(exportWaypoints('gpx', [id])));
+  const editNewPoint = (position: LatLon) =>
+    saveThen(({symbol}) =>
+      navigation.push('WaypointEdit', {draft: {...position, symbol}}),
+    )();
   const remove = async (waypoint: Waypoint) => {
     if (await dispatch(askToDeleteWaypoint(waypoint))) {
       close();
@@ -130,7 +135,7 @@ const WaypointForm = ({origin}: WaypointFormProps) => {
           altitudeM={measured.altitudeM}
         />
       )}
-      {saved && reading.position && (
+      {saved && formik.isValid && reading.position && (
         <SurveyCard
           from={{
             ...saved,
@@ -138,6 +143,7 @@ const WaypointForm = ({origin}: WaypointFormProps) => {
             ...measured,
             name: formik.values.name,
           }}
+          onNewPoint={editNewPoint}
         />
       )}
     </Screen>

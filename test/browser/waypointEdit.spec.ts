@@ -175,3 +175,20 @@ test('a point set out by magnetic bearing measures back the same', async ({
   await app.answer(/^Peg/);
   await expect(app.figure('Bearing')).toContainText(/(8[89]|9[01])\.\d{3}°\sT/);
 });
+
+test('projecting a point saves the one that it starts from', async ({app}) => {
+  await app.open();
+  await app.button('+ Waypoint').click();
+  await app.field('Name').fill('BH-001');
+  await app.button('New point by bearing and distance').click();
+  await app.field('True bearing (°)').fill('30');
+  await app.field('Distance').fill('12');
+  await app.button('Continue').click();
+  await expect(app.field('Name')).toHaveValue('BH-002');
+  await app.button('Save').click();
+  await expect(app.field('Name')).toHaveValue('BH-001');
+
+  await app.back();
+  await app.goTo('Waypoints');
+  await expect(app.button(/^BH-00/)).toHaveCount(2);
+});
