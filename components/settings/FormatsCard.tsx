@@ -7,8 +7,6 @@ import {
   NORTH_REFERENCES,
   UNIT_SYSTEMS,
 } from '../../models/settings';
-import {useAppSelector} from '../../redux/hooks/hooks';
-import {selectCurrentFix} from '../../redux/slices/positionSlice';
 import Card from '../common/Card';
 import ChoiceRow from './ChoiceRow';
 
@@ -25,7 +23,6 @@ const FormatsCard = () => {
   const {t} = useTranslation();
   const format = useFormat();
   const coordinateText = useCoordinateText();
-  const position = useAppSelector(selectCurrentFix) ?? EXAMPLE.position;
   const unitExamples = [
     format.distance(EXAMPLE.distanceM),
     format.speed(EXAMPLE.speedMps),
@@ -44,7 +41,7 @@ const FormatsCard = () => {
       <ChoiceRow
         name="coordFormat"
         label={t('settings.coordFormat')}
-        hint={coordinateText(position)}
+        hint={coordinateText(EXAMPLE.position)}
         choices={COORDINATE_FORMATS}
         labelOf={String}
       />

@@ -33,7 +33,7 @@ test('each setting takes effect at once and survives a restart', async ({
   const expectInEffect = async () => {
     for (const shown of [
       '1.55 mi · 11.2 mph · 394 ft',
-      '32T 649746 5253868',
+      '33U 605004 5344996',
       '68° M',
       '82 ft',
       '10 s',
