@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
-import {shallowEqual} from 'react-redux';
 import {createNearestFirst} from '../../geo/nearestFirst';
+import {distanceM} from '../../geo/sphere';
 import type {Waypoint} from '../../models/waypoint';
 import {useAppSelector} from '../../redux/hooks/hooks';
 import {selectCurrentFix} from '../../redux/slices/positionSlice';
@@ -40,14 +40,16 @@ export interface RankedWaypoints {
   at(rank: number): Waypoint;
 }
 
-export function useRankedWaypoints({
-  waypoints,
-  byDistance,
-}: FoundWaypoints): RankedWaypoints {
-  const from = useAppSelector(state => {
-    const fix = byDistance ? selectCurrentFix(state) : null;
-    return fix && {lat: fix.lat, lon: fix.lon};
-  }, shallowEqual);
+/** Ranks again once the user has moved further than `slackM`. */
+export function useRankedWaypoints(
+  {waypoints, byDistance}: FoundWaypoints,
+  slackM: number,
+): RankedWaypoints {
+  const from = useAppSelector(
+    state => (byDistance ? selectCurrentFix(state) : null),
+    (ranked, now) =>
+      ranked && now ? distanceM(ranked, now) <= slackM : ranked === now,
+  );
   const nearestFirst = useMemo(
     () => createNearestFirst(waypoints),
     [waypoints],

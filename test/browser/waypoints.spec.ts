@@ -189,3 +189,32 @@ test('a long import shows its progress, and Cancel leaves nothing', async ({
   await app.goTo('Waypoints');
   await expect(app.text('3 saved on this device')).toBeVisible();
 });
+
+test('far down the list, rows keep their places for a few steps while distances stay live', async ({
+  app,
+  panel,
+  page,
+}) => {
+  // North and south by turns, 1.1 m further each, so that one step changes every rank.
+  const crowd = Array.from({length: 200}, (_, rank) =>
+    wpt(`P${rank}.`, START.lat + (-1) ** rank * (0.003 + rank / 1e5)),
+  );
+  const order = async () =>
+    (await rows(app).allTextContents())
+      .slice(0, 2)
+      .map(text => text.split('.')[0]);
+  await openWith(app, gpxFile(...crowd));
+  await rows(app).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(app.button(/^P[4-9]\d\./).first()).toBeAttached({
+      timeout: 500,
+    });
+  }).toPass({intervals: [0]});
+
+  await panel.jumpTo({...START, lat: START.lat - 0.0001});
+  await expect(app.button(/^P0\./)).toContainText('345 m');
+  expect(await order()).toEqual(['P0', 'P1']);
+  await panel.jumpTo({...START, lat: START.lat - 0.0003});
+  await expect.poll(order).toEqual(['P1', 'P3']);
+});
