@@ -118,6 +118,19 @@ test('keeps a place called Total, and one that lies at the sums', async () => {
   expect((await importTable(table)).title).toBe('Imported 4, skipped 0');
 });
 
+test.each([
+  ['one row', ''],
+  ['one row and another with no position', 'Unmeasured,,\n'],
+])('keeps a total station near the only place in %s', async (_, blank) => {
+  await importTable(
+    `Name,Lat,Lon\nCP-1,47.42107,10.98536\n${blank}Total station,47.42112,10.98541`,
+  );
+  expect(app.waypoints()).toMatchObject([
+    {name: 'CP-1'},
+    {name: 'Total station'},
+  ]);
+});
+
 test('names the rows and columns that it leaves out', async () => {
   expect(await importTable('Name,Lat,Lon,Owner\nA,1,2,x\n\nB,,2,y')).toEqual({
     title: 'Imported 1, skipped 1',
